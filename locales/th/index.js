@@ -1,0 +1,26 @@
+import { mergeTexts } from '../mergeTexts.js';
+import common from './common.js';
+import accounts from './accounts.js';
+import shell from './shell.js';
+import market from './market.js';
+import trading from './trading.js';
+import orders from './orders.js';
+import copying from './copying.js';
+import masters from './masters.js';
+import tournaments from './tournaments.js';
+import admin from './admin.js';
+import strategies from './strategies.js';
+
+export default mergeTexts([
+  common,
+  accounts,
+  shell,
+  market,
+  trading,
+  orders,
+  copying,
+  masters,
+  tournaments,
+  admin,
+  strategies,
+]);
