@@ -1,0 +1,30 @@
+import { DAY } from '../calendar.js';
+
+export const REQUIRED_DAYS = 30;
+export const REQUIRED_CLOSING_TRADES = 20;
+
+/** When the record becomes old enough. A portfolio that was never reset counts from its opening. */
+export const seasonedAt = (portfolio) => new Date(+portfolio.resetAt + REQUIRED_DAYS * DAY);
+
+export const recordDays = (portfolio, now) =>
+  Math.max(0, Math.floor((now - portfolio.resetAt) / DAY));
+
+const isEligible = (portfolio, now) =>
+  !portfolio.suspended &&
+  portfolio.stats.closingTrades >= REQUIRED_CLOSING_TRADES &&
+  recordDays(portfolio, now) >= REQUIRED_DAYS;
+
+/** A Master has opted in and is eligible. Nothing is stored for it, since time alone changes it. */
+export const isMaster = (portfolio, now) =>
+  Boolean(portfolio.optedIn) && isEligible(portfolio, now);
+
+/** How far a portfolio is on the way to Master. */
+export const masterProgress = ({ portfolio, now }) => ({
+  isMaster: isMaster(portfolio, now),
+  optedIn: Boolean(portfolio.optedIn),
+  eligible: isEligible(portfolio, now),
+  days: recordDays(portfolio, now),
+  requiredDays: REQUIRED_DAYS,
+  closingTrades: portfolio.stats.closingTrades,
+  requiredClosingTrades: REQUIRED_CLOSING_TRADES,
+});

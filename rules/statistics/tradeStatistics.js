@@ -1,0 +1,11 @@
+// Each takes a portfolio's running `stats`, and is null until there is something to divide by.
+
+export const winRate = ({ wins, closingTrades }) => (closingTrades ? wins / closingTrades : null);
+
+/** Baht won for each baht lost, over closing trades. */
+export const profitFactor = ({ grossProfit, grossLoss }) =>
+  grossLoss ? grossProfit / Math.abs(grossLoss) : null;
+
+/** From opening a position to each sale out of it, in milliseconds. */
+export const averageHoldingTime = ({ heldMs, closingTrades }) =>
+  closingTrades ? heldMs / closingTrades : null;
