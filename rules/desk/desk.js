@@ -1,0 +1,74 @@
+// The desk is the one way to place, change and settle orders. It works on plain objects, with no
+// I/O and no clock, and writes what it changed into `journal` for its caller to store.
+
+import { isUnfilled } from '../orders/conditions.js';
+import { cancel, cancelAll, expire } from './closing.js';
+import { releaseCopies } from './copiedLots.js';
+import { notify, openJournal } from './journal.js';
+import { edit, place } from './placing.js';
+import { awardCopyPoints, awardPoints, DEFAULT_POINT_RULES } from './points.js';
+import { reset } from './reset.js';
+import { fill, fillAll } from './settling.js';
+
+const ACTIONS = Object.entries({
+  place,
+  edit,
+  cancel,
+  cancelAll,
+  expire,
+  fill,
+  fillAll,
+  reset,
+  releaseCopies,
+  awardPoints,
+  awardCopyPoints,
+  notify,
+});
+
+/**
+ * Portfolios and orders are changed in place. `orders` must hold the unfilled orders that an
+ * action may affect: those in the same symbol for a fill, and all of them for a reset.
+ * A replay may move `desk.now` and `desk.tickSeq` on between actions.
+ */
+export function createDesk({ portfolios, orders = [], ...setting }) {
+  const portfolioById = new Map(portfolios.map((portfolio) => [portfolio._id, portfolio]));
+  const orderById = new Map();
+  const ordersByOwner = new Map();
+
+  const desk = {
+    // now, quoteOf, calendar and newId have no default.
+    tickSeq: 0,
+    stale: false,
+    pointRules: DEFAULT_POINT_RULES,
+    ...setting,
+    journal: openJournal(),
+
+    portfolio: (id) => portfolioById.get(id),
+    order: (id) => orderById.get(id),
+
+    /** The portfolio, marked as changed. */
+    touch(id) {
+      desk.journal.portfolios.add(portfolioById.get(id));
+      return portfolioById.get(id);
+    },
+
+    /** Takes in stored orders, and returns the desk's own copy of each. */
+    track(stored) {
+      return stored.map((order) => {
+        if (orderById.has(order._id)) return orderById.get(order._id);
+        orderById.set(order._id, order);
+        if (!ordersByOwner.has(order.portfolioId)) ordersByOwner.set(order.portfolioId, []);
+        ordersByOwner.get(order.portfolioId).push(order);
+        return order;
+      });
+    },
+
+    /** Oldest first. */
+    unfilledOf: (id) =>
+      (ordersByOwner.get(id) ?? []).filter(isUnfilled).sort((a, b) => a.seq - b.seq),
+  };
+
+  for (const [name, action] of ACTIONS) desk[name] = (...args) => action(desk, ...args);
+  desk.track(orders);
+  return desk;
+}
