@@ -1,0 +1,32 @@
+import mongoose from 'mongoose';
+import { idField } from './ids.js';
+
+// The stored status never becomes `copied`, nor `expired` by time: see rules/copying/alerts.js.
+const schema = new mongoose.Schema(
+  {
+    _id: idField,
+    followerId: String,
+    followId: String,
+    status: { type: String, enum: ['new', 'dismissed', 'expired'] },
+    note: String,
+    readAt: Date,
+    tradeId: String,
+    masterId: String,
+    masterOrderId: String,
+    symbol: String,
+    side: { type: String, enum: ['buy', 'sell'] },
+    qty: Number,
+    price: Number,
+    positionBefore: Number,
+    createdAt: Date,
+    originId: String,
+    originOwnerId: String,
+  },
+  { versionKey: false },
+);
+
+// Trade ids rise with time, so one index both orders the feed and keeps out a second alert.
+schema.index({ followerId: 1, tradeId: -1 }, { unique: true });
+schema.index({ followId: 1, tradeId: -1 });
+
+export const Alert = mongoose.model('Alert', schema);
