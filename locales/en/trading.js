@@ -47,6 +47,7 @@ export default {
     reset: 'The portfolio was reset',
     suspended: 'The account was suspended',
     accountDeleted: 'The account was deleted',
+    priceMoved: 'The price moved too far from the Master’s',
     followEnded: 'The follow ended',
   },
   notices: {

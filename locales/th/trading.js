@@ -46,6 +46,7 @@ export default {
     reset: 'พอร์ตถูกรีเซ็ต',
     suspended: 'บัญชีถูกระงับ',
     accountDeleted: 'บัญชีถูกลบ',
+    priceMoved: 'ราคาขยับห่างจากของมาสเตอร์เกินที่ตั้งไว้',
     followEnded: 'การติดตามสิ้นสุดแล้ว',
   },
   notices: {

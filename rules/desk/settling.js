@@ -27,6 +27,12 @@ function qtyToFill(order, price, means) {
   return order.qty;
 }
 
+function reasonToReject(portfolio, order, { qty, price, means }) {
+  if (order.epoch !== portfolio.epoch) return 'reset';
+  if (price > (order.copy?.maxPrice ?? Infinity)) return 'priceMoved';
+  return shortfallOf({ side: order.side, qty }, price, means);
+}
+
 function bookTrade(desk, portfolio, order, net) {
   const { symbol, side, qty, fee, source, copy } = order;
   const trade = {
@@ -75,10 +81,7 @@ export function fill(desk, order, { last: price, volume }) {
   const qty = qtyToFill(order, price, means);
   const outcome = order.type === 'market' ? {} : { trigger: { price, volume } };
 
-  const reason =
-    order.epoch === portfolio.epoch
-      ? shortfallOf({ side: order.side, qty }, price, means)
-      : 'reset';
+  const reason = reasonToReject(portfolio, order, { qty, price, means });
   if (reason) {
     finish(desk, order, { status: 'rejected', reason, trigger: { price, volume } });
     notifyOfOrder(desk, order, 'orderRejected');

@@ -1,6 +1,9 @@
 import { mulDivFloor } from '../money.js';
 
+export const SIDES = ['buy', 'sell'];
+export const ORDER_TYPES = ['market', 'limit', 'conditional'];
 export const UNFILLED = ['waiting', 'open'];
+export const ORDER_STATUSES = [...UNFILLED, 'filled', 'cancelled', 'rejected', 'expired'];
 export const BASIS_POINTS = 10_000;
 
 export const isUnfilled = (order) => UNFILLED.includes(order.status);

@@ -11,7 +11,7 @@ export const TRAIL_PCT = { min: 0.1, max: 50 };
 
 const CONDITION_FIELDS = ['condPriceOp', 'condPrice', 'condVolumeMin', 'condJoin'];
 const EXIT_FIELDS = ['takeProfit', 'stopLoss'];
-const PRICE_FIELDS = ['limitPrice', 'condPrice', ...EXIT_FIELDS];
+export const PRICE_FIELDS = ['limitPrice', 'condPrice', ...EXIT_FIELDS];
 const OPTIONAL_TERMS = ['limitPrice', ...CONDITION_FIELDS, 'trailPct', ...EXIT_FIELDS];
 
 /** What an owner chooses besides symbol, side and type, and may edit. */

@@ -1,0 +1,27 @@
+import jobs from './jobs/index.js';
+import { createBus } from './services/bus.js';
+import { startEngine } from './services/engine/engine.js';
+import { createLanes } from './services/ledger/lanes.js';
+import { createLedger } from './services/ledger/ledger.js';
+import { createMarketView } from './services/marketView.js';
+import { createOrderIntake } from './services/orders/intake.js';
+
+/** The parts that one process keeps. Services take this as their first argument. */
+export async function createContext(config, log) {
+  const ctx = { config, log };
+  ctx.bus = await createBus(ctx);
+  ctx.market = await createMarketView(ctx);
+  ctx.lanes = createLanes(ctx);
+  ctx.ledger = await createLedger(ctx);
+  ctx.placeOrder = createOrderIntake(ctx);
+
+  // Last, since its jobs use all of the above.
+  const engine = config.role === 'api' ? null : await startEngine(ctx, jobs);
+
+  ctx.close = async () => {
+    await engine?.stop();
+    await ctx.lanes.close();
+    await ctx.bus.close();
+  };
+  return ctx;
+}

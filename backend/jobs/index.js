@@ -1,0 +1,2 @@
+/** The work that the leading engine does besides matching orders. See docs/architecture.md. */
+export default [];

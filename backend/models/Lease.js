@@ -1,0 +1,14 @@
+import mongoose from 'mongoose';
+
+// Which process runs the engine, until when, and the database sessions that it writes through.
+const leaseSchema = new mongoose.Schema(
+  {
+    _id: String,
+    term: Number,
+    expiresAt: Date,
+    sessions: [Object],
+  },
+  { versionKey: false, minimize: false },
+);
+
+export default mongoose.model('Lease', leaseSchema);

@@ -1,0 +1,29 @@
+import mongoose from 'mongoose';
+
+// The newest tick, and all that the price model needs to carry on from it.
+const marketStateSchema = new mongoose.Schema(
+  {
+    _id: String,
+    // Counts every save, rolls and clock moves too; `seq` counts ticks.
+    version: Number,
+    seq: Number,
+    at: Date,
+    // The scripted market's clock.
+    now: Date,
+    dayEndsAt: Date,
+    // False until the first start has made all that a new installation needs.
+    ready: Boolean,
+    quotes: [Object],
+    index: Object,
+    candles: Object,
+    // The high-water marks of trailing stops, by symbol.
+    marks: Object,
+    // The seed and the model's state. Never published.
+    hidden: Object,
+  },
+  { versionKey: false, minimize: false },
+);
+
+export const MARKET_ID = 'market';
+
+export default mongoose.model('MarketState', marketStateSchema);

@@ -1,0 +1,58 @@
+import mongoose from 'mongoose';
+
+const part = (fields) => new mongoose.Schema(fields, { _id: false });
+
+const position = part({
+  symbol: String,
+  qty: Number,
+  heldQty: Number,
+  // The total paid, buy fees included.
+  cost: Number,
+  openedAt: Date,
+  copied: [part({ followId: String, qty: Number, cost: Number })],
+});
+
+const copyBook = part({
+  followId: String,
+  masterId: String,
+  fills: Number,
+  fees: Number,
+  realizedPnl: Number,
+  gapBps: Number,
+});
+
+// Everything that a fill changes for its owner is in this one document. Only the ledger writes it.
+const portfolioSchema = new mongoose.Schema(
+  {
+    _id: String,
+    cash: Number,
+    heldCash: Number,
+    startCash: Number,
+    resetAt: Date,
+    epoch: Number,
+    seq: Number,
+    unfilled: Number,
+    positions: [position],
+    copyBooks: [copyBook],
+    stats: part({
+      fills: Number,
+      closingTrades: Number,
+      wins: Number,
+      grossProfit: Number,
+      grossLoss: Number,
+      heldMs: Number,
+    }),
+    points: Number,
+    pointsDay: part({ day: Number, total: Number, fromTrades: Number }),
+    streak: part({ day: Number, length: Number }),
+    suspended: Boolean,
+    optedIn: Boolean,
+    optedInAt: Date,
+    followed: Boolean,
+  },
+  { versionKey: false },
+);
+
+portfolioSchema.index({ optedIn: 1 }, { partialFilterExpression: { optedIn: true } });
+
+export default mongoose.model('Portfolio', portfolioSchema);

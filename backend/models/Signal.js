@@ -1,0 +1,17 @@
+import mongoose from 'mongoose';
+import { idField } from './ids.js';
+
+// News for every process, read through one change stream. Nobody reads it afterwards.
+const signalSchema = new mongoose.Schema(
+  {
+    _id: idField,
+    origin: String,
+    messages: [Object],
+    createdAt: Date,
+  },
+  { versionKey: false, minimize: false },
+);
+
+signalSchema.index({ createdAt: 1 }, { expireAfterSeconds: 60 });
+
+export default mongoose.model('Signal', signalSchema);

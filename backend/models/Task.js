@@ -1,0 +1,18 @@
+import mongoose from 'mongoose';
+import { idField } from './ids.js';
+
+// Work that a committed transaction still owes. It is deleted once done.
+const taskSchema = new mongoose.Schema(
+  {
+    _id: idField,
+    kind: String,
+    queue: String,
+    tickSeq: Number,
+    payload: Object,
+  },
+  { versionKey: false, minimize: false },
+);
+
+taskSchema.index({ queue: 1, tickSeq: 1, _id: 1 });
+
+export default mongoose.model('Task', taskSchema);

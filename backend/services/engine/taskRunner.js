@@ -1,0 +1,92 @@
+import { newId } from '../../models/ids.js';
+import Task from '../../models/Task.js';
+
+/** Stores [{ kind, queue, payload }] in a transaction, and wakes their queues when it commits. */
+export async function storeTasks(tasks, { tickSeq, session, publish }) {
+  if (tasks.length === 0) return;
+  const stored = tasks.map((task) => ({ _id: newId(), tickSeq, ...task }));
+  await Task.collection.insertMany(stored, { session });
+  publish('tasks', { queues: [...new Set(tasks.map((task) => task.queue))] });
+}
+
+/**
+ * Works off stored tasks: each queue in order, and all queues in parallel. A queue whose handler
+ * fails or answers 'wait' is held at that task until `resume` is called, after the next tick.
+ */
+export function createTaskRunner({ handle, onError }) {
+  const running = new Map();
+  const held = new Map();
+  let resumes = 0;
+  let stopped = false;
+
+  async function workOff(queue, run) {
+    while (!stopped) {
+      run.wokenAgain = false;
+      const task = await Task.collection.findOne({ queue }, { sort: { tickSeq: 1, _id: 1 } });
+      const resumesBefore = resumes;
+      if (!task) {
+        if (!run.wokenAgain) return;
+      } else if ((await handle(task)) !== 'wait') {
+        await Task.collection.deleteOne({ _id: task._id });
+      } else if (resumes === resumesBefore) {
+        held.set(queue, null);
+        return;
+      }
+    }
+  }
+
+  function wake(queue) {
+    if (stopped || held.has(queue)) return;
+    if (running.has(queue)) {
+      running.get(queue).wokenAgain = true;
+      return;
+    }
+    const run = {};
+    running.set(queue, run);
+    run.done = workOff(queue, run)
+      .catch((error) => {
+        held.set(queue, error);
+        onError(error);
+      })
+      .then(() => {
+        running.delete(queue);
+        if (run.wokenAgain) wake(queue);
+      });
+  }
+
+  const matching = (map, prefix) =>
+    [...map].filter(([queue]) => queue.startsWith(prefix)).map(([, value]) => value);
+
+  async function quiet(prefix) {
+    for (let runs; (runs = matching(running, prefix)).length > 0;) {
+      await Promise.all(runs.map((run) => run.done));
+    }
+  }
+
+  /** Gives held queues, or those whose name begins with `prefix`, another try. */
+  function resume(prefix = '') {
+    resumes += 1;
+    for (const queue of [...held.keys()].filter((name) => name.startsWith(prefix))) {
+      held.delete(queue);
+      wake(queue);
+    }
+  }
+
+  return {
+    wake,
+    resume,
+    wakeAll: async () => (await Task.collection.distinct('queue')).forEach(wake),
+
+    /** Waits until the queues that begin with `prefix` can go no further. Throws if one failed. */
+    async drain(prefix = '') {
+      await quiet(prefix);
+      const failure = matching(held, prefix).find(Boolean);
+      if (failure) throw failure;
+    },
+
+    stop() {
+      stopped = true;
+      return quiet('');
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import Portfolio from '../../models/Portfolio.js';
+import { laneOf } from './lanes.js';
+import { keepPointRules } from './pointRules.js';
+import { createUnit } from './unit.js';
+import { writeJournal } from './writeJournal.js';
+
+/** The only way to change a portfolio, its orders or its points. */
+export async function createLedger(ctx) {
+  const pointRules = await keepPointRules(ctx);
+  const extraWriters = [];
+
+  const changeDuring = (term) => (owners, work) => {
+    const ids = [...new Set([owners].flat())];
+    const lane = laneOf(ids[0]);
+    if (ids.some((id) => laneOf(id) !== lane)) throw new Error('One change spans several lanes');
+
+    return ctx.lanes.run(lane, term, async (session, publish) => {
+      const portfolios = await Portfolio.collection
+        .find({ _id: { $in: ids } }, { session, batchSize: ids.length + 1 })
+        .toArray();
+      const unit = createUnit(ctx, { portfolios, session, publish, pointRules: pointRules() });
+      const result = await work(unit);
+      for (const write of extraWriters) await write(unit);
+      await writeJournal(unit);
+      return result;
+    });
+  };
+
+  return {
+    /**
+     * Runs `work(unit)` on one portfolio, or several of one lane, and stores what it changed in
+     * the same transaction. `work` may be retried. A deleted portfolio is simply not in the unit.
+     */
+    change: changeDuring(null),
+
+    /** The same for an engine, whose changes commit only while its term lasts. */
+    fencedBy: (term) => ({ change: changeDuring(term) }),
+
+    /** Lets a feature add its own writes to every change, from `unit.journal`. */
+    onWrite: (write) => extraWriters.push(write),
+
+    pointRules,
+  };
+}

@@ -1,0 +1,46 @@
+import { createDesk } from '../../../rules/desk/desk.js';
+import { newId } from '../../models/ids.js';
+import Order, { UNFILLED_ORDERS } from '../../models/Order.js';
+
+const WHOLE_RESULT = 100_000;
+
+/** A desk on stored portfolios, inside one transaction. */
+export function createUnit({ market }, { portfolios, session, publish, pointRules }) {
+  const unit = createDesk({
+    portfolios,
+    now: market.now(),
+    tickSeq: market.seq,
+    stale: market.isStale(),
+    quoteOf: market.quote,
+    calendar: market.calendar,
+    newId,
+    pointRules,
+  });
+
+  async function loadOrders(filter) {
+    const found = Order.collection.find(filter, { session, batchSize: WHOLE_RESULT });
+    return unit.track(await found.toArray());
+  }
+
+  return Object.assign(unit, {
+    session,
+    publish,
+    loadOrders,
+    owed: [],
+
+    /** Records work for the engine to finish once this transaction has committed. */
+    owe: (kind, queue, payload) => unit.owed.push({ kind, queue, payload }),
+
+    /** Puts these portfolios' unfilled orders on the desk, all of them or those in `symbols`. */
+    loadUnfilled: (owners, symbols) =>
+      loadOrders({
+        portfolioId: { $in: [owners].flat() },
+        ...UNFILLED_ORDERS,
+        ...(symbols && { symbol: { $in: [symbols].flat() } }),
+      }),
+
+    /** The orders that these portfolios have already placed under any of these keys. */
+    findByKeys: (owners, keys) =>
+      loadOrders({ portfolioId: { $in: [owners].flat() }, key: { $in: [keys].flat() } }),
+  });
+}

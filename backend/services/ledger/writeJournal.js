@@ -1,0 +1,56 @@
+import { isUnfilled } from '../../../rules/orders/conditions.js';
+import BookChange from '../../models/BookChange.js';
+import { newId } from '../../models/ids.js';
+import Notice from '../../models/Notice.js';
+import Order from '../../models/Order.js';
+import PointEntry from '../../models/PointEntry.js';
+import Portfolio from '../../models/Portfolio.js';
+import Trade from '../../models/Trade.js';
+import { bookEntryOf } from '../engine/bookEntry.js';
+import { storeTasks } from '../engine/taskRunner.js';
+import { recordConsequences } from './consequences.js';
+
+/** Orders that changed alike, as a crowd of copies does, share one update. */
+function orderUpdates(changedOrders) {
+  const groups = new Map();
+  for (const [order, fields] of changedOrders) {
+    const likeness = Object.entries(fields)
+      .map(([name, value]) => name + (value instanceof Date ? +value : JSON.stringify(value)))
+      .join();
+    if (!groups.has(likeness)) groups.set(likeness, { fields, ids: [] });
+    groups.get(likeness).ids.push(order._id);
+  }
+  return [...groups.values()].map(({ fields, ids }) => ({
+    updateMany: { filter: { _id: { $in: ids } }, update: { $set: fields } },
+  }));
+}
+
+function bookChanges({ newOrders, changedOrders, withdrawn }) {
+  const added = [...newOrders, ...changedOrders.keys()].filter(isUnfilled).map(bookEntryOf);
+  const removed = withdrawn.map(bookEntryOf);
+  return added.length + removed.length > 0 ? [{ _id: newId(), added, removed }] : [];
+}
+
+/** Stores all that a unit's desk has changed, in the unit's transaction. */
+export async function writeJournal(unit) {
+  const { journal, session } = unit;
+  const options = { session, ordered: false };
+  const insert = (model, docs) => docs.length && model.collection.insertMany(docs, options);
+  const update = (model, changes) => changes.length && model.collection.bulkWrite(changes, options);
+
+  await update(
+    Portfolio,
+    [...journal.portfolios].map((portfolio) => ({
+      replaceOne: { filter: { _id: portfolio._id }, replacement: portfolio },
+    })),
+  );
+  await insert(Order, [...journal.newOrders]);
+  await update(Order, orderUpdates(journal.changedOrders));
+  await insert(Trade, journal.trades);
+  await insert(PointEntry, journal.pointEntries);
+  await insert(Notice, journal.notices);
+  await insert(BookChange, bookChanges(journal));
+
+  recordConsequences(unit);
+  await storeTasks(unit.owed, unit);
+}

@@ -1,0 +1,39 @@
+import { calendarFor } from '../../rules/calendar.js';
+import MarketState, { MARKET_ID } from '../models/MarketState.js';
+
+/** The newest published tick and the market's clock, as every process holds them in memory. */
+export async function createMarketView({ config, bus, log }) {
+  const calendar = calendarFor(config.marketHours);
+  let quoteBySymbol = new Map();
+  let prices = {};
+
+  const market = {
+    calendar,
+    state: null,
+    seq: 0,
+    now: () => (config.marketMode === 'scripted' ? market.state.now : new Date()),
+    quote: (symbol) => quoteBySymbol.get(symbol),
+    quotes: () => market.state.quotes,
+    prices: () => prices,
+    isReady: () => market.state?.ready === true,
+    isOpen: () => calendar.isOpen(market.now()),
+    isStale: () => calendar.isStale(market.state.at, market.now()),
+    reload,
+  };
+
+  function accept(state) {
+    if (!state || state.version <= market.state?.version) return;
+    quoteBySymbol = new Map(state.quotes.map((quote) => [quote.symbol, quote]));
+    prices = Object.fromEntries(state.quotes.map(({ symbol, last }) => [symbol, last]));
+    Object.assign(market, { state, seq: state.seq });
+  }
+
+  async function reload() {
+    accept(await MarketState.collection.findOne({ _id: MARKET_ID }, { projection: { hidden: 0 } }));
+  }
+
+  bus.on('tick', accept);
+  bus.on('resync', () => reload().catch((err) => log.warn({ err }, 'The market did not reload')));
+  await reload();
+  return market;
+}
