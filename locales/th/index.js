@@ -1,6 +1,7 @@
 import { mergeTexts } from '../mergeTexts.js';
 import common from './common.js';
 import accounts from './accounts.js';
+import kit from './kit.js';
 import shell from './shell.js';
 import market from './market.js';
 import trading from './trading.js';
@@ -14,6 +15,7 @@ import strategies from './strategies.js';
 export default mergeTexts([
   common,
   accounts,
+  kit,
   shell,
   market,
   trading,

@@ -1,0 +1,49 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import FirstProfileScreen from '../../screens/FirstProfileScreen';
+import SignInScreen from '../../screens/SignInScreen';
+import { restoreSession } from '../../store/sessionActions';
+import { fontFiles } from '../../styles/fontFiles';
+import { colors, sizes } from '../../styles/theme';
+import Loading from '../ui/Loading';
+import ToastHost from '../ui/ToastHost';
+import ScreenBoundary from './ScreenBoundary';
+import SignedInApp from './SignedInApp';
+
+function stageOf({ session }) {
+  if (!session.ready) return Loading;
+  if (!session.token) return SignInScreen;
+  return session.profile ? SignedInApp : FirstProfileScreen;
+}
+
+export default function Root() {
+  const dispatch = useDispatch();
+  const Stage = useSelector(stageOf);
+  const [fontsLoaded, fontFailure] = useFonts(fontFiles);
+  const canDraw = fontsLoaded || Boolean(fontFailure);
+
+  useEffect(() => {
+    dispatch(restoreSession());
+  }, [dispatch]);
+
+  useEffect(() => {
+    if (canDraw) SplashScreen.hideAsync();
+  }, [canDraw]);
+
+  return (
+    <View style={styles.page}>
+      <View role="main" style={styles.column}>
+        <ScreenBoundary>{canDraw && <Stage />}</ScreenBoundary>
+        <ToastHost />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { alignItems: 'center', backgroundColor: colors.ground, flex: 1 },
+  column: { flex: 1, maxWidth: sizes.column, overflow: 'hidden', width: '100%' },
+});

@@ -1,0 +1,15 @@
+// Every screen of a signed-in user, with its web address. Each is loaded on first use.
+
+// prettier-ignore
+export const TABS = [
+  { name: 'Market', path: 'market', icon: 'chart-line', load: () => import('../../screens/HomeScreen') },
+  { name: 'Masters', path: 'masters', icon: 'crown', load: () => import('../../screens/HomeScreen') },
+  { name: 'Home', path: '', icon: 'home', load: () => import('../../screens/HomeScreen') },
+  { name: 'Tournaments', path: 'tournaments', icon: 'trophy', load: () => import('../../screens/HomeScreen') },
+  { name: 'Profile', path: 'profile', icon: 'account-circle', load: () => import('../../screens/HomeScreen') },
+];
+
+// `admin: true` keeps a screen from everyone else.
+// prettier-ignore
+export const PUSHED = [
+];

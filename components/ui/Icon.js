@@ -1,0 +1,15 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { colorOf } from '../../styles/theme';
+
+/** Decoration only: the control around it carries the label. */
+export default function Icon({ name, size = 22, tone = 'text', style }) {
+  return (
+    <MaterialCommunityIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={colorOf(tone)}
+      style={style}
+    />
+  );
+}

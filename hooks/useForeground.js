@@ -1,0 +1,11 @@
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+function subscribe(onChange) {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+export default function useForeground() {
+  return useSyncExternalStore(subscribe, () => AppState.currentState !== 'background');
+}

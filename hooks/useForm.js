@@ -1,0 +1,63 @@
+import { useRef, useState } from 'react';
+
+/** A form's values and refusals. A refusal shows beside its field until that field is edited. */
+export default function useForm(initialValues) {
+  const [values, setValues] = useState(initialValues);
+  const [errors, setErrors] = useState({});
+  const [error, setError] = useState(null);
+  const [busy, setBusy] = useState(false);
+  // State lags a render behind, and a double tap is quicker than that.
+  const sending = useRef(false);
+
+  function set(name, value) {
+    setValues((old) => ({ ...old, [name]: value }));
+    setErrors(({ [name]: _edited, ...others }) => others);
+    setError(null);
+  }
+
+  function clearErrors() {
+    setErrors({});
+    setError(null);
+  }
+
+  /** Resolves to whether `send` went through. */
+  async function submit(send) {
+    if (sending.current) return false;
+    sending.current = true;
+    setBusy(true);
+    clearErrors();
+    try {
+      await send(values);
+      return true;
+    } catch (refusal) {
+      // A refusal is plain data. Anything else is a bug, and must not pass for one.
+      if (refusal instanceof Error) throw refusal;
+      if (refusal.field in values) setErrors({ [refusal.field]: refusal.message });
+      else setError(refusal.message);
+      return false;
+    } finally {
+      sending.current = false;
+      setBusy(false);
+    }
+  }
+
+  const field = (name) => ({
+    value: values[name],
+    error: errors[name],
+    onChangeText: (text) => set(name, text),
+  });
+
+  return {
+    values,
+    set,
+    setValues,
+    field,
+    errors,
+    setErrors,
+    error,
+    setError,
+    clearErrors,
+    busy,
+    submit,
+  };
+}

@@ -1,0 +1,6 @@
+import { registerRootComponent } from 'expo';
+import * as SplashScreen from 'expo-splash-screen';
+import App from './App';
+
+SplashScreen.preventAutoHideAsync();
+registerRootComponent(App);
