@@ -12,4 +12,7 @@ export const TABS = [
 // `admin: true` keeps a screen from everyone else.
 // prettier-ignore
 export const PUSHED = [
+  { name: 'OrderTicket', path: 'ticket/:symbol', load: () => import('../../screens/OrderTicketScreen') },
+  { name: 'Orders', path: 'orders', load: () => import('../../screens/OrdersScreen') },
+  { name: 'OrderDetail', path: 'orders/:id', load: () => import('../../screens/OrderDetailScreen') },
 ];

@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import useFormat from '../../hooks/useFormat';
+import { isUnfilled } from '../../rules/orders/conditions';
+import { cardSurface, colors, radius, spacing, tint } from '../../styles/theme';
+import AppText from '../ui/AppText';
+import Icon from '../ui/Icon';
+import Row from '../ui/Row';
+import Stack from '../ui/Stack';
+import Touchable from '../ui/Touchable';
+import OrderProgress from './OrderProgress';
+import { headlineOf, kindOf, sentenceOf, sideTone } from './orderText';
+import StatusBadge from './StatusBadge';
+
+function Outcome({ order, quote }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (isUnfilled(order) && quote) return <OrderProgress order={order} quote={quote} />;
+
+  const filled = { price: format.baht(order.fillPrice), fee: format.baht(order.fee) };
+  return (
+    <AppText variant="caption" tone="muted">
+      {order.status === 'filled'
+        ? t('orders.filledAt', filled)
+        : (order.reason ?? sentenceOf(order, t, format))}
+    </AppText>
+  );
+}
+
+/** With a live `quote`, an unfilled order shows its progress. `children` are its actions. */
+export default function OrderRow({ order, quote, onPress, children }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const tone = sideTone(order.side);
+  const details = [
+    t(`orders.kinds.${kindOf(order)}`),
+    order.source !== 'manual' && t(`orders.sources.${order.source}`),
+    isUnfilled(order)
+      ? t('orders.until', { day: format.day(order.expiresAt), time: format.time(order.expiresAt) })
+      : format.dateTime(order.timeline[order.timeline.length - 1].at),
+  ];
+
+  return (
+    <View style={styles.card} testID="order-row">
+      <Touchable onPress={onPress} style={styles.body}>
+        <Row gap={10}>
+          <View style={[styles.mark, { backgroundColor: tint(colors[tone]) }]}>
+            <Icon name={order.side === 'buy' ? 'plus' : 'minus'} size={20} tone={tone} />
+          </View>
+          <Stack gap={0} style={styles.titles}>
+            <AppText variant="strong">{headlineOf(order, t, format)}</AppText>
+            <AppText variant="caption" tone="dim">
+              {details.filter(Boolean).join(' · ')}
+            </AppText>
+          </Stack>
+          <StatusBadge status={order.status} />
+        </Row>
+        <Outcome order={order} quote={quote} />
+      </Touchable>
+      {children ? <View style={styles.actions}>{children}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: cardSurface,
+  body: { gap: 10, padding: 14 },
+  mark: {
+    alignItems: 'center',
+    borderRadius: radius.sm,
+    height: 36,
+    justifyContent: 'center',
+    width: 36,
+  },
+  titles: { flex: 1 },
+  actions: { paddingBottom: spacing.md, paddingHorizontal: 14 },
+});

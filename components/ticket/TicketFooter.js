@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import useFormat from '../../hooks/useFormat';
+import { toBaht } from '../../rules/money';
+import Banner from '../ui/Banner';
+import Button from '../ui/Button';
+import Figures from '../ui/Figures';
+import Stack from '../ui/Stack';
+
+const FIGURES = { gross: 'total', fee: 'fee', net: 'net' };
+
+/** The live total, fee and net, which stay in view above the button. */
+export default function TicketFooter({ ticket, isEdit, blocker, onSend }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { form, review, failure } = ticket;
+
+  const figures = Object.entries(FIGURES).map(([part, name]) => ({
+    label: t(`orders.facts.${name}`),
+    value: format.baht(review.totals && toBaht(review.totals[part])),
+    testID: `ticket-${name}`,
+  }));
+
+  return (
+    <Stack gap={8}>
+      <Banner tone="down" text={blocker || failure} />
+      <Figures items={figures} />
+      <Button
+        needsNetwork
+        variant={isEdit ? 'primary' : form.side}
+        title={t(`ticket.send.${isEdit ? 'edit' : form.side}`)}
+        disabled={!!blocker}
+        onPress={onSend}
+      />
+    </Stack>
+  );
+}
