@@ -11,4 +11,4 @@ const bookChangeSchema = new mongoose.Schema(
   { versionKey: false, minimize: false },
 );
 
-export default mongoose.model('BookChange', bookChangeSchema);
+export const BookChange = mongoose.model('BookChange', bookChangeSchema);

@@ -13,4 +13,4 @@ const copyTotalsSchema = new mongoose.Schema(
   { versionKey: false, minimize: false },
 );
 
-export default mongoose.model('CopyTotals', copyTotalsSchema);
+export const CopyTotals = mongoose.model('CopyTotals', copyTotalsSchema);

@@ -10,4 +10,4 @@ const fenceSchema = new mongoose.Schema(
   { versionKey: false, minimize: false },
 );
 
-export default mongoose.model('Fence', fenceSchema);
+export const Fence = mongoose.model('Fence', fenceSchema);

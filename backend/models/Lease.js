@@ -11,4 +11,4 @@ const leaseSchema = new mongoose.Schema(
   { versionKey: false, minimize: false },
 );
 
-export default mongoose.model('Lease', leaseSchema);
+export const Lease = mongoose.model('Lease', leaseSchema);

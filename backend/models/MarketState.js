@@ -26,4 +26,4 @@ const marketStateSchema = new mongoose.Schema(
 
 export const MARKET_ID = 'market';
 
-export default mongoose.model('MarketState', marketStateSchema);
+export const MarketState = mongoose.model('MarketState', marketStateSchema);

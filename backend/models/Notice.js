@@ -17,4 +17,4 @@ const noticeSchema = new mongoose.Schema(
 noticeSchema.index({ profileId: 1, _id: -1 });
 noticeSchema.index({ createdAt: 1 });
 
-export default mongoose.model('Notice', noticeSchema);
+export const Notice = mongoose.model('Notice', noticeSchema);

@@ -63,4 +63,4 @@ orderSchema.index(
 );
 orderSchema.index({ expiresAt: 1 }, { partialFilterExpression: UNFILLED_ORDERS });
 
-export default mongoose.model('Order', orderSchema);
+export const Order = mongoose.model('Order', orderSchema);

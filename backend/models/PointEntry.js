@@ -17,4 +17,4 @@ const pointEntrySchema = new mongoose.Schema(
 
 pointEntrySchema.index({ profileId: 1, seq: -1 }, { unique: true });
 
-export default mongoose.model('PointEntry', pointEntrySchema);
+export const PointEntry = mongoose.model('PointEntry', pointEntrySchema);

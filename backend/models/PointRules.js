@@ -15,4 +15,4 @@ const pointRulesSchema = new mongoose.Schema(
 
 export const POINT_RULES_ID = 'current';
 
-export default mongoose.model('PointRules', pointRulesSchema);
+export const PointRules = mongoose.model('PointRules', pointRulesSchema);

@@ -48,6 +48,8 @@ const portfolioSchema = new mongoose.Schema(
     suspended: Boolean,
     optedIn: Boolean,
     optedInAt: Date,
+    // When the closing trades that a Master needs were last reached.
+    qualifiedAt: Date,
     followed: Boolean,
   },
   { versionKey: false },
@@ -55,4 +57,4 @@ const portfolioSchema = new mongoose.Schema(
 
 portfolioSchema.index({ optedIn: 1 }, { partialFilterExpression: { optedIn: true } });
 
-export default mongoose.model('Portfolio', portfolioSchema);
+export const Portfolio = mongoose.model('Portfolio', portfolioSchema);

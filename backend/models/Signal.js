@@ -14,4 +14,4 @@ const signalSchema = new mongoose.Schema(
 
 signalSchema.index({ createdAt: 1 }, { expireAfterSeconds: 60 });
 
-export default mongoose.model('Signal', signalSchema);
+export const Signal = mongoose.model('Signal', signalSchema);

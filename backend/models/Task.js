@@ -15,4 +15,4 @@ const taskSchema = new mongoose.Schema(
 
 taskSchema.index({ queue: 1, tickSeq: 1, _id: 1 });
 
-export default mongoose.model('Task', taskSchema);
+export const Task = mongoose.model('Task', taskSchema);

@@ -27,4 +27,4 @@ const tradeSchema = new mongoose.Schema(
 
 tradeSchema.index({ portfolioId: 1, seq: -1 }, { unique: true });
 
-export default mongoose.model('Trade', tradeSchema);
+export const Trade = mongoose.model('Trade', tradeSchema);

@@ -2,7 +2,7 @@ import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import mongoose from 'mongoose';
 import { newId } from '../models/ids.js';
-import Signal from '../models/Signal.js';
+import { Signal } from '../models/Signal.js';
 
 const REOPEN_AFTER_MS = 250;
 

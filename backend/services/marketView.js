@@ -1,5 +1,5 @@
 import { calendarFor } from '../../rules/calendar.js';
-import MarketState, { MARKET_ID } from '../models/MarketState.js';
+import { MarketState, MARKET_ID } from '../models/MarketState.js';
 
 /** The newest published tick and the market's clock, as every process holds them in memory. */
 export async function createMarketView({ config, bus, log }) {

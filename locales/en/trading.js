@@ -5,7 +5,6 @@ export default {
   errors: {
     boardLot: 'Quantity must be a multiple of 100',
     qtyTooLarge: 'One order can be for {{max}} shares at most',
-    orderSymbolUnknown: 'There is no share with this symbol',
     orderPriceOutOfRange: 'The price must be between 0.01 and {{max}} THB',
     fieldDoesNotApply: 'This does not apply to this kind of order. Remove it or change the type',
     limitPriceRequired: 'Enter a limit price',
@@ -31,6 +30,8 @@ export default {
     idempotencyKeyTooLong: 'The Idempotency-Key can be {{max}} characters at most',
     orderStatusUnknown: 'There is no such order status',
     portfolioGone: 'This account no longer exists',
+    trailTooFine: 'The trail can have two decimals at most',
+    scriptedPriceTooHigh: 'This price is higher than any order could name',
     clockMovesBack: 'The market clock cannot move back',
     stepTooFar: 'One step can move the clock {{days}} days at most',
     marketNotScripted: 'The market is live, so it cannot be stepped',

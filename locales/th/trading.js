@@ -5,7 +5,6 @@ export default {
   errors: {
     boardLot: 'จำนวนหุ้นต้องเป็นทวีคูณของ 100',
     qtyTooLarge: 'ส่งได้สูงสุด {{max}} หุ้นต่อคำสั่ง',
-    orderSymbolUnknown: 'ไม่พบหุ้นที่ใช้ชื่อย่อนี้',
     orderPriceOutOfRange: 'ราคาต้องอยู่ระหว่าง 0.01 ถึง {{max}} บาท',
     fieldDoesNotApply: 'ช่องนี้ใช้กับคำสั่งประเภทนี้ไม่ได้ กรุณาลบออกหรือเปลี่ยนประเภทคำสั่ง',
     limitPriceRequired: 'กรุณาระบุราคา',
@@ -30,6 +29,8 @@ export default {
     idempotencyKeyTooLong: 'Idempotency-Key ยาวได้ไม่เกิน {{max}} ตัวอักษร',
     orderStatusUnknown: 'ไม่มีสถานะคำสั่งนี้',
     portfolioGone: 'ไม่มีบัญชีนี้แล้ว',
+    trailTooFine: 'ระยะ Trailing มีทศนิยมได้ไม่เกิน 2 ตำแหน่ง',
+    scriptedPriceTooHigh: 'ราคานี้สูงเกินกว่าที่คำสั่งใดจะระบุได้',
     clockMovesBack: 'เวลาของตลาดย้อนกลับไม่ได้',
     stepTooFar: 'เลื่อนเวลาได้ครั้งละไม่เกิน {{days}} วัน',
     marketNotScripted: 'ตลาดกำลังเดินแบบสด จึงสั่งเลื่อนเวลาไม่ได้',

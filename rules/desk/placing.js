@@ -13,7 +13,7 @@ const EDITS_KEPT = 20;
 function quoteToTradeOn(desk, portfolio, symbol) {
   if (portfolio.suspended) throw new Refusal('suspendedFromTrading', { status: 403 });
   const quote = desk.quoteOf(symbol);
-  if (!quote) throw new Refusal('orderSymbolUnknown', { field: 'symbol' });
+  if (!quote) throw new Refusal('symbolUnknown', { field: 'symbol' });
   if (desk.stale) throw new Refusal('pricesStale', { status: 409 });
   return quote;
 }

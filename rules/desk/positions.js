@@ -1,3 +1,4 @@
+import { REQUIRED_CLOSING_TRADES } from '../masters/eligibility.js';
 import { mulDivRound } from '../money.js';
 import { positionOf } from './portfolio.js';
 
@@ -31,6 +32,7 @@ export function bookSell(portfolio, { symbol, qty, at }, net) {
 
   const { stats } = portfolio;
   stats.closingTrades += 1;
+  if (stats.closingTrades === REQUIRED_CLOSING_TRADES) portfolio.qualifiedAt = at;
   stats.heldMs += at - position.openedAt;
   if (profit > 0) {
     stats.wins += 1;

@@ -1,5 +1,5 @@
-import BookChange from '../../models/BookChange.js';
-import Order, { UNFILLED_ORDERS } from '../../models/Order.js';
+import { BookChange } from '../../models/BookChange.js';
+import { Order, UNFILLED_ORDERS } from '../../models/Order.js';
 import { bookEntryOf } from './bookEntry.js';
 import { createOrderBook } from './orderBook.js';
 

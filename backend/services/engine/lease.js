@@ -1,6 +1,6 @@
 import mongoose from 'mongoose';
-import Fence from '../../models/Fence.js';
-import Lease from '../../models/Lease.js';
+import { Fence } from '../../models/Fence.js';
+import { Lease } from '../../models/Lease.js';
 import { LANE_NAMES } from '../ledger/lanes.js';
 
 const LEASE_MS = 4000;

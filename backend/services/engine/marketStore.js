@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import MarketState, { MARKET_ID } from '../../models/MarketState.js';
+import { MarketState, MARKET_ID } from '../../models/MarketState.js';
 import { createPriceSource } from '../market/priceSource.js';
 
 /** Monday 10:00 in Bangkok. */

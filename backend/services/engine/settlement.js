@@ -1,4 +1,4 @@
-import Order, { UNFILLED_ORDERS } from '../../models/Order.js';
+import { Order, UNFILLED_ORDERS } from '../../models/Order.js';
 import { batchesByLane, changeInBatches } from '../ledger/batches.js';
 import { laneOf } from '../ledger/lanes.js';
 import { ownerOfRef, readRef } from './bookEntry.js';

@@ -1,5 +1,5 @@
 import { newId } from '../../models/ids.js';
-import Task from '../../models/Task.js';
+import { Task } from '../../models/Task.js';
 
 /** Stores [{ kind, queue, payload }] in a transaction, and wakes their queues when it commits. */
 export async function storeTasks(tasks, { tickSeq, session, publish }) {

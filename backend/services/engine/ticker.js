@@ -5,7 +5,7 @@
 // 4. The tick and what it triggered are stored together, then published, then settled.
 
 import { bangkokDate } from '../../../rules/calendar.js';
-import BookChange from '../../models/BookChange.js';
+import { BookChange } from '../../models/BookChange.js';
 import { admitChanges, loadOrderBook } from './admission.js';
 import { expireOrders, settlementTasks } from './settlement.js';
 import { storeTasks } from './taskRunner.js';

@@ -1,5 +1,5 @@
-import CopyTotals from '../../models/CopyTotals.js';
-import Task from '../../models/Task.js';
+import { CopyTotals } from '../../models/CopyTotals.js';
+import { Task } from '../../models/Task.js';
 
 /** Pays a Master for a batch of filled copies, and adds it to their Followers' totals. */
 export function payCopyCredit(engine, task) {

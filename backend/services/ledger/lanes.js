@@ -2,7 +2,7 @@
 // in this process never fight over a portfolio while the lanes still work in parallel.
 
 import mongoose from 'mongoose';
-import Fence from '../../models/Fence.js';
+import { Fence } from '../../models/Fence.js';
 
 export const PORTFOLIO_LANES = [0, 1, 2, 3];
 export const LANE_NAMES = [...PORTFOLIO_LANES.map(String), 'tick', 'jobs'];

@@ -1,4 +1,4 @@
-import Portfolio from '../../models/Portfolio.js';
+import { Portfolio } from '../../models/Portfolio.js';
 import { laneOf } from './lanes.js';
 import { keepPointRules } from './pointRules.js';
 import { createUnit } from './unit.js';

@@ -1,5 +1,5 @@
 import { DEFAULT_POINT_RULES } from '../../../rules/desk/points.js';
-import PointRules, { POINT_RULES_ID } from '../../models/PointRules.js';
+import { PointRules, POINT_RULES_ID } from '../../models/PointRules.js';
 
 /** Returns a function that gives the rules in force, from memory. */
 export async function keepPointRules({ bus, log }) {

@@ -1,6 +1,6 @@
 import { createDesk } from '../../../rules/desk/desk.js';
 import { newId } from '../../models/ids.js';
-import Order, { UNFILLED_ORDERS } from '../../models/Order.js';
+import { Order, UNFILLED_ORDERS } from '../../models/Order.js';
 
 const WHOLE_RESULT = 100_000;
 

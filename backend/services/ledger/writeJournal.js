@@ -1,11 +1,11 @@
 import { isUnfilled } from '../../../rules/orders/conditions.js';
-import BookChange from '../../models/BookChange.js';
+import { BookChange } from '../../models/BookChange.js';
 import { newId } from '../../models/ids.js';
-import Notice from '../../models/Notice.js';
-import Order from '../../models/Order.js';
-import PointEntry from '../../models/PointEntry.js';
-import Portfolio from '../../models/Portfolio.js';
-import Trade from '../../models/Trade.js';
+import { Notice } from '../../models/Notice.js';
+import { Order } from '../../models/Order.js';
+import { PointEntry } from '../../models/PointEntry.js';
+import { Portfolio } from '../../models/Portfolio.js';
+import { Trade } from '../../models/Trade.js';
 import { bookEntryOf } from '../engine/bookEntry.js';
 import { storeTasks } from '../engine/taskRunner.js';
 import { recordConsequences } from './consequences.js';

@@ -1,0 +1,46 @@
+import { ORDER_STATUSES } from '../../../rules/orders/conditions.js';
+import { Refusal } from '../../../rules/refusal.js';
+import { orderView, tradeView } from '../../../rules/views/orders.js';
+import { Order } from '../../models/Order.js';
+import { Trade } from '../../models/Trade.js';
+import { findPage } from '../paging.js';
+import { translate } from '../translate.js';
+
+const NEWEST_FIRST = { seq: -1 };
+
+export const presentOrder = (ctx, order, locale) =>
+  orderView(order, ctx.market, (key) => translate(locale, key));
+
+function found(order) {
+  if (!order) throw new Refusal('orderNotFound', { status: 404 });
+  return order;
+}
+
+export const findOrder = async (portfolioId, _id) =>
+  found(await Order.collection.findOne({ _id, portfolioId }));
+
+// In the owner's lane and one transaction, so it happens wholly before a fill or not at all.
+const changeOrder = (ctx, portfolioId, _id, change) =>
+  ctx.ledger.change(portfolioId, async (unit) => {
+    const [order] = await unit.loadOrders({ _id, portfolioId });
+    return change(unit, found(order));
+  });
+
+export const cancelOrder = (ctx, ownerId, id) =>
+  changeOrder(ctx, ownerId, id, (unit, order) => unit.cancel(order));
+
+export const editOrder = (ctx, ownerId, id, changes) =>
+  changeOrder(ctx, ownerId, id, (unit, order) => unit.edit(order, changes));
+
+export function listOrders(ctx, portfolioId, query, locale) {
+  // Naming every status lets one index serve any choice of them, already in order.
+  const { status = ORDER_STATUSES, symbol } = query;
+  const filter = { portfolioId, status: { $in: status }, ...(symbol && { symbol }) };
+  const view = (order) => presentOrder(ctx, order, locale);
+  return findPage(Order, filter, query, { sort: NEWEST_FIRST, view });
+}
+
+export function listTrades(portfolioId, query) {
+  const filter = { portfolioId, ...(query.symbol && { symbol: query.symbol }) };
+  return findPage(Trade, filter, query, { sort: NEWEST_FIRST, view: tradeView });
+}
