@@ -1,0 +1,74 @@
+import { randomBytes } from 'node:crypto';
+import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { probePort } from '../config/ports.js';
+import { SetupError } from '../config/SetupError.js';
+import { findMongod } from './findMongod.js';
+import { mongodPidIn, runMongod } from './mongodProcess.js';
+import { localUri, prepareReplicaSet } from './replicaSet.js';
+
+const HANDOVER_MS = 10_000;
+
+const accessFile = (dataDir) => path.join(dataDir, 'database.json');
+const newSecret = () => randomBytes(32).toString('hex');
+
+function writePrivately(file, text) {
+  writeFileSync(`${file}.new`, text, { mode: 0o600, flush: true });
+  renameSync(`${file}.new`, file);
+}
+
+function readAccess(dataDir) {
+  const file = accessFile(dataDir);
+  return existsSync(file) ? JSON.parse(readFileSync(file, 'utf8')) : null;
+}
+
+/** The last port if it is still free, which spares a reconfiguration. */
+const choosePort = (port) => probePort({ port }).catch(() => probePort());
+
+/** The address of the database in `dataDir`, if some process is running it now. */
+export async function runningLocalUri(dataDir) {
+  const access = readAccess(dataDir);
+  if (!access || !mongodPidIn(dataDir)) return null;
+  // After a power cut the lock file may name a process that is no mongod.
+  return (await choosePort(access.port)) === access.port ? null : localUri(access);
+}
+
+/** The mongod of a backend that was killed a moment ago is still shutting down. */
+async function waitForFolder(dataDir) {
+  const deadline = Date.now() + HANDOVER_MS;
+  while (await runningLocalUri(dataDir)) {
+    if (Date.now() > deadline) {
+      throw new SetupError(
+        `Another TamTrade is using ${dataDir}. Stop it, or set DATA_DIR to another folder.`,
+      );
+    }
+    await sleep(100);
+  }
+}
+
+/** Starts the password-protected MongoDB of `dataDir`, creating it the first time. */
+export async function startLocalDatabase(dataDir, report = () => {}) {
+  const program = await findMongod(report);
+  report(`Starting the database in ${dataDir}`);
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  await waitForFolder(dataDir);
+
+  const stored = readAccess(dataDir);
+  const access = {
+    password: stored?.password ?? newSecret(),
+    port: await choosePort(stored?.port),
+  };
+  const keyFile = path.join(dataDir, 'database.key');
+  writePrivately(accessFile(dataDir), JSON.stringify(access));
+  writePrivately(keyFile, newSecret());
+
+  const mongod = await runMongod(program, { folder: dataDir, port: access.port, keyFile });
+  try {
+    await prepareReplicaSet(access);
+  } catch (error) {
+    await mongod.stop();
+    throw error;
+  }
+  return { uri: localUri(access), stop: mongod.stop };
+}

@@ -1,0 +1,69 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { closeSync, mkdirSync, openSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { SetupError } from '../config/SetupError.js';
+
+const KEEPER = new URL('./keeper.js', import.meta.url);
+const READY_LINE = 'Waiting for connections';
+
+const FIXED_OPTIONS = [
+  '--bind_ip=127.0.0.1',
+  '--replSet=tamtrade',
+  '--oplogSize=512',
+  '--quiet',
+  '--slowms=2000',
+  '--setParameter=transactionLifetimeLimitSeconds=10',
+  '--setParameter=diagnosticDataCollectionEnabled=false',
+  '--setParameter=minSnapshotHistoryWindowInSeconds=5',
+  '--setParameter=shutdownTimeoutMillisForSignaledShutdown=0',
+  ...(process.platform === 'win32' ? [] : ['--nounixsocket']),
+];
+
+/** The id of the live mongod that has `folder` open, if there is one. */
+export function mongodPidIn(folder) {
+  try {
+    const pid = Number(readFileSync(path.join(folder, 'db', 'mongod.lock'), 'utf8'));
+    return pid > 0 && process.kill(pid, 0) ? pid : null;
+  } catch (error) {
+    if (['ENOENT', 'ESRCH', 'EPERM'].includes(error.code)) return null;
+    throw error;
+  }
+}
+
+/** Runs one replica-set member in `folder`, on loopback. Resolves once it takes connections. */
+export async function runMongod(program, { folder, port, keyFile }) {
+  const dbPath = path.join(folder, 'db');
+  const logPath = path.join(folder, 'mongod.log');
+  mkdirSync(dbPath, { recursive: true, mode: 0o700 });
+  const log = openSync(logPath, 'w', 0o600);
+  const options = [`--dbpath=${dbPath}`, `--port=${port}`, `--keyFile=${keyFile}`];
+  // Detached, so that Ctrl-C reaches the backend alone and it can finish its writes first.
+  const keeper = fork(KEEPER, [program, ...options, ...FIXED_OPTIONS], {
+    detached: true,
+    execArgv: [],
+    stdio: ['ignore', log, log, 'ipc'],
+  });
+  closeSync(log);
+  const exited = once(keeper, 'exit');
+
+  while (!readFileSync(logPath, 'utf8').includes(READY_LINE)) {
+    if (keeper.exitCode !== null || keeper.signalCode) {
+      throw new SetupError(`MongoDB did not start. The reason is at the end of ${logPath}`);
+    }
+    await sleep(50);
+  }
+  keeper.send('started');
+
+  keeper.once('exit', (code, signal) => {
+    const orphan = signal && mongodPidIn(folder);
+    if (orphan) process.kill(orphan, 'SIGTERM');
+  });
+  return {
+    async stop() {
+      if (keeper.connected) keeper.disconnect();
+      await exited;
+    },
+  };
+}

@@ -1,0 +1,37 @@
+import cors from 'cors';
+import express from 'express';
+import helmet from 'helmet';
+import { Refusal } from '../../rules/refusal.js';
+import { isDatabaseUp } from '../database/connection.js';
+import { answerErrors } from './answerErrors.js';
+import { mountRoutes } from './mountRoutes.js';
+import { withOpenApi } from './openApi.js';
+import { webApp } from './webApp.js';
+
+// Upgrading requests would break the app on a classroom network, where it is served over HTTP.
+const safeHeaders = helmet({
+  contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+});
+
+const isApi = ({ url }) => /^\/api(\/|\?|$)/i.test(url);
+
+const requireReady = (ctx) => (request, response, next) => {
+  const ready = isDatabaseUp() && ctx.market.isReady();
+  if (!ready && isApi(request)) throw new Refusal('unavailable', { status: 503 });
+  next();
+};
+
+function notFound() {
+  throw new Refusal('notFound', { status: 404 });
+}
+
+/** The API under /api, and the web app everywhere else. */
+export function createHttpApp(ctx, routes) {
+  const { corsOrigins, trustProxy, webDir } = ctx.config;
+  const app = express().disable('x-powered-by').set('trust proxy', trustProxy);
+  app.use(safeHeaders);
+  if (corsOrigins.length > 0) app.use(cors({ origin: corsOrigins, maxAge: 600 }));
+  app.use(requireReady(ctx));
+  mountRoutes(app, ctx, withOpenApi(routes));
+  return app.use('/api', notFound).use(webApp(webDir), notFound, answerErrors(ctx.log));
+}

@@ -1,0 +1,74 @@
+import { Refusal } from '../../rules/refusal.js';
+import { parseRequest } from '../../rules/requests/parseRequest.js';
+import { createAuthenticator } from '../services/accounts/authenticator.js';
+import { ACCESS_LEVELS, bearerToken, checkAccess } from './access.js';
+import { jsonBody, limitShape } from './jsonBody.js';
+import { localeOf } from './locale.js';
+import { createRateLimits } from './rateLimits.js';
+import { sendJson } from './sendJson.js';
+
+export const successStatusOf = (route) => route.status ?? (route.method === 'post' ? 201 : 200);
+
+/** What a route's `handle` gets. The language and the abort signal are made only when read. */
+class Call {
+  #request;
+  #response;
+
+  constructor(route, request, response) {
+    this.#request = request;
+    this.#response = response;
+    this.user = request.user;
+    this.headers = request.headers;
+    const params = route.params?.safeParse(request.params);
+    if (params?.error) throw new Refusal('notFound', { status: 404 });
+    this.params = params?.data ?? request.params;
+    this.query = route.query && parseRequest(route.query, request.query);
+    this.body = route.body && parseRequest(route.body, request.body);
+  }
+
+  get locale() {
+    return localeOf(this.#request);
+  }
+
+  /** Aborts when the caller hangs up before the answer. */
+  get signal() {
+    const response = this.#response;
+    if (response.destroyed) return AbortSignal.abort();
+    const controller = new AbortController();
+    response.once('close', () => response.writableEnded || controller.abort());
+    return controller.signal;
+  }
+}
+
+const guard = (access, authenticate) => async (request, response, next) => {
+  request.user = await authenticate(bearerToken(request));
+  checkAccess(access, request.user);
+  next();
+};
+
+const answer = (ctx, route) => async (request, response) => {
+  const result = await route.handle(ctx, new Call(route, request, response));
+  sendJson(request, response, successStatusOf(route), result ?? { ok: true });
+};
+
+const countParameters = ({ path }) => path.split(':').length;
+
+/** Serves the route table: who is calling, how often, with what, and then the route's own work. */
+export function mountRoutes(app, ctx, routes) {
+  const authenticate = createAuthenticator(ctx);
+  const rateLimits = createRateLimits();
+  const limiters = (names = []) =>
+    ctx.config.rateLimit ? names.map((name) => rateLimits[name]) : [];
+
+  // Fixed paths first, so that /alerts/history is never read as /alerts/:id.
+  for (const route of routes.toSorted((a, b) => countParameters(a) - countParameters(b))) {
+    if (!ACCESS_LEVELS.includes(route.access)) throw new Error(`${route.path} has no access level`);
+    app[route.method](
+      `/api${route.path}`,
+      route.access === 'public' ? [] : [guard(route.access, authenticate), limiters(['account'])],
+      route.body ? [jsonBody, limitShape] : [],
+      limiters(route.limits),
+      answer(ctx, route),
+    );
+  }
+}

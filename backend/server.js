@@ -1,0 +1,54 @@
+import { once } from 'node:events';
+import http from 'node:http';
+import { createLog } from './config/log.js';
+import { listen, probePort } from './config/ports.js';
+import { createContext } from './context.js';
+import { withInstallation } from './database/installation.js';
+import { migrate } from './database/migrate.js';
+import { openDatabase } from './database/openDatabase.js';
+import { createHttpApp } from './middleware/httpApp.js';
+import health from './routes/health.js';
+import routes from './routes/index.js';
+
+const FINISH_REQUESTS_MS = 1000;
+// Longer than a proxy's usual minute, so that the proxy is the one to close an idle connection.
+const SERVER_OPTIONS = { keepAliveTimeout: 65_000, requestTimeout: 70_000 };
+
+async function closeServer(server) {
+  const cutOff = setTimeout(() => server.closeAllConnections(), FINISH_REQUESTS_MS);
+  await once(server.close(), 'close');
+  clearTimeout(cutOff);
+}
+
+function urlOf(host, port) {
+  if (host === '0.0.0.0' || host === '::') return `http://localhost:${port}`;
+  return `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
+}
+
+/** Starts the database, the engine and the HTTP server. `report` is told of each slow step. */
+export async function startBackend(config, report = () => {}) {
+  const started = [];
+  async function stop() {
+    while (started.length > 0) await started.pop()();
+  }
+
+  try {
+    await probePort(config);
+    const database = await openDatabase(config, report);
+    started.push(database.close);
+    await migrate();
+
+    report('Opening the market');
+    const ctx = await createContext(await withInstallation(config), createLog(config));
+    started.push(() => ctx.close());
+
+    const app = createHttpApp(ctx, config.role === 'engine' ? health : routes);
+    const server = http.createServer(SERVER_OPTIONS, app);
+    const port = await listen(server, config);
+    started.push(() => closeServer(server));
+    return { ctx, url: urlOf(config.host, port), stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}

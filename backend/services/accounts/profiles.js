@@ -1,0 +1,54 @@
+import { openPortfolio } from '../../../rules/desk/portfolio.js';
+import { nameKeyOf } from '../../../rules/displayName.js';
+import { Refusal } from '../../../rules/refusal.js';
+import { profileView } from '../../../rules/views/profile.js';
+import { duplicateKeyOf } from '../../database/connection.js';
+import { Account } from '../../models/Account.js';
+import { Portfolio } from '../../models/Portfolio.js';
+import { Profile } from '../../models/Profile.js';
+import { setOptIn } from '../masters/membership.js';
+
+const named = (displayName) => displayName && { displayName, nameKey: nameKeyOf(displayName) };
+
+function refuseClash(error) {
+  const key = duplicateKeyOf(error);
+  if (!key) throw error;
+  if (key.nameKey) throw new Refusal('displayNameTaken', { status: 409, field: 'displayName' });
+  throw new Refusal('profileExists', { status: 409 });
+}
+
+/** The profile as its owner sees it, or null before it is created. */
+export async function readProfile(ctx, id) {
+  const [account, profile, portfolio] = await Promise.all([
+    Account.findById(id, 'username').lean(),
+    Profile.findById(id).lean(),
+    Portfolio.findById(id).lean(),
+  ]);
+  if (!account || !profile || !portfolio) return null;
+  return profileView({ profile, portfolio, username: account.username, now: ctx.market.now() });
+}
+
+export async function createProfile(ctx, id, { displayName, locale }) {
+  const createdAt = ctx.market.now();
+  await ctx.bus
+    .transaction(async (session) => {
+      await Profile.create([{ _id: id, ...named(displayName), locale, createdAt }], { session });
+      await Portfolio.collection.insertOne(openPortfolio(id, createdAt), { session });
+    })
+    .catch(refuseClash);
+  return readProfile(ctx, id);
+}
+
+export async function updateProfile(ctx, id, { displayName, locale, isMaster }) {
+  // The name comes first: it is the part that can be refused, and a refusal changes nothing.
+  if (displayName || locale) {
+    await ctx.bus
+      .transaction(async (session, publish) => {
+        await Profile.updateOne({ _id: id }, { ...named(displayName), locale }, { session });
+        publish('users', { ids: [id] });
+      })
+      .catch(refuseClash);
+  }
+  if (isMaster !== undefined) await setOptIn(ctx, id, isMaster);
+  return readProfile(ctx, id);
+}

@@ -1,0 +1,21 @@
+import { masterProgress } from '../masters/eligibility.js';
+
+/** A profile as its owner sees it. */
+export function profileView({ profile, portfolio, username, now }) {
+  const eligibility = masterProgress({ portfolio, now });
+  return {
+    id: profile._id,
+    authId: profile._id,
+    username,
+    displayName: profile.displayName,
+    locale: profile.locale,
+    role: profile.role,
+    isMaster: eligibility.isMaster,
+    masterSince: eligibility.masterSince,
+    optedIn: eligibility.optedIn,
+    eligibility,
+    suspended: profile.suspended,
+    points: portfolio.points,
+    createdAt: profile.createdAt,
+  };
+}

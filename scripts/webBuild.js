@@ -1,0 +1,58 @@
+import { createHash } from 'node:crypto';
+import {
+  cpSync,
+  existsSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
+import path from 'node:path';
+import { SetupError } from '../backend/config/SetupError.js';
+import { ROOT, runExpo } from './run.js';
+
+const SOURCES = [
+  ...['App.js', 'index.js', 'app.config.js', 'babel.config.cjs', 'metro.config.cjs'],
+  ...['assets', 'components', 'constants', 'hooks', 'locales', 'public', 'rules', 'screens'],
+  ...['services', 'store', 'styles', 'package-lock.json'],
+];
+const STAMP = 'sources.sha256';
+
+function filesIn(source) {
+  if (!existsSync(source)) return [];
+  if (!statSync(source).isDirectory()) return [source];
+  return readdirSync(source).flatMap((name) => filesIn(path.join(source, name)));
+}
+
+/** By content, since a checkout or a copy gives every file a new time. */
+function hashSources() {
+  const hash = createHash('sha256');
+  for (const file of SOURCES.flatMap((source) => filesIn(path.join(ROOT, source))).sort()) {
+    if (!file.endsWith('.test.js'))
+      hash.update(path.relative(ROOT, file)).update(readFileSync(file));
+  }
+  return hash.digest('hex');
+}
+
+export async function buildWebIfStale(webDir) {
+  const stamp = path.join(webDir, STAMP);
+  const sources = hashSources();
+  if (existsSync(stamp) && readFileSync(stamp, 'utf8') === sources) return;
+  // The folder is about to be replaced, so it must be one of ours.
+  if (!existsSync(stamp) && filesIn(webDir).length > 0 && !existsSync(path.join(webDir, '_expo'))) {
+    throw new SetupError(`WEB_DIR (${webDir}) holds other files. Choose an empty folder.`);
+  }
+
+  console.error('Building the web app, which takes a minute or two…');
+  // Expo exports only inside the project. Building aside also keeps the last build until this one is whole.
+  const staging = path.join(ROOT, `dist-${process.pid}`);
+  try {
+    await runExpo('The web build', ['export', '--platform', 'web', '--output-dir', staging]);
+    rmSync(webDir, { recursive: true, force: true });
+    cpSync(staging, webDir, { recursive: true });
+    writeFileSync(stamp, sources);
+  } finally {
+    rmSync(staging, { recursive: true, force: true });
+  }
+}
