@@ -3,23 +3,34 @@ import { createBus } from './services/bus.js';
 import { startEngine } from './services/engine/engine.js';
 import { createLanes } from './services/ledger/lanes.js';
 import { createLedger } from './services/ledger/ledger.js';
+import { createCharts } from './services/market/charts.js';
+import { createQuoteBoard } from './services/market/quoteBoard.js';
 import { createMarketView } from './services/marketView.js';
+import { createDailyCloses } from './services/masters/dailyCloses.js';
+import { createRanking } from './services/masters/ranking.js';
 import { createOrderIntake } from './services/orders/intake.js';
+import { createModels } from './services/strategies/models.js';
 
 /** The parts that one process keeps. Services take this as their first argument. */
 export async function createContext(config, log) {
   const ctx = { config, log };
   ctx.bus = await createBus(ctx);
   ctx.market = await createMarketView(ctx);
+  ctx.quoteBoard = createQuoteBoard(ctx);
+  ctx.charts = createCharts(ctx);
   ctx.lanes = createLanes(ctx);
   ctx.ledger = await createLedger(ctx);
   ctx.placeOrder = createOrderIntake(ctx);
+  ctx.dailyCloses = createDailyCloses(ctx);
+  ctx.ranking = createRanking(ctx);
+  ctx.models = createModels(ctx);
 
   // Last, since its jobs use all of the above.
   const engine = config.role === 'api' ? null : await startEngine(ctx, jobs);
 
   ctx.close = async () => {
     await engine?.stop();
+    await ctx.models.close();
     await ctx.lanes.close();
     await ctx.bus.close();
   };

@@ -1,2 +1,4 @@
+import marketUpkeep from './marketUpkeep.js';
+
 /** The work that the leading engine does besides matching orders. See docs/architecture.md. */
-export default [];
+export default [marketUpkeep];

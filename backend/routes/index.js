@@ -2,6 +2,7 @@ import accounts from './accounts.js';
 import alerts from './alerts.js';
 import follows from './follows.js';
 import health from './health.js';
+import market from './market.js';
 import orders from './orders.js';
 import scriptedMarket from './scriptedMarket.js';
 import strategies from './strategies.js';
@@ -12,6 +13,7 @@ export default [
   ...alerts,
   ...follows,
   ...health,
+  ...market,
   ...orders,
   ...scriptedMarket,
   ...strategies,

@@ -7,3 +7,39 @@ export function candleOf({ at, bars }, symbol) {
   const [open, high, low, close, volume] = bars[symbol];
   return { at, open, high, low, close, volume };
 }
+
+/** Each chart's candles, and how many of them fill it under each kind of market hours. */
+export const CHART_RANGES = {
+  '1D': { interval: '5m', count: { always: 288, set: 60 } },
+  '1W': { interval: '30m', count: { always: 336, set: 50 } },
+  '1M': { interval: '1d', count: { always: 30, set: 21 } },
+  '1Y': { interval: '1d', count: { always: 365, set: 245 } },
+};
+
+/** The day so far, as a candle dated like a closed one. */
+export const dayCandleOf = ({ open, high, low, last, volume }, dayEnd) => ({
+  at: dayEnd,
+  open,
+  high,
+  low,
+  close: last,
+  volume,
+});
+
+/** Joins neighbours, counting back from the newest, so that at most `most` candles are left. */
+export function mergeCandles(candles, most) {
+  const size = Math.ceil(candles.length / most);
+  const merged = [];
+  for (let end = candles.length; end > 0; end -= size) {
+    const group = candles.slice(Math.max(0, end - size), end);
+    merged.unshift({
+      at: group[0].at,
+      open: group[0].open,
+      high: Math.max(...group.map((candle) => candle.high)),
+      low: Math.min(...group.map((candle) => candle.low)),
+      close: group[group.length - 1].close,
+      volume: group.reduce((total, candle) => total + candle.volume, 0),
+    });
+  }
+  return merged;
+}

@@ -1,0 +1,18 @@
+import { Watchlist } from '../../models/Watchlist.js';
+
+const viewOf = (watchlist) => ({ symbols: watchlist?.symbols ?? [] });
+
+const change = async (ownerId, update) =>
+  viewOf(
+    await Watchlist.findByIdAndUpdate(ownerId, update, {
+      upsert: true,
+      returnDocument: 'after',
+    }).lean(),
+  );
+
+export const readWatchlist = async (ownerId) => viewOf(await Watchlist.findById(ownerId).lean());
+export const watch = (ownerId, symbol) => change(ownerId, { $addToSet: { symbols: symbol } });
+export const unwatch = (ownerId, symbol) => change(ownerId, { $pull: { symbols: symbol } });
+
+export const deleteWatchlist = (ownerId, session) =>
+  Watchlist.deleteOne({ _id: ownerId }, { session });
