@@ -1,0 +1,34 @@
+import { Path } from 'react-native-svg';
+import { colors } from '../../../styles/theme';
+
+const fixed = (value) => value.toFixed(1);
+
+/** An upright bar, at least a point tall, as part of a path. */
+const bar = (centre, width, top, bottom) =>
+  `M${fixed(centre - width / 2)} ${fixed(top)}h${fixed(width)}v${fixed(Math.max(1, bottom - top))}h${fixed(-width)}z`;
+
+/** All rising candles are one path and all falling ones another, so a chart is a few shapes. */
+function ByDirection({ candles, shapeOf, opacity }) {
+  const paths = { up: '', down: '' };
+  candles.forEach((candle, index) => {
+    paths[candle.close >= candle.open ? 'up' : 'down'] += shapeOf(candle, index);
+  });
+  return Object.entries(paths).map(
+    ([tone, path]) =>
+      path !== '' && <Path key={tone} d={path} fill={colors[tone]} opacity={opacity} />,
+  );
+}
+
+export function CandleBodies({ candles, x, y, barWidth }) {
+  const shapeOf = ({ open, high, low, close }, index) =>
+    bar(x(index), 1, y(high), y(low)) +
+    bar(x(index), barWidth, y(Math.max(open, close)), y(Math.min(open, close)));
+  return <ByDirection candles={candles} shapeOf={shapeOf} />;
+}
+
+export function VolumeBars({ candles, x, barWidth, floor, height }) {
+  const largest = Math.max(1, ...candles.map((candle) => candle.volume));
+  const shapeOf = ({ volume }, index) =>
+    bar(x(index), barWidth, floor - (volume / largest) * height, floor);
+  return <ByDirection candles={candles} shapeOf={shapeOf} opacity={0.45} />;
+}

@@ -1,0 +1,95 @@
+import { useTranslation } from 'react-i18next';
+import ChartPanel from '../components/market/chart/ChartPanel';
+import DayFacts from '../components/market/DayFacts';
+import DepthBook from '../components/market/DepthBook';
+import PositionCard from '../components/market/PositionCard';
+import TickerHeadline from '../components/market/TickerHeadline';
+import WatchButton from '../components/market/WatchButton';
+import OrderRow from '../components/orders/OrderRow';
+import Button from '../components/ui/Button';
+import EmptyState from '../components/ui/EmptyState';
+import QueryState from '../components/ui/QueryState';
+import Row from '../components/ui/Row';
+import Screen from '../components/ui/Screen';
+import SectionTitle from '../components/ui/SectionTitle';
+import useLiveQuery from '../hooks/useLiveQuery';
+import useOwnTrading from '../hooks/useOwnTrading';
+import { normaliseSymbol, tickerOf } from '../rules/tickers';
+import { QUOTE_POLL_MS, useGetQuoteQuery } from '../store/marketApi';
+
+function Ticker({ symbol, navigation }) {
+  const { t } = useTranslation();
+  const query = useLiveQuery(useGetQuoteQuery, symbol, QUOTE_POLL_MS);
+  const { portfolio, position, orders, fills, refetch } = useOwnTrading(symbol);
+  const openTicket = (side, terms) =>
+    navigation.navigate('OrderTicket', { symbol, side, ...terms });
+
+  const actions = (
+    <Row>
+      {['buy', 'sell'].map((side) => (
+        <Button
+          key={side}
+          grow
+          needsNetwork
+          variant={side}
+          title={t(`common.${side}`)}
+          onPress={() => openTicket(side)}
+        />
+      ))}
+    </Row>
+  );
+
+  return (
+    <Screen
+      title={symbol}
+      right={<WatchButton symbol={symbol} />}
+      footer={actions}
+      onRefresh={() => Promise.all([query.refetch(), refetch()])}
+    >
+      <QueryState query={query}>
+        {(quote) => (
+          <>
+            <TickerHeadline quote={quote} />
+            <ChartPanel avgCost={position?.avgCost} {...{ quote, orders, fills }} />
+          </>
+        )}
+      </QueryState>
+      {portfolio && <PositionCard symbol={symbol} position={position} nav={portfolio.nav} />}
+      {orders.length > 0 && <SectionTitle title={t('ticker.unfilled')} />}
+      {orders.map((order) => (
+        <OrderRow
+          key={order.id}
+          order={order}
+          quote={query.data}
+          onPress={() => navigation.navigate('OrderDetail', { id: order.id })}
+        />
+      ))}
+      {query.data && (
+        <>
+          <DepthBook
+            quote={query.data}
+            onPick={(side, limitPrice) => openTicket(side, { type: 'limit', limitPrice })}
+          />
+          <DayFacts quote={query.data} />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+export default function TickerDetailScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  // On the web the symbol comes from the address, so it may be anything.
+  const symbol = normaliseSymbol(route.params.symbol);
+  if (tickerOf(symbol)) return <Ticker key={symbol} symbol={symbol} navigation={navigation} />;
+  return (
+    <Screen title={symbol}>
+      <EmptyState
+        icon="magnify"
+        title={t('ticker.unknown')}
+        action={t('ticker.openMarket')}
+        onAction={() => navigation.navigate('Market')}
+      />
+    </Screen>
+  );
+}

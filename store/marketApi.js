@@ -1,0 +1,37 @@
+import { api } from './api';
+
+export const QUOTE_POLL_MS = 2000;
+export const CHART_POLL_MS = 30_000;
+
+const marketApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getQuotes: build.query({ query: () => '/quotes' }),
+    getQuote: build.query({ query: (symbol) => `/quotes/${symbol}` }),
+    getCandles: build.query({
+      query: ({ symbol, range }) => ({ url: `/quotes/${symbol}/candles`, params: { range } }),
+    }),
+    getSparklines: build.query({ query: () => '/sparklines' }),
+    getFills: build.query({
+      query: (symbol) => ({ url: '/trades', params: { symbol } }),
+      providesTags: ['Portfolio'],
+    }),
+    getWatchlist: build.query({ query: () => '/watchlist', providesTags: ['Watchlist'] }),
+    setWatched: build.mutation({
+      query: ({ symbol, watched }) => ({
+        url: `/watchlist/${symbol}`,
+        method: watched ? 'put' : 'delete',
+      }),
+      invalidatesTags: ['Watchlist'],
+    }),
+  }),
+});
+
+export const {
+  useGetQuotesQuery,
+  useGetQuoteQuery,
+  useGetCandlesQuery,
+  useGetSparklinesQuery,
+  useGetFillsQuery,
+  useGetWatchlistQuery,
+  useSetWatchedMutation,
+} = marketApi;
