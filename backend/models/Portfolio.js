@@ -51,6 +51,7 @@ const portfolioSchema = new mongoose.Schema(
     // When the closing trades that a Master needs were last reached.
     qualifiedAt: Date,
     followed: Boolean,
+    strategyEdits: Number,
   },
   { versionKey: false },
 );

@@ -1,0 +1,56 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { runStrategy } from '../../../rules/strategies/running.js';
+import { Strategy } from '../../models/Strategy.js';
+import { changeInBatches } from '../ledger/batches.js';
+import { openSignalReader } from './signalReader.js';
+
+const STRATEGIES_PER_PAGE = 1000;
+
+const dueBy = (at) => ({ enabled: true, nextRunAt: { $lte: at } });
+
+/** Orders and the record of the run commit together, so a crash never repeats a run. */
+async function runBatch(unit, batch, at) {
+  const { session } = unit;
+  const ids = batch.map(({ strategy }) => strategy._id);
+  const stillDue = await Strategy.collection
+    .find({ _id: { $in: ids }, ...dueBy(at) }, { session, projection: { revision: 1 } })
+    .toArray();
+  const revisions = new Map(stillDue.map(({ _id, revision }) => [_id, revision]));
+  const runs = batch.filter(({ strategy }) => revisions.get(strategy._id) === strategy.revision);
+  if (runs.length === 0) return;
+
+  const owners = runs.map(({ strategy }) => strategy.ownerId);
+  await unit.loadUnfilled(owners.filter((id) => unit.portfolio(id).unfilled > 0));
+  const updates = runs.map(({ strategy, reading }) => ({
+    updateOne: {
+      filter: { _id: strategy._id },
+      update: { $set: runStrategy(unit, strategy, reading) },
+    },
+  }));
+  await Strategy.collection.bulkWrite(updates, { session, ordered: false });
+}
+
+/** Runs every strategy that is due by `at`, once, however many runs it has missed. */
+export async function runDueStrategies(engine, at) {
+  let read;
+  for (;;) {
+    const due = await Strategy.collection
+      .find(dueBy(at), { sort: { nextRunAt: 1 }, limit: STRATEGIES_PER_PAGE })
+      .toArray();
+    if (due.length === 0) return;
+
+    read ??= await openSignalReader(engine);
+    const runs = [];
+    for (const strategy of due) {
+      runs.push({ strategy, reading: await read(strategy) });
+      // Lets a tick through between strategies.
+      await nextTurn();
+    }
+    await changeInBatches(
+      engine.ledger,
+      runs,
+      ({ strategy }) => strategy.ownerId,
+      (unit, batch) => runBatch(unit, batch, at),
+    );
+  }
+}

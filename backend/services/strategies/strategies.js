@@ -1,0 +1,64 @@
+// An owner's changes go through the ledger, so that they take turns with the strategy's runs.
+
+import { Refusal } from '../../../rules/refusal.js';
+import { openStrategy, reviseStrategy } from '../../../rules/strategies/lifecycle.js';
+import { withdrawBuys } from '../../../rules/strategies/running.js';
+import { newId } from '../../models/ids.js';
+import { Strategy } from '../../models/Strategy.js';
+
+function changeStrategies(ctx, ownerId, work) {
+  return ctx.ledger.change(ownerId, (unit) => {
+    if (!unit.portfolio(ownerId)) throw new Refusal('portfolioGone', { status: 401 });
+    // Writing the portfolio makes a suspension or a save in another process wait its turn too.
+    const portfolio = unit.touch(ownerId);
+    portfolio.strategyEdits = (portfolio.strategyEdits ?? 0) + 1;
+    return work(unit);
+  });
+}
+
+/** Finds the owner's strategy, and cancels the buys that it placed on its present terms. */
+async function stopStrategy(unit, ownerId, id) {
+  const strategy = await Strategy.collection.findOne(
+    { _id: id, ownerId },
+    { session: unit.session },
+  );
+  if (!strategy) throw new Refusal('strategyNotFound', { status: 404 });
+  await unit.loadUnfilled(ownerId, strategy.symbols);
+  withdrawBuys(unit, strategy, 'strategyStopped');
+  return strategy;
+}
+
+async function blankStrategy({ session, now }, ownerId) {
+  const owned = await Strategy.collection.countDocuments({ ownerId }, { session });
+  return openStrategy({ id: newId(), ownerId, owned, now });
+}
+
+export async function saveStrategy(ctx, ownerId, { id, ...request }) {
+  const saved = await changeStrategies(ctx, ownerId, async (unit) => {
+    const before = await (id ? stopStrategy(unit, ownerId, id) : blankStrategy(unit, ownerId));
+    const strategy = reviseStrategy(before, request, unit.now);
+    await Strategy.collection.replaceOne({ _id: strategy._id }, strategy, {
+      session: unit.session,
+      upsert: true,
+    });
+    return strategy;
+  });
+  if (saved.enabled && saved.kind === 'ai') await ctx.models.prepare(saved.modelVersion);
+  return saved;
+}
+
+export const deleteStrategy = (ctx, ownerId, id) =>
+  changeStrategies(ctx, ownerId, async (unit) => {
+    await stopStrategy(unit, ownerId, id);
+    await Strategy.collection.deleteOne({ _id: id }, { session: unit.session });
+  });
+
+export const disableStrategiesOf = ({ session }, ownerId) =>
+  Strategy.collection.updateMany(
+    { ownerId },
+    { $set: { enabled: false }, $inc: { revision: 1 } },
+    { session },
+  );
+
+export const removeStrategiesOf = ({ session }, ownerId) =>
+  Strategy.collection.deleteMany({ ownerId }, { session });

@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
+import useForm from '../../hooks/useForm';
+import useToast from '../../hooks/useToast';
+import { Refusal } from '../../rules/refusal';
+import { strategyFields, strategyRequest } from '../../rules/strategies/form';
+import { useSaveStrategyMutation } from '../../store/strategiesApi';
+import Banner from '../ui/Banner';
+import Button from '../ui/Button';
+import Field from '../ui/Field';
+import Screen from '../ui/Screen';
+import Segmented from '../ui/Segmented';
+import SwitchRow from '../ui/SwitchRow';
+import DeleteStrategy from './DeleteStrategy';
+import DiscardGuard from './DiscardGuard';
+import ModelFields from './ModelFields';
+import RuleFields from './RuleFields';
+
+const KINDS = ['rule', 'ai'];
+
+export default function StrategyForm({ strategy }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const toast = useToast();
+  const [save] = useSaveStrategyMutation();
+  const [initial] = useState(() => strategyFields(strategy));
+  const form = useForm(initial);
+  const { kind, enabled } = form.values;
+
+  // Leaves after the render that has lifted the guard.
+  const [finished, setFinished] = useState(false);
+  useEffect(() => {
+    if (finished) navigation.popTo('Strategies');
+  }, [finished, navigation]);
+
+  function finish(message) {
+    toast(t(message));
+    setFinished(true);
+  }
+
+  async function submit() {
+    let request;
+    try {
+      request = { id: strategy?.id, ...strategyRequest(form.values) };
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      form.setErrors({ [error.field]: t(`errors.${error.code}`, error.params) });
+      return;
+    }
+    if (await form.submit(() => save(request).unwrap())) finish('strategies.saved');
+  }
+
+  // The field at fault may be scrolled out of sight.
+  const fieldNotice = Object.keys(form.errors).length > 0 && t('strategies.checkField');
+
+  return (
+    <Screen
+      title={t(strategy ? 'strategies.edit' : 'strategies.new')}
+      right={
+        strategy && (
+          <DeleteStrategy strategy={strategy} onDeleted={() => finish('strategies.deleted')} />
+        )
+      }
+      footer={
+        <>
+          <Banner tone="down" text={form.error ?? fieldNotice} />
+          <Button needsNetwork title={t('common.save')} loading={form.busy} onPress={submit} />
+        </>
+      }
+    >
+      <Field label={t('strategies.name')} autoCapitalize="sentences" {...form.field('name')} />
+      <Field
+        multiline
+        label={t('strategies.symbols')}
+        help={t('strategies.symbolsHelp')}
+        autoCapitalize="characters"
+        {...form.field('symbols')}
+      />
+      <Segmented
+        label={t('strategies.kind')}
+        options={KINDS.map((value) => ({ value, label: t(`strategies.kinds.${value}`) }))}
+        value={kind}
+        onChange={(value) => form.set('kind', value)}
+      />
+      {kind === 'rule' ? <RuleFields form={form} /> : <ModelFields form={form} />}
+      <Field
+        numeric
+        prefix="฿"
+        label={t('strategies.maxPosition')}
+        help={t('strategies.maxPositionHelp')}
+        {...form.field('maxPositionThb')}
+      />
+      <SwitchRow
+        label={t('strategies.enabled')}
+        value={enabled}
+        onChange={(value) => form.set('enabled', value)}
+      />
+      <DiscardGuard unsaved={!finished && !shallowEqual(form.values, initial)} />
+    </Screen>
+  );
+}
