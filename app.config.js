@@ -9,8 +9,22 @@ export default {
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: GROUND,
+  icon: './assets/icon.png',
   ios: { bundleIdentifier: APP_ID },
-  android: { package: APP_ID },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#7052F5' },
+  },
+  plugins: [
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 120, backgroundColor: GROUND },
+    ],
+    'expo-font',
+    'expo-notifications',
+    'expo-secure-store',
+    '@react-native-community/datetimepicker',
+  ],
   web: { bundler: 'metro', output: 'single' },
   extra: { apiUrl: process.env.API_URL || '', apiPort: process.env.PORT || '4000' },
 };

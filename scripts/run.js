@@ -30,7 +30,8 @@ export async function runNode(what, args, { env, stdio = ['ignore', 2, 2] } = {}
 }
 
 /** Runs Expo's command line, which would otherwise call home. */
-export const runExpo = (what, args) =>
+export const runExpo = (what, args, { env, stdio } = {}) =>
   runNode(what, ['node_modules/expo/bin/cli', ...args], {
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+    stdio,
   });

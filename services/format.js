@@ -33,7 +33,8 @@ function createFormat(language) {
   const months = t('format.months').split(' ');
   const time = (at) => bangkok(at).format('HH:mm');
   const day = (at) => `${bangkok(at).date()} ${months[bangkok(at).month()]}`;
-  const date = (at) => `${day(at)} ${bangkok(at).year() + (language === 'th' ? BUDDHIST_ERA : 0)}`;
+  const year = (at) => bangkok(at).year() + (language === 'th' ? BUDDHIST_ERA : 0);
+  const date = (at) => `${day(at)} ${year(at)}`;
 
   /** The two largest units: "2d 3h", "5m". */
   function duration(ms) {
@@ -64,6 +65,7 @@ function createFormat(language) {
     signedPercent: (value, digits = 2) => `${decimal(value, digits, { signed: true })}%`,
     clock: (at) => bangkok(at).format('HH:mm:ss'),
     dateTime: (at) => `${date(at)} ${time(at)}`,
+    month: (at) => `${months[bangkok(at).month()]} ${year(at)}`,
     volume,
     time,
     day,

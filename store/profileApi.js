@@ -20,10 +20,6 @@ export const profileApi = api.injectEndpoints({
 });
 
 export const {
-  useSignInMutation,
-  useSignUpMutation,
-  useResetPasswordMutation,
-  useChangePasswordMutation,
   useGetProfileQuery,
   useCreateProfileMutation,
   useUpdateProfileMutation,

@@ -13,9 +13,15 @@ export const chooseLanguage = (language) => (dispatch, getState) => {
 };
 
 /** Takes what signing in, signing up or resetting a password answered. */
-export const startSession = (session) => async (dispatch) => {
-  await tokenStore.write(session.token);
+export const startSession = (session) => (dispatch) => {
   dispatch(sessionStarted(session));
+  return tokenStore.write(session.token);
+};
+
+/** Every older token stops working, so this device moves to the new one. */
+export const changePassword = (passwords) => async (dispatch) => {
+  const request = profileApi.endpoints.changePassword.initiate(passwords, { track: false });
+  await dispatch(startSession(await dispatch(request).unwrap()));
 };
 
 /** At launch. With a saved profile the app opens at once, with or without the server. */

@@ -123,7 +123,7 @@ export default function LineChart({ series, markers = [], height = 180, formatX,
 }
 
 const styles = StyleSheet.create({
-  area: { userSelect: 'none' },
+  area: { touchAction: 'pan-y', userSelect: 'none' },
   inert: { pointerEvents: 'none' },
   readout: {
     backgroundColor: colors.raised,

@@ -11,6 +11,7 @@ import { linking } from './linking';
 import ScreenBoundary from './ScreenBoundary';
 import { PUSHED, TABS } from './screens';
 import TabBar from './TabBar';
+import usePreloadedScreens from './usePreloadedScreens';
 
 const PROFILE_POLL_MS = 20_000;
 const Tab = createBottomTabNavigator();
@@ -56,6 +57,7 @@ function Tabs() {
 
 /** What keeps running on every screen. Apart from the navigator, so that it re-renders nothing. */
 function Background() {
+  usePreloadedScreens();
   useGetProfileQuery(undefined, { pollingInterval: useForeground() ? PROFILE_POLL_MS : 0 });
   return null;
 }

@@ -43,7 +43,8 @@ function Step({ entry, place, onPress }) {
           {entry.caption}
         </AppText>
       ) : null}
-      {entry.badge ? <Badge label={entry.badge} /> : null}
+      {entry.extra}
+      {entry.badge ? <Badge label={entry.badge} tone="accent" /> : null}
     </Card>
   );
 }

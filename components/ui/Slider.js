@@ -92,7 +92,13 @@ const bar = { borderRadius: 3, height: 6, pointerEvents: 'none' };
 
 const styles = StyleSheet.create({
   label: { flexShrink: 1 },
-  area: { cursor: 'pointer', height: sizes.touch, justifyContent: 'center', userSelect: 'none' },
+  area: {
+    cursor: 'pointer',
+    touchAction: 'pan-y',
+    height: sizes.touch,
+    justifyContent: 'center',
+    userSelect: 'none',
+  },
   track: { ...bar, backgroundColor: colors.outline, marginHorizontal: THUMB / 2 },
   filled: { ...bar, backgroundColor: colors.violet, position: 'absolute' },
   thumb: {

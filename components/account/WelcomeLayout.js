@@ -1,0 +1,31 @@
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing } from '../../styles/theme';
+import Glow from '../ui/Glow';
+
+/** The page behind the two screens that come before the tabs. */
+export default function WelcomeLayout({ children, footer }) {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <View style={[styles.fill, { paddingTop: top, paddingBottom: bottom }]}>
+      <Glow />
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        <View style={styles.footer}>{footer}</View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.lg,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.lg,
+  },
+  footer: { gap: spacing.sm, padding: spacing.xl, paddingTop: spacing.sm },
+});

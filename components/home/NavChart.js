@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import useFormat from '../../hooks/useFormat';
+import useLiveQuery from '../../hooks/useLiveQuery';
+import { useGetPortfolioHistoryQuery } from '../../store/portfolioApi';
+import LineChart from '../charts/LineChart';
+import Banner from '../ui/Banner';
+import Segmented from '../ui/Segmented';
+import { navPoints } from './navPoints';
+
+const RANGES = ['1W', '1M', '1Y'];
+const POLL_MS = 60_000;
+
+export default function NavChart({ portfolio }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [range, setRange] = useState('1W');
+  const history = useLiveQuery(useGetPortfolioHistoryQuery, range, POLL_MS);
+  const days = (history.error ? history.currentData : history.data)?.items;
+  const points = days ? navPoints(days, portfolio) : [];
+  const falling = points.length > 0 && portfolio.nav < points[0].y;
+  return (
+    <View>
+      {!days && history.error ? (
+        <Banner
+          text={history.error.message}
+          action={t('common.retry')}
+          onAction={history.refetch}
+        />
+      ) : (
+        <LineChart
+          label={t('home.chart', { range: t(`home.ranges.${range}`) })}
+          height={124}
+          series={[{ points, area: true, color: falling ? 'down' : 'teal' }]}
+          formatY={(value) => format.number(value)}
+        />
+      )}
+      <Segmented
+        small
+        label={t('home.range')}
+        options={RANGES.map((value) => ({ value, label: t(`home.ranges.${value}`) }))}
+        value={range}
+        onChange={setRange}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import OrderRow from '../orders/OrderRow';
+import MenuRow from '../ui/MenuRow';
+import QueryState from '../ui/QueryState';
+import SectionTitle from '../ui/SectionTitle';
+
+export default function OpenOrders({ query, hasTraded }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const rowOf = (order) => (
+    <OrderRow
+      key={order.id}
+      order={order}
+      onPress={() => navigation.navigate('OrderDetail', { id: order.id })}
+    />
+  );
+  const none = (
+    <MenuRow
+      icon="clipboard-text-outline"
+      tone="muted"
+      label={t(hasTraded ? 'home.noOpenOrders' : 'home.noOrders')}
+      onPress={() => navigation.navigate('Market')}
+    />
+  );
+  return (
+    <>
+      <SectionTitle
+        title={t('home.openOrders')}
+        action={t('common.seeAll')}
+        onAction={() => navigation.navigate('Orders')}
+      />
+      <QueryState query={query}>
+        {({ items }) => (items.length > 0 ? items.map(rowOf) : none)}
+      </QueryState>
+    </>
+  );
+}
