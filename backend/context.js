@@ -1,6 +1,7 @@
 import jobs from './jobs/index.js';
 import { createBus } from './services/bus.js';
 import { startEngine } from './services/engine/engine.js';
+import { createFeed } from './services/feed/feed.js';
 import { createLanes } from './services/ledger/lanes.js';
 import { createLedger } from './services/ledger/ledger.js';
 import { createCharts } from './services/market/charts.js';
@@ -10,6 +11,7 @@ import { createDailyCloses } from './services/masters/dailyCloses.js';
 import { createRanking } from './services/masters/ranking.js';
 import { createOrderIntake } from './services/orders/intake.js';
 import { createModels } from './services/strategies/models.js';
+import { keepTallies } from './services/tournaments/tallies.js';
 
 /** The parts that one process keeps. Services take this as their first argument. */
 export async function createContext(config, log) {
@@ -20,7 +22,9 @@ export async function createContext(config, log) {
   ctx.charts = createCharts(ctx);
   ctx.lanes = createLanes(ctx);
   ctx.ledger = await createLedger(ctx);
+  ctx.ledger.onWrite(keepTallies);
   ctx.placeOrder = createOrderIntake(ctx);
+  ctx.feed = createFeed(ctx);
   ctx.dailyCloses = createDailyCloses(ctx);
   ctx.ranking = createRanking(ctx);
   ctx.models = createModels(ctx);
@@ -29,6 +33,7 @@ export async function createContext(config, log) {
   const engine = config.role === 'api' ? null : await startEngine(ctx, jobs);
 
   ctx.close = async () => {
+    ctx.feed.close();
     await engine?.stop();
     await ctx.models.close();
     await ctx.lanes.close();

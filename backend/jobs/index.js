@@ -1,5 +1,18 @@
+import copying from './copying.js';
+import deletedAccounts from './deletedAccounts.js';
 import strategies from './strategies.js';
 import marketUpkeep from './marketUpkeep.js';
+import navSnapshots from './navSnapshots.js';
+import simulatedMasters from './simulatedMasters.js';
+import tournaments from './tournaments.js';
 
 /** The work that the leading engine does besides matching orders. See docs/architecture.md. */
-export default [marketUpkeep, strategies];
+export default [
+  marketUpkeep,
+  navSnapshots,
+  simulatedMasters,
+  strategies,
+  copying,
+  deletedAccounts,
+  tournaments,
+];

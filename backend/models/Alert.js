@@ -1,16 +1,17 @@
 import mongoose from 'mongoose';
 import { idField } from './ids.js';
 
-// The stored status never becomes `copied`, nor `expired` by time: see rules/copying/alerts.js.
+// The stored status is never `copied` or `expired`. Both are worked out in rules/copying/alerts.js.
 const schema = new mongoose.Schema(
   {
     _id: idField,
     followerId: String,
     followId: String,
-    status: { type: String, enum: ['new', 'dismissed', 'expired'] },
+    status: { type: String, enum: ['new', 'dismissed'] },
     note: String,
     readAt: Date,
     tradeId: String,
+    tickSeq: Number,
     masterId: String,
     masterOrderId: String,
     symbol: String,

@@ -43,6 +43,7 @@ const orderSchema = new mongoose.Schema(
       masterId: String,
       masterPrice: Number,
       maxPrice: Number,
+      requestKey: String,
       originId: String,
       originOwnerId: String,
     }),

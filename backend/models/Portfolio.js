@@ -51,6 +51,10 @@ const portfolioSchema = new mongoose.Schema(
     // When the closing trades that a Master needs were last reached.
     qualifiedAt: Date,
     followed: Boolean,
+    // How many follows the owner has.
+    following: Number,
+    // One for each active tournament that the owner is in. See rules/tournaments/scoring.js.
+    tallies: { type: [Object], default: undefined },
     strategyEdits: Number,
   },
   { versionKey: false },

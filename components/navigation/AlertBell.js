@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import useAlertFeed from '../../hooks/useAlertFeed';
 import { colors, sizes } from '../../styles/theme';
 import AppText from '../ui/AppText';
 import Icon from '../ui/Icon';
@@ -9,7 +10,7 @@ import Touchable from '../ui/Touchable';
 export default function AlertBell() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const unread = 0;
+  const { unread } = useAlertFeed();
   return (
     <Touchable
       label={unread > 0 ? t('shell.alertsUnread', { unread }) : t('shell.alerts')}

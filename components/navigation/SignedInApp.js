@@ -4,6 +4,8 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { lazy } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import useFeedNotifications from '../../hooks/useFeedNotifications';
+import useFeedPolling from '../../hooks/useFeedPolling';
 import useForeground from '../../hooks/useForeground';
 import { useGetProfileQuery } from '../../store/profileApi';
 import { colors } from '../../styles/theme';
@@ -57,6 +59,8 @@ function Tabs() {
 
 /** What keeps running on every screen. Apart from the navigator, so that it re-renders nothing. */
 function Background() {
+  useFeedPolling();
+  useFeedNotifications();
   usePreloadedScreens();
   useGetProfileQuery(undefined, { pollingInterval: useForeground() ? PROFILE_POLL_MS : 0 });
   return null;

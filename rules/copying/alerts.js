@@ -1,5 +1,5 @@
 // An alert is one Master's fill as one Follower sees it. It is written once: that it was copied is
-// read from the Follower's order, and that it ran out of time from the clock.
+// read from the Follower's order, and that it has expired from the clock and the follow.
 
 import { Refusal } from '../refusal.js';
 import { alertExpiry } from './limits.js';
@@ -9,6 +9,7 @@ export function signalOf(trade) {
   const { _id, portfolioId, orderId, symbol, side, qty, price, positionBefore, at, copy } = trade;
   return {
     tradeId: _id,
+    tickSeq: trade.tickSeq,
     masterId: portfolioId,
     masterOrderId: orderId,
     symbol,
@@ -42,15 +43,19 @@ export const copyKeysOf = (signal) => [...new Set([handCopyKey(signal), autoCopy
 export const copyOf = (signal, keyedOrders) =>
   keyedOrders.find((order) => order.sourceRef === signal.masterOrderId);
 
-export function alertStatus(alert, copy, now) {
+export const isFollowing = (follow, signal) => Boolean(follow?.active) && hearsOf(follow, signal);
+
+/** An alert expires with time, or when its follow stops. */
+export function alertStatus(alert, { copy, follow, now }) {
   if (copy) return 'copied';
-  return alert.status === 'new' && now >= alertExpiry(alert.createdAt) ? 'expired' : alert.status;
+  if (alert.status !== 'new') return alert.status;
+  return isFollowing(follow, alert) && now < alertExpiry(alert.createdAt) ? 'new' : 'expired';
 }
 
 const REFUSALS = { copied: 'alertCopied', dismissed: 'alertDismissed', expired: 'alertExpired' };
 
-export function requireNewAlert(alert, keyedOrders, now) {
-  const status = alertStatus(alert, copyOf(alert, keyedOrders), now);
+export function requireNewAlert(alert, { keyedOrders, follow, now }) {
+  const status = alertStatus(alert, { copy: copyOf(alert, keyedOrders), follow, now });
   if (status !== 'new') throw new Refusal(REFUSALS[status], { status: 409 });
 }
 

@@ -68,10 +68,14 @@ export function autoCopy(desk, { follow, signal, keyedOrders, prices }) {
   return placeOrNote(desk, followerId, draft);
 }
 
-/** "Copy now". `edits` are the ticket's order fields. Returns the order or throws a Refusal. */
-export function copyByHand(desk, { follow, alert, keyedOrders, edits }) {
-  requireNewAlert(alert, keyedOrders, desk.now);
-  if (!follow?.active) throw new Refusal('alertExpired', { status: 409 });
+/**
+ * "Copy now". `edits` are the ticket's order fields. Returns the order or throws a Refusal.
+ * A second copy is refused, unless it repeats the first one's `requestKey`.
+ */
+export function copyByHand(desk, { follow, alert, keyedOrders, edits, requestKey }) {
+  const earlier = copyOf(alert, keyedOrders);
+  if (requestKey && earlier?.copy.requestKey === requestKey) return earlier;
+  requireNewAlert(alert, { keyedOrders, follow, now: desk.now });
   if (keyedOrders.some((order) => order.key === handCopyKey(alert))) {
     throw new Refusal('alertCopiedElsewhere', { status: 409 });
   }
@@ -85,5 +89,6 @@ export function copyByHand(desk, { follow, alert, keyedOrders, edits }) {
   const qty = edits.qty ?? sizeCopy({ follow, portfolio, fill: alert, unsettled }).qty;
   if (qty === undefined) throw new Refusal('nothingToCopy', { field: 'qty' });
   const draft = draftOf(follow, alert, handCopyKey(alert), qty);
+  if (requestKey) draft.copy.requestKey = requestKey;
   return desk.place(portfolio._id, { ...edits, ...draft, type: edits.type ?? draft.type });
 }

@@ -23,18 +23,18 @@ const copyView = (order, translate) => ({
   reason: order.reason ? translate(`reasons.${order.reason}`) : null,
 });
 
-function outcomeOf(alert, copy, status, reader) {
+function outcomeOf(alert, { copy, follow, status }, reader) {
   if (copy) return { qty: copy.qty, note: copy.reason === 'priceMoved' ? copy.reason : null };
-  const follow = reader.follows.find(({ _id }) => _id === alert.followId);
-  const suggestion = status === 'new' && follow ? suggest(reader, follow, alert) : {};
+  const suggestion = status === 'new' ? suggest(reader, follow, alert) : {};
   return { qty: suggestion.qty, note: alert.note ?? suggestion.note };
 }
 
 export function alertView(alert, reader) {
   const { masters, translate } = reader;
   const copy = copyOf(alert, reader.copyOrders);
-  const status = alertStatus(alert, copy, reader.now);
-  const { qty = 0, note } = outcomeOf(alert, copy, status, reader);
+  const follow = reader.follows.find(({ _id }) => _id === alert.followId);
+  const status = alertStatus(alert, { copy, follow, now: reader.now });
+  const { qty = 0, note } = outcomeOf(alert, { copy, follow, status }, reader);
   return {
     id: alert._id,
     followerId: alert.followerId,
@@ -45,7 +45,7 @@ export function alertView(alert, reader) {
     side: alert.side,
     qty: alert.qty,
     price: toBaht(alert.price),
-    soldPct: alert.side === 'sell' ? Math.round((100 * alert.qty) / alert.positionBefore) : null,
+    soldPct: alert.side === 'sell' ? Math.floor((100 * alert.qty) / alert.positionBefore) : null,
     status,
     suggestedQty: qty,
     ...noteFields(note, translate),
@@ -82,6 +82,7 @@ function pendingView(order, reader) {
     stopLoss: bahtOrNull(order.stopLoss),
     trailPct: order.trailPct ?? null,
     suggestedQty: qty,
+    autoCopied: follow.mode === 'auto' && !follow.pausedBy,
     ...noteFields(note, reader.translate),
     createdAt: order.createdAt,
     expiresAt: order.expiresAt,

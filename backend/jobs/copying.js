@@ -1,0 +1,29 @@
+import { copyFill } from '../services/copying/copyFill.js';
+import { fanOut } from '../services/copying/fanOut.js';
+import { watchLossLimits } from '../services/copying/lossLimits.js';
+import { stopMasterFollows } from '../services/copying/stopFollows.js';
+import { storeTasks } from '../services/engine/taskRunner.js';
+import { pruneFeeds } from '../services/feed/prune.js';
+
+let lossLimits;
+
+export default {
+  name: 'copying',
+  start(engine) {
+    lossLimits = watchLossLimits(engine);
+  },
+  stop: () => lossLimits?.stop(),
+  afterTick: () => lossLimits.check(),
+
+  // Owed as a task, so that a large delete does not hold up the day's roll.
+  dayEnd: (engine) =>
+    engine.transaction((session, publish) =>
+      storeTasks([{ kind: 'pruneFeeds', queue: 'pruneFeeds', payload: {} }], {
+        tickSeq: engine.market.seq,
+        session,
+        publish,
+      }),
+    ),
+
+  tasks: { masterFills: fanOut, copyFill, stopFollows: stopMasterFollows, pruneFeeds },
+};

@@ -1,0 +1,44 @@
+import { bangkokDate } from '../../../rules/calendar.js';
+import { HISTORY_DAYS } from '../../../rules/copying/followerHistory.js';
+import { followersView } from '../../../rules/views/follows.js';
+import { CopyTotals } from '../../models/CopyTotals.js';
+import { FollowerCount } from '../../models/FollowerCount.js';
+import { FollowerDay } from '../../models/FollowerDay.js';
+import { newId } from '../../models/ids.js';
+
+export async function countFollowers({ session, publish, now }, masterId, change) {
+  if (change === 0) return;
+  const { count } = await FollowerCount.collection.findOneAndUpdate(
+    { _id: masterId },
+    { $inc: { count: change } },
+    { session, upsert: true, returnDocument: 'after' },
+  );
+  await FollowerDay.collection.updateOne(
+    { masterId, date: bangkokDate(now) },
+    { $set: { count }, $setOnInsert: { _id: newId() } },
+    { session, upsert: true },
+  );
+  publish('followers', { ids: [masterId] });
+}
+
+export async function forgetFollowerCounts(masterId, session) {
+  await FollowerCount.collection.deleteOne({ _id: masterId }, { session });
+  await FollowerDay.collection.deleteMany({ masterId }, { session });
+}
+
+/** The Master's own view: Followers over time, their copies and the points these brought. */
+export async function readFollowers({ market }, masterId) {
+  const [changes, totals] = await Promise.all([
+    FollowerDay.find({ masterId })
+      .sort({ date: -1 })
+      .limit(HISTORY_DAYS + 1)
+      .lean(),
+    CopyTotals.collection.findOne({ _id: masterId }),
+  ]);
+  return followersView({
+    changes: changes.reverse(),
+    totals: totals ?? undefined,
+    prices: market.prices(),
+    now: market.now(),
+  });
+}

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { alertHeadline, pendingHeadline } from '../components/alerts/alertText';
+import { AlertNotifier } from '../services/AlertNotifier';
+import { addLocalAlert } from '../store/alertsApi';
+import useAlertFeed from './useAlertFeed';
+import useFormat from './useFormat';
+import usePreference from './usePreference';
+import useToast from './useToast';
+
+// Coming back to the app after a while should not set off a notification for everything missed.
+const MOST_AT_ONCE = 3;
+const GOOD_NEWS = ['orderTriggered'];
+
+const report = (error) => console.warn('Notifications are not available', error);
+
+/** Calls `onArrival` for each unread entry that was not in the list before, oldest first. */
+function useArrivals(loaded, entries, onArrival) {
+  const seen = useRef(null);
+  const arrive = useEffectEvent(onArrival);
+  useEffect(() => {
+    if (!loaded) return;
+    const before = seen.current;
+    seen.current = new Set(entries.map(({ id }) => id));
+    if (!before) return;
+    const fresh = entries.filter(({ id, read }) => !read && !before.has(id));
+    for (const entry of fresh.slice(0, MOST_AT_ONCE).reverse()) arrive(entry);
+  }, [loaded, entries]);
+}
+
+/** Announces what arrives in the feed, as far as the user's switches and the device allow. */
+export default function useFeedNotifications() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const toast = useToast();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { loaded, items, pending, notices } = useAlertFeed();
+  const [notifyAlerts] = usePreference('notifyAlerts');
+  const [notifyOrders] = usePreference('notifyOrders');
+
+  function announce(wanted, body, tone = 'up') {
+    if (!wanted) return;
+    const message = { title: t('shell.brand'), body };
+    AlertNotifier.announce(message, () => toast(body, tone)).catch(report);
+  }
+
+  const onAlert = useEffectEvent((alert) => {
+    dispatch(addLocalAlert(alert));
+    announce(notifyAlerts, alertHeadline(alert, t, format));
+  });
+
+  useEffect(() => {
+    AlertNotifier.register().catch(report);
+    return AlertNotifier.onAlert((alert) => onAlert(alert));
+  }, []);
+  useEffect(() => AlertNotifier.onOpen(() => navigation.navigate('Alerts')), [navigation]);
+
+  useArrivals(loaded, items, AlertNotifier.raise);
+  useArrivals(loaded, pending, (order) => announce(notifyAlerts, pendingHeadline(order, t)));
+  useArrivals(loaded, notices, ({ kind, message, params }) =>
+    announce(
+      params.masterId ? notifyAlerts : notifyOrders,
+      message,
+      GOOD_NEWS.includes(kind) ? 'up' : 'down',
+    ),
+  );
+}

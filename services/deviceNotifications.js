@@ -1,0 +1,37 @@
+import * as Notifications from 'expo-notifications';
+
+const CHANNEL = 'alerts';
+
+// Without a handler, a notification raised while the app is open would not be shown.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
+});
+
+/** The phone's own notifications, raised locally. A permission is granted, denied or undetermined. */
+export const deviceNotifications = {
+  permission: async () => (await Notifications.getPermissionsAsync()).status,
+  requestPermission: async () => (await Notifications.requestPermissionsAsync()).status,
+
+  // Android asks for permission only once a channel exists. Elsewhere this does nothing.
+  prepare: (name) =>
+    Notifications.setNotificationChannelAsync(CHANNEL, {
+      name,
+      importance: Notifications.AndroidImportance.HIGH,
+    }),
+
+  async show({ title, body }) {
+    const trigger = { channelId: CHANNEL };
+    await Notifications.scheduleNotificationAsync({ content: { title, body }, trigger });
+    return true;
+  },
+
+  onOpen(callback) {
+    const subscription = Notifications.addNotificationResponseReceivedListener(() => callback());
+    return () => subscription.remove();
+  },
+};
