@@ -33,7 +33,8 @@ program
   .showHelpAfterError('Run with --help to see the commands.')
   .action(command('serve'));
 
-const admin = program.command('admin').description('the commands below, under a second name');
+// `npm run admin` comes in this way, so that with no command it lists them and starts nothing.
+const admin = program.command('admin', { hidden: true });
 for (const parent of [program, admin]) {
   parent.command('grant <username>').description('make a user an admin').action(command('grant'));
   parent

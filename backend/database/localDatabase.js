@@ -18,10 +18,10 @@ function writePrivately(file, text) {
   renameSync(`${file}.new`, file);
 }
 
-function readAccess(dataDir) {
-  const file = accessFile(dataDir);
-  return existsSync(file) ? JSON.parse(readFileSync(file, 'utf8')) : null;
-}
+export const hasLocalDatabase = (dataDir) => existsSync(accessFile(dataDir));
+
+const readAccess = (dataDir) =>
+  hasLocalDatabase(dataDir) ? JSON.parse(readFileSync(accessFile(dataDir), 'utf8')) : null;
 
 /** The last port if it is still free, which spares a reconfiguration. */
 const choosePort = (port) => probePort({ port }).catch(() => probePort());

@@ -7,8 +7,9 @@ import { SetupError } from '../config/SetupError.js';
 import { newId } from '../models/ids.js';
 import { duplicateKeyOf } from './connection.js';
 
-export const CHANGELOG = 'migrations';
+const CHANGELOG = 'migrations';
 export const MIGRATION_LOCK = 'migrationlock';
+export const UNFINISHED_RESTORE = 'unfinishedrestore';
 const MIGRATIONS_DIR = fileURLToPath(new URL('../migrations', import.meta.url));
 const LOCK_MS = 15_000;
 
@@ -37,6 +38,9 @@ async function holdingLock(db, work) {
   return finished;
 }
 
+export const appliedMigrations = () =>
+  mongoose.connection.db.collection(CHANGELOG).distinct('fileName');
+
 /** Refuses a database, or a backup, that has had migrations which this version does not know. */
 export async function refuseNewerFormat(appliedNames, migrationsDir = MIGRATIONS_DIR) {
   const known = await readdir(migrationsDir);
@@ -51,13 +55,16 @@ export async function refuseNewerFormat(appliedNames, migrationsDir = MIGRATIONS
 /** Runs each pending migration once, however many processes start together. */
 export async function migrate(migrationsDir = MIGRATIONS_DIR) {
   const { db } = mongoose.connection;
+  if (await db.listCollections({ name: UNFINISHED_RESTORE }).hasNext()) {
+    throw new SetupError('A restore into this database has not finished. Run the restore again.');
+  }
   migrateMongo.config.set({
     migrationsDir,
     changelogCollectionName: CHANGELOG,
     moduleSystem: 'esm',
   });
   return holdingLock(db, async () => {
-    await refuseNewerFormat(await db.collection(CHANGELOG).distinct('fileName'), migrationsDir);
+    await refuseNewerFormat(await appliedMigrations(), migrationsDir);
     return migrateMongo.up(db, mongoose.connection.getClient());
   });
 }

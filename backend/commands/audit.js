@@ -1,0 +1,13 @@
+import { migrate } from '../database/migrate.js';
+import { audit } from '../services/audit/audit.js';
+import { withDatabase } from './withDatabase.js';
+
+export default async function reportAudit(config) {
+  const problems = await withDatabase(config, async () => {
+    await migrate();
+    return audit();
+  });
+  for (const problem of problems) console.log(problem);
+  console.log(problems.length > 0 ? `Problems found: ${problems.length}` : 'The books balance.');
+  if (problems.length > 0) process.exitCode = 1;
+}

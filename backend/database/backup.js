@@ -1,0 +1,62 @@
+// A backup is gzipped lines of Extended JSON: a header, then for each collection a line that names
+// it and its indexes, followed by a line for each document.
+import { open, rm } from 'node:fs/promises';
+import { pipeline } from 'node:stream/promises';
+import { createGzip } from 'node:zlib';
+import mongoose from 'mongoose';
+import { SetupError } from '../config/SetupError.js';
+import { appliedMigrations, MIGRATION_LOCK } from './migrate.js';
+
+export const BACKUP_FORMAT = 'tamtrade-backup-1';
+const LONGEST_BACKUP_SECONDS = 3600;
+
+// Not relaxed and not promoted, so that every number comes back as the type that it was.
+const line = (value) => `${mongoose.mongo.BSON.EJSON.stringify(value, { relaxed: false })}\n`;
+
+async function* linesOf(db, session, onDocument) {
+  yield line({ format: BACKUP_FORMAT, migrations: await appliedMigrations() });
+  const collections = await db.listCollections({ type: 'collection' }).toArray();
+  for (const { name, options } of collections.sort((a, b) => a.name.localeCompare(b.name))) {
+    if (name === MIGRATION_LOCK || name.startsWith('system.')) continue;
+    const collection = db.collection(name);
+    const indexes = (await collection.indexes()).filter((index) => index.name !== '_id_');
+    yield line({ collection: name, options, indexes });
+    for await (const document of collection.find({}, { session, promoteValues: false })) {
+      onDocument();
+      yield line({ document });
+    }
+  }
+}
+
+/** Writes every collection as of one instant, while trading goes on. Resolves with the count. */
+export async function writeBackup(file) {
+  const output = await open(file, 'wx', 0o600).catch((cause) => {
+    throw new SetupError(`Cannot create ${file} (${cause.code}). Name a new file.`, { cause });
+  });
+  let count = 0;
+  const { connection } = mongoose;
+  try {
+    await connection.getClient().withSession({ snapshot: true }, (session) => {
+      const lines = linesOf(connection.db, session, () => (count += 1));
+      return pipeline(lines, createGzip(), output.createWriteStream({ flush: true }));
+    });
+  } catch (error) {
+    await rm(file);
+    throw error;
+  }
+  return count;
+}
+
+/** The local mongod forgets old snapshots within seconds, for speed. A backup needs its own kept. */
+export async function keepingSnapshots(work) {
+  const keepFor = (seconds) =>
+    mongoose.connection.db
+      .admin()
+      .command({ setParameter: 1, minSnapshotHistoryWindowInSeconds: seconds });
+  const { was } = await keepFor(LONGEST_BACKUP_SECONDS);
+  try {
+    return await work();
+  } finally {
+    await keepFor(was);
+  }
+}
