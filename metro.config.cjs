@@ -11,4 +11,13 @@ config.resolver.blockList = [
   ...NOT_THE_APP.map((folder) => new RegExp(`^${escaped(folder)}`)),
 ];
 
+// The web build swaps in the few icons that the app uses: see scripts/iconSubset.js.
+const { ICON_SUBSET } = process.env;
+const ICON_FILE = /\/MaterialCommunityIcons\.(json|ttf)$/;
+config.resolver.resolveRequest = (context, name, platform) => {
+  const swapped = ICON_SUBSET && ICON_FILE.test(name);
+  const wanted = swapped ? path.join(ICON_SUBSET, path.basename(name)) : name;
+  return context.resolveRequest(context, wanted, platform);
+};
+
 module.exports = config;

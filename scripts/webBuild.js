@@ -10,6 +10,7 @@ import {
 } from 'node:fs';
 import path from 'node:path';
 import { SetupError } from '../backend/config/SetupError.js';
+import { writeIconSubset } from './iconSubset.js';
 import { ROOT, runExpo } from './run.js';
 
 const SOURCES = [
@@ -25,13 +26,16 @@ function filesIn(source) {
   return readdirSync(source).flatMap((name) => filesIn(path.join(source, name)));
 }
 
+const sourceFiles = () =>
+  SOURCES.flatMap((source) => filesIn(path.join(ROOT, source)))
+    .filter((file) => !file.endsWith('.test.js'))
+    .sort();
+
 /** By content, since a checkout or a copy gives every file a new time. */
 function hashSources() {
   const hash = createHash('sha256');
-  for (const file of SOURCES.flatMap((source) => filesIn(path.join(ROOT, source))).sort()) {
-    if (!file.endsWith('.test.js'))
-      hash.update(path.relative(ROOT, file)).update(readFileSync(file));
-  }
+  for (const file of sourceFiles())
+    hash.update(path.relative(ROOT, file)).update(readFileSync(file));
   return hash.digest('hex');
 }
 
@@ -48,7 +52,12 @@ export async function buildWebIfStale(webDir) {
   // Expo exports only inside the project. Building aside also keeps the last build until this one is whole.
   const staging = path.join(ROOT, `dist-${process.pid}`);
   try {
-    await runExpo('The web build', ['export', '--platform', 'web', '--output-dir', staging]);
+    const env = {
+      ICON_SUBSET: await writeIconSubset(sourceFiles().filter((file) => file.endsWith('.js'))),
+    };
+    await runExpo('The web build', ['export', '--platform', 'web', '--output-dir', staging], {
+      env,
+    });
     rmSync(webDir, { recursive: true, force: true });
     cpSync(staging, webDir, { recursive: true });
     writeFileSync(stamp, sources);

@@ -2,4 +2,6 @@
 
 export function setPageLanguage() {}
 
+export function resetPageAddress() {}
+
 export async function keepForOffline() {}

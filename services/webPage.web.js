@@ -5,6 +5,11 @@ export function setPageLanguage(language) {
   document.documentElement.lang = language;
 }
 
+/** So that the next user starts at Home, and not on the last one's screen. */
+export function resetPageAddress() {
+  window.history.replaceState(null, '', '/');
+}
+
 /** Saves the files that this page has loaded, in place of an older version's. */
 export async function keepForOffline() {
   // Browsers offer service workers only over HTTPS and on localhost.

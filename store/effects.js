@@ -2,6 +2,7 @@ import { createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
 import { send } from '../services/client';
 import { offlineCache } from '../services/offlineCache';
 import { tokenStore } from '../services/tokenStore';
+import { resetPageAddress } from '../services/webPage';
 import { api } from './api';
 import { connectionLost, connectionRestored } from './connection';
 import { forgetPreferences } from './preferences';
@@ -35,7 +36,8 @@ function adoptProfile(_action, { dispatch, getState }) {
   if (!getState().connection.offline) offlineCache.write('/profile', profile);
 }
 
-async function forgetUser(_action, { dispatch }) {
+async function forgetUser({ payload }, { dispatch }) {
+  if (!payload?.expired) resetPageAddress();
   await Promise.all([tokenStore.clear(), offlineCache.clear(), dispatch(forgetPreferences())]);
   dispatch(api.util.resetApiState());
 }
