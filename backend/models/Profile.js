@@ -12,6 +12,8 @@ const schema = new mongoose.Schema(
     role: { type: String, enum: ['user', 'admin'], default: 'user' },
     suspended: { type: Boolean, default: false },
     simulated: { type: Boolean, default: false },
+    // Written, never read: see requireAnotherAdmin.
+    reliedOn: Number,
     createdAt: { type: Date, required: true },
   },
   { versionKey: false },

@@ -1,11 +1,15 @@
 import accounts from './accounts.js';
+import admin from './admin.js';
 import alerts from './alerts.js';
 import follows from './follows.js';
 import health from './health.js';
+import lifecycle from './lifecycle.js';
 import market from './market.js';
+import masters from './masters.js';
 import orders from './orders.js';
 import scriptedMarket from './scriptedMarket.js';
 import strategies from './strategies.js';
+import tournaments from './tournaments.js';
 
 /** The route table. Validation, access checks and openapi.json are all made from it. */
 export default [
@@ -14,7 +18,11 @@ export default [
   ...follows,
   ...health,
   ...market,
+  ...masters,
   ...orders,
   ...scriptedMarket,
   ...strategies,
+  ...admin,
+  ...lifecycle,
+  ...tournaments,
 ];

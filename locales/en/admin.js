@@ -61,8 +61,8 @@ export default {
 
     simulatedMasters: 'Simulated Masters',
     noSimulatedMasters: 'This server has no simulated Masters',
-    trading: 'Trading',
-    retiredOn: 'Retired {{date}}',
+    trading: 'Trading · Followers: {{followers}}',
+    retired: 'Retired',
     retire: {
       title: 'Retire {{name}}?',
       message:

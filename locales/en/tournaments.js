@@ -6,7 +6,6 @@ export default {
     tournamentFrozen: 'A tournament that has ended cannot be changed',
     tournamentLocked: 'The metric and the start are locked once a tournament is active',
     tournamentName: 'Enter a name of 1 to 60 characters',
-    tournamentTime: 'Enter a date and time, such as 2027-01-11T10:00:00+07:00',
     tournamentEndRequired: 'A custom period needs an end',
     tournamentEndBeforeStart: 'The end must come after the start',
     tournamentEndPassed: 'The end must be in the future',
@@ -14,6 +13,7 @@ export default {
     tournamentTooLong: 'A tournament can last {{days}} days at most',
   },
   notices: {
+    weeklyPrize: 'You finished #{{rank}} in the Weekly Cup and won {{points}} points',
     tournamentPrize: 'You finished #{{rank}} in {{name}} and won {{points}} points',
   },
   tournaments: {

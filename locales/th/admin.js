@@ -58,8 +58,8 @@ export default {
 
     simulatedMasters: 'มาสเตอร์จำลอง',
     noSimulatedMasters: 'เซิร์ฟเวอร์นี้ไม่มีมาสเตอร์จำลอง',
-    trading: 'กำลังเทรด',
-    retiredOn: 'ปลดเมื่อ {{date}}',
+    trading: 'กำลังเทรด · ผู้ติดตาม {{followers}}',
+    retired: 'ปลดแล้ว',
     retire: {
       title: 'ปลด {{name}}?',
       message: 'มาสเตอร์นี้จะหยุดเทรดและออกจากการจัดอันดับถาวร ผู้ติดตามจะได้รับแจ้งและยังถือหุ้นเดิมไว้',

@@ -6,7 +6,6 @@ export default {
     tournamentFrozen: 'แก้ไขการแข่งขันที่จบแล้วไม่ได้',
     tournamentLocked: 'เปลี่ยนเกณฑ์และเวลาเริ่มไม่ได้หลังเริ่มแข่งแล้ว',
     tournamentName: 'กรุณาตั้งชื่อ 1–60 ตัวอักษร',
-    tournamentTime: 'กรุณาระบุวันและเวลา เช่น 2027-01-11T10:00:00+07:00',
     tournamentEndRequired: 'ช่วงเวลาแบบกำหนดเองต้องระบุเวลาสิ้นสุด',
     tournamentEndBeforeStart: 'เวลาสิ้นสุดต้องอยู่หลังเวลาเริ่ม',
     tournamentEndPassed: 'เวลาสิ้นสุดต้องเป็นเวลาในอนาคต',
@@ -14,6 +13,7 @@ export default {
     tournamentTooLong: 'การแข่งขันยาวได้ไม่เกิน {{days}} วัน',
   },
   notices: {
+    weeklyPrize: 'คุณได้อันดับ {{rank}} ในการแข่งขันประจำสัปดาห์ รับ {{points}} คะแนน',
     tournamentPrize: 'คุณได้อันดับ {{rank}} ใน {{name}} รับ {{points}} คะแนน',
   },
   tournaments: {

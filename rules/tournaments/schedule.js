@@ -5,7 +5,8 @@ import { checkWindow, completeWindow } from './periods.js';
 export const MAX_NAME_LENGTH = 60;
 
 const statusAt = (startAt, now) => (startAt <= now ? 'active' : 'upcoming');
-const hasEnded = (tournament, now) => tournament.status === 'finished' || tournament.endAt <= now;
+const hasEnded = ({ status, stage, endAt }, now) =>
+  status === 'finished' || stage === 'closing' || endAt <= now;
 
 export function planTournament(draft, now) {
   const window = completeWindow(draft, now);

@@ -5,7 +5,7 @@ export const tournamentName = (tournament, translate) =>
   tournament.name ?? translate('tournaments.weeklyName');
 
 /** `entry` is the reader's own, if they joined. `prizes` are the points for ranks 1 to 3 today. */
-export const tournamentView = (tournament, { entry, prizes, translate }) => ({
+export const tournamentView = (tournament, { entry, prizes, now, translate }) => ({
   id: tournament._id,
   name: tournamentName(tournament, translate),
   metric: tournament.metric,
@@ -15,6 +15,7 @@ export const tournamentView = (tournament, { entry, prizes, translate }) => ({
   status: tournament.status,
   entrants: tournament.entrants,
   prizes: tournament.prizes ?? prizes,
+  asOf: now,
   joined: Boolean(entry),
   me: entry ? entryView(entry) : null,
 });

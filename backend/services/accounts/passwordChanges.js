@@ -40,12 +40,13 @@ export async function changePassword(ctx, id, { currentPassword, newPassword }) 
 }
 
 /** A code that sets a new password once, within the hour. It replaces any earlier code. */
-export async function issueResetCode(accountId) {
+export async function issueResetCode(accountId, session) {
   const code = [randomLetters(), randomLetters(), randomLetters()].join('-');
   const expiresAt = new Date(Date.now() + CODE_MS);
   const { matchedCount } = await Account.updateOne(
     { _id: accountId },
     { resetCodeHash: hashCode(code), resetCodeExpiresAt: expiresAt },
+    { session },
   );
   if (matchedCount === 0) throw new Refusal('notFound', { status: 404 });
   return { code, expiresAt };

@@ -1,6 +1,7 @@
 import { checkPortfolios } from './portfolioChecks.js';
+import { checkPrizes } from './prizeChecks.js';
 
-const CHECKS = [checkPortfolios];
+const CHECKS = [checkPortfolios, checkPrizes];
 
 /** Everything that is wrong with the books, in words. An empty list means that they balance. */
 export async function audit() {

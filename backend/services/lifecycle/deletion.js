@@ -1,0 +1,55 @@
+import { CopyTotals } from '../../models/CopyTotals.js';
+import { Order } from '../../models/Order.js';
+import { PointEntry } from '../../models/PointEntry.js';
+import { Portfolio } from '../../models/Portfolio.js';
+import { Profile } from '../../models/Profile.js';
+import { Trade } from '../../models/Trade.js';
+import { removeAccount } from '../accounts/accounts.js';
+import { anonymiseActions } from '../admin/actionLog.js';
+import { stopFollowsBy, stopFollowsOn } from '../copying/stopFollows.js';
+import { deleteWatchlist } from '../market/watchlist.js';
+import { deleteNavHistory } from '../nav/history.js';
+import { removeStrategiesOf } from '../strategies/strategies.js';
+import { anonymiseEntries } from '../tournaments/entries.js';
+import { activeTournamentsOf, rankSmallTournaments } from '../tournaments/standings.js';
+import { requireAnotherAdmin } from './lastAdmin.js';
+
+/** Years of trading would not fit in one transaction. Nothing reads or adds to it any more. */
+export const eraseHistory = (id) =>
+  Promise.all([
+    Order.collection.deleteMany({ portfolioId: id }),
+    Trade.collection.deleteMany({ portfolioId: id }),
+    PointEntry.collection.deleteMany({ profileId: id }),
+    deleteNavHistory(id),
+  ]);
+
+async function closePortfolio(unit, id) {
+  const { session } = unit;
+  await unit.loadUnfilled(id);
+  unit.cancelAll(id, 'accountDeleted');
+  await removeStrategiesOf(unit, id);
+  await stopFollowsBy(unit, id, { remove: true });
+  stopFollowsOn(unit, id, 'deleted');
+  await anonymiseEntries(id, session);
+  await anonymiseActions(id, session);
+  await deleteWatchlist(id, session);
+  await CopyTotals.collection.deleteOne({ _id: id }, { session });
+  await Portfolio.collection.deleteOne({ _id: id }, { session });
+  unit.publish('portfolios', { ids: [id] });
+  // The request erases it too. This covers a crash in between.
+  unit.owe('eraseHistory', `erase:${id}`, { id });
+}
+
+/** An account that never made its profile has no portfolio, and loses only its sign-in. */
+export async function deleteAccount(ctx, id) {
+  const tournamentIds = await ctx.ledger.change(id, async (unit) => {
+    const { session } = unit;
+    await requireAnotherAdmin(await Profile.collection.findOne({ _id: id }, { session }), session);
+    if (unit.portfolio(id)) await closePortfolio(unit, id);
+    await removeAccount(id, session);
+    unit.publish('users', { ids: [id] });
+    return activeTournamentsOf(unit.portfolio(id));
+  });
+  await eraseHistory(id);
+  await rankSmallTournaments(ctx, tournamentIds);
+}

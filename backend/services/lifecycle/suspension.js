@@ -1,0 +1,49 @@
+import { Refusal } from '../../../rules/refusal.js';
+import { adminUserView } from '../../../rules/views/admin.js';
+import { Account } from '../../models/Account.js';
+import { Profile } from '../../models/Profile.js';
+import { recordAction } from '../admin/actionLog.js';
+import { stopFollowsBy, stopFollowsOn } from '../copying/stopFollows.js';
+import { disableStrategiesOf } from '../strategies/strategies.js';
+import { activeTournamentsOf, rankSmallTournaments } from '../tournaments/standings.js';
+import { requireAnotherAdmin } from './lastAdmin.js';
+
+async function stopActivity(unit, id) {
+  await unit.loadUnfilled(id);
+  unit.cancelAll(id, 'suspended');
+  await disableStrategiesOf(unit, id);
+  await stopFollowsBy(unit, id);
+  stopFollowsOn(unit, id, 'suspended');
+}
+
+/** Suspends or restores a user. Asking for the state they are already in changes nothing. */
+export async function setSuspension(ctx, admin, id, suspended) {
+  const { profile, tournamentIds } = await ctx.ledger.change(id, async (unit) => {
+    const { session } = unit;
+    const before = await Profile.collection.findOne({ _id: id }, { session });
+    if (!before) throw new Refusal('userNotFound', { status: 404 });
+    if (before.suspended === suspended) return { profile: before, tournamentIds: [] };
+
+    if (suspended) {
+      await requireAnotherAdmin(before, session);
+      await stopActivity(unit, id);
+    }
+    unit.touch(id).suspended = suspended;
+    await Profile.collection.updateOne({ _id: id }, { $set: { suspended } }, { session });
+    await recordAction(
+      ctx,
+      admin,
+      suspended ? 'userSuspended' : 'userRestored',
+      { userId: id },
+      session,
+    );
+    unit.notify(id, suspended ? 'accountSuspended' : 'accountRestored');
+    for (const topic of ['users', 'portfolios']) unit.publish(topic, { ids: [id] });
+    return {
+      profile: { ...before, suspended },
+      tournamentIds: activeTournamentsOf(unit.portfolio(id)),
+    };
+  });
+  await rankSmallTournaments(ctx, tournamentIds);
+  return adminUserView(profile, (await Account.findById(id, 'username').lean())?.username);
+}

@@ -1,0 +1,93 @@
+import { navOf } from '../../../rules/desk/portfolio.js';
+import { rankEntrants } from '../../../rules/tournaments/ranking.js';
+import { scoreOf } from '../../../rules/tournaments/scoring.js';
+import { Entry } from '../../models/Entry.js';
+import { Portfolio } from '../../models/Portfolio.js';
+import { Tournament } from '../../models/Tournament.js';
+import { tallyOf } from './tallies.js';
+
+const BATCH_SIZE = 1000;
+// Up to this size, a request that changes the order puts it right before it answers.
+const SMALL_TOURNAMENT = 200;
+const RUNNING = { status: 'active', stage: { $exists: false } };
+const SCORED_FIELDS = {
+  cash: 1,
+  'positions.symbol': 1,
+  'positions.qty': 1,
+  suspended: 1,
+  tallies: 1,
+};
+
+function* batchesOf(items) {
+  for (let start = 0; start < items.length; start += BATCH_SIZE) {
+    yield items.slice(start, start + BATCH_SIZE);
+  }
+}
+
+async function scoreBatch(tournament, entries, prices) {
+  const ids = entries.map((entry) => entry.profileId).filter(Boolean);
+  const found = await Portfolio.collection
+    .find({ _id: { $in: ids } }, { projection: SCORED_FIELDS })
+    .toArray();
+  const portfolios = new Map(found.map((portfolio) => [portfolio._id, portfolio]));
+
+  return entries.map((entry) => {
+    const portfolio = portfolios.get(entry.profileId);
+    const tally = tallyOf(portfolio, tournament._id);
+    return {
+      entry,
+      joinOrder: entry.joinOrder,
+      // A deleted account keeps the score that it left with.
+      score: tally ? scoreOf(tournament, tally, navOf(portfolio, prices)) : entry.score,
+      qualifies: tally?.fills > 0 && !portfolio.suspended,
+    };
+  });
+}
+
+/**
+ * Scores and ranks every entrant at the current prices, and stores the rows that changed. Nothing
+ * is stored once the tournament has left the stage it was read in, so a slow run cannot undo
+ * final results.
+ */
+export async function rankTournament({ market, transaction }, tournament) {
+  const { _id: tournamentId, stage = RUNNING.stage } = tournament;
+  const prices = market.prices();
+  const scored = [];
+  for (const entries of batchesOf(await Entry.collection.find({ tournamentId }).toArray())) {
+    scored.push(...(await scoreBatch(tournament, entries, prices)));
+  }
+  const updates = rankEntrants(scored)
+    .filter(({ entry, score, place }) => score !== entry.score || place !== entry.place)
+    .map(({ entry, score, rank, place }) => ({
+      updateOne: { filter: { _id: entry._id }, update: { $set: { score, rank, place } } },
+    }));
+
+  for (const batch of batchesOf(updates)) {
+    await transaction(async (session) => {
+      const { matchedCount } = await Tournament.collection.updateOne(
+        { _id: tournamentId, status: 'active', stage },
+        { $inc: { rankings: 1 } },
+        { session },
+      );
+      if (matchedCount > 0) await Entry.collection.bulkWrite(batch, { session, ordered: false });
+    });
+  }
+}
+
+async function rankRunning(ranker, filter) {
+  for (const tournament of await Tournament.collection.find({ ...RUNNING, ...filter }).toArray()) {
+    await rankTournament(ranker, tournament);
+  }
+}
+
+export const rankAllTournaments = (engine) => rankRunning(engine, {});
+
+/** For a join, a suspension or a deletion. A large tournament waits for the engine's next round. */
+export const rankSmallTournaments = ({ market, bus }, ids) =>
+  rankRunning(
+    { market, transaction: bus.transaction },
+    { _id: { $in: ids }, entrants: { $lte: SMALL_TOURNAMENT } },
+  );
+
+export const activeTournamentsOf = (portfolio) =>
+  (portfolio?.tallies ?? []).map((tally) => tally.tournamentId);

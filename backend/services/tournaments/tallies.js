@@ -1,0 +1,52 @@
+// Tallies live on the portfolio, which a fill writes anyway, so competing adds no write to a fill.
+// One exists only from its tournament's start to its end, and so sees just the window's fills.
+
+import { navOf } from '../../../rules/desk/portfolio.js';
+import { openTally, tallyReset, tallyTrade } from '../../../rules/tournaments/scoring.js';
+import { Trade } from '../../models/Trade.js';
+
+export const tallyOf = (portfolio, tournamentId) =>
+  portfolio?.tallies?.find((tally) => tally.tournamentId === tournamentId);
+
+/** Starts counting at these prices, unless the portfolio is gone or is being counted already. */
+export function startTally(unit, profileId, tournamentId, { prices, earlierTrades = [] }) {
+  const portfolio = unit.portfolio(profileId);
+  if (!portfolio || tallyOf(portfolio, tournamentId)) return;
+  const tally = earlierTrades.reduce(tallyTrade, openTally(navOf(portfolio, prices)));
+  unit.touch(profileId).tallies = [...(portfolio.tallies ?? []), { ...tally, tournamentId }];
+}
+
+export function endTally(unit, profileId, tournamentId) {
+  const portfolio = unit.portfolio(profileId);
+  const ended = tallyOf(portfolio, tournamentId);
+  if (ended) unit.touch(profileId).tallies = portfolio.tallies.filter((tally) => tally !== ended);
+}
+
+/** Reads back from the newest trade, so that a long history before `since` costs nothing. */
+export async function tradesSince(portfolioId, since, session) {
+  const trades = [];
+  const projection = { symbol: 1, side: 1, realizedPnl: 1, at: 1 };
+  const newestFirst = Trade.collection.find(
+    { portfolioId },
+    { session, projection, sort: { seq: -1 } },
+  );
+  for await (const trade of newestFirst) {
+    if (trade.at < since) break;
+    trades.push(trade);
+  }
+  return trades;
+}
+
+/** Runs in every ledger change. The fill or reset has already marked its portfolio as changed. */
+export function keepTallies(unit) {
+  function update(portfolioId, change) {
+    const portfolio = unit.portfolio(portfolioId);
+    portfolio.tallies &&= portfolio.tallies.map((tally) => change(tally, portfolio));
+  }
+  for (const trade of unit.journal.trades) {
+    update(trade.portfolioId, (tally) => tallyTrade(tally, trade));
+  }
+  for (const { portfolioId, navBefore } of unit.journal.resets) {
+    update(portfolioId, (tally, { startCash }) => tallyReset(tally, navBefore, startCash));
+  }
+}
