@@ -1,0 +1,27 @@
+import { api, paged } from './api';
+
+export const {
+  useGetTournamentsInfiniteQuery,
+  useGetTournamentQuery,
+  useGetLeaderboardInfiniteQuery,
+  useJoinTournamentMutation,
+} = api.injectEndpoints({
+  endpoints: (build) => ({
+    getTournaments: build.infiniteQuery(
+      paged((status) => ({ url: '/tournaments', params: { status } }), {
+        providesTags: ['Tournaments'],
+      }),
+    ),
+    getTournament: build.query({
+      query: (id) => ({ url: `/tournaments/${id}`, params: { limit: 1 } }),
+      providesTags: ['Tournaments'],
+    }),
+    getLeaderboard: build.infiniteQuery(
+      paged((id) => ({ url: `/tournaments/${id}/leaderboard` }), { providesTags: ['Tournaments'] }),
+    ),
+    joinTournament: build.mutation({
+      query: (id) => ({ url: `/tournaments/${id}/join`, method: 'post' }),
+      invalidatesTags: ['Tournaments'],
+    }),
+  }),
+});
