@@ -22,7 +22,8 @@ export async function takeLease(sessionIds) {
   if (!before) return null;
 
   // A killed or frozen engine's open transactions would keep their locks for a minute.
-  const theirs = before.sessions.filter(({ id }) => !sessionIds.some((ours) => ours.id.equals(id)));
+  const ours = sessionIds.map(({ id }) => id.toString('base64'));
+  const theirs = before.sessions.filter(({ id }) => !ours.includes(id.toString('base64')));
   if (theirs.length > 0) await mongoose.connection.db.admin().command({ killSessions: theirs });
 
   const term = before.term + 1;
@@ -43,4 +44,7 @@ export async function renewLease(term) {
 }
 
 export const releaseLease = (term) =>
-  Lease.collection.updateOne({ ...ENGINE, term }, { $set: { expiresAt: new Date(0) } });
+  Lease.collection.updateOne(
+    { ...ENGINE, term },
+    { $set: { expiresAt: new Date(0), sessions: [] } },
+  );

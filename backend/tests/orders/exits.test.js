@@ -1,0 +1,90 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { assertHas, limit, useMarket, when, whenPrice } from './support.js';
+
+const market = useMarket();
+const PAIR = { takeProfit: 44, stopLoss: 38 };
+
+for (const [first, second] of [
+  [44, 38],
+  [38, 44],
+]) {
+  test(`case 15: of two separate sells, ${first} fills and ${second} is rejected`, async () => {
+    const ann = await market.trader({ holding: 1000 });
+    const sells = {
+      38: await ann.place('sell', 1000, whenPrice('lte', 38)),
+      44: await ann.place('sell', 1000, whenPrice('gte', 44)),
+    };
+    await market.quote(first);
+    await market.quote(second);
+    assertHas(await ann.read(sells[first]), { status: 'filled', fillPrice: first });
+    assertHas(await ann.read(sells[second]), {
+      status: 'rejected',
+      reasonCode: 'insufficientShares',
+    });
+    assertHas(await ann.portfolio(), { positions: [] });
+  });
+
+  test(`a pair sells at ${first}, and then not again at ${second}`, async () => {
+    const ann = await market.trader({ holding: 1000 });
+    const pair = await ann.place('sell', 400, when(PAIR));
+    await market.quote(first);
+    await market.quote(second);
+    assertHas(await ann.read(pair), { status: 'filled', fillPrice: first });
+    assertHas((await ann.portfolio()).positions[0], { qty: 600 });
+  });
+}
+
+test('a pair attached to a buy is armed by its fill, for 30 days, from the next quote', async () => {
+  const ann = await market.trader();
+  const buy = await ann.place('buy', 500, { ...limit(39), ...PAIR });
+  await market.quote(45);
+  assert.equal((await ann.get('/orders')).body.items.length, 1);
+
+  await market.quote(37);
+  const [exit] = (await ann.get('/orders?status=waiting')).body.items;
+  assertHas(exit, { ...PAIR, side: 'sell', qty: 500, parentId: buy.id, validUntil: '2027-02-10' });
+  await market.quote(37.5);
+  assertHas(await ann.read(exit), { status: 'filled', fillPrice: 37.5 });
+});
+
+test('a trailing stop follows the high, through an edit, a roll and a restart', async () => {
+  const ann = await market.trader({ holding: 1000 });
+  const stop = await ann.place('sell', 1000, when({ trailPct: 20, validUntil: '2027-01-20' }));
+  assertHas(stop, { highWater: 40, trailStop: 32 });
+  await market.quote(50);
+  await market.quote(46);
+  await ann.patch(`/orders/${stop.id}`, { trailPct: 10 });
+  await market.nextDay();
+  await market.api.restart();
+  await market.quote(45.01);
+  assertHas(await ann.read(stop), { status: 'waiting', highWater: 50, trailStop: 45 });
+  await market.quote(45);
+  assertHas(await ann.read(stop), { status: 'filled', fillPrice: 45 });
+});
+
+test('an exit sells what is left, and cancels the open sells in its way', async () => {
+  const ann = await market.trader({ holding: 1000 });
+  const exit = await ann.place('sell', 1000, when(PAIR));
+  await ann.place('sell', 300);
+  const inTheWay = await ann.place('sell', 500, limit(50));
+  await market.quote(40);
+  await market.quote(37);
+  assertHas(await ann.read(exit), { status: 'filled', qty: 700, requestedQty: 1000 });
+  assertHas(await ann.read(inTheWay), { status: 'cancelled', reasonCode: 'exitSold' });
+  assertHas(await ann.portfolio(), { positions: [] });
+});
+
+test('an exit ends with its position, and leaves a later one alone', async () => {
+  const ann = await market.trader({ holding: 1000 });
+  const exit = await ann.place('sell', 1000, when({ trailPct: 5 }));
+  await ann.place('sell', 1000);
+  await ann.place('buy', 200);
+  await market.quote(40);
+  await market.quote(30);
+  assertHas(await ann.read(exit), { status: 'cancelled', reasonCode: 'positionClosed' });
+  assertHas((await ann.portfolio()).positions[0], { qty: 200 });
+  assert.deepEqual(await ann.notices(), [
+    'Sell 1,000 PTT was cancelled: The position it protected is closed',
+  ]);
+});

@@ -1,0 +1,55 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { Lease, Order, Portfolio, Task, Trade } from '../../models/index.js';
+import { audit } from '../../services/audit/audit.js';
+import { bookEntryOf } from '../../services/engine/bookEntry.js';
+import { settlementTasks } from '../../services/engine/settlement.js';
+import { Deposed } from '../../services/ledger/lanes.js';
+import { assertHas, limit, useMarket } from './support.js';
+
+const market = useMarket();
+
+test('an order triggered before a crash keeps that tick’s price, and fills once', async () => {
+  const ann = await market.trader();
+  const order = await ann.place('buy', 100, limit(39));
+  const { ref } = bookEntryOf(await Order.findById(order.id).lean());
+  const tick = {
+    at: market.api.ctx.market.now(),
+    quotes: [{ symbol: 'PTT', last: 38.5, volume: 0 }],
+  };
+  // What a crash leaves behind: the tick's task, here twice over, and no settlement.
+  await Task.insertMany([1, 2].map((tickSeq) => ({ ...settlementTasks([ref], tick)[0], tickSeq })));
+
+  await market.api.restart();
+  await market.quote(37);
+  assertHas(await ann.read(order), { status: 'filled', fillPrice: 38.5 });
+  assert.equal((await ann.get('/trades')).body.items.length, 1);
+});
+
+test('an engine whose term is over cannot commit', async () => {
+  const ann = await market.trader();
+  const { term } = await Lease.findById('engine');
+  await market.api.restart();
+  const stale = market.api.ctx.ledger.fencedBy(term);
+  await assert.rejects(
+    stale.change(ann.id, (unit) => unit.awardPoints(ann.id, 'streak', 5)),
+    Deposed,
+  );
+  assertHas((await ann.get('/points')).body, { balance: 0 });
+});
+
+test('the audit catches a planted error in cash, holds, shares, points or a trade', async () => {
+  const ann = await market.trader({ holding: 200 });
+  const errors = [
+    [Portfolio, { _id: ann.id }, 'cash', /cash is/],
+    [Portfolio, { _id: ann.id }, 'heldCash', /held cash is 1, should be 0/],
+    [Portfolio, { _id: ann.id }, 'positions.0.qty', /PTT shares is 201, should be 200/],
+    [Portfolio, { _id: ann.id }, 'points', /points is 2, should be 1/],
+    [Trade, { portfolioId: ann.id }, 'price', /one trade of a filled order/],
+  ];
+  for (const [Model, filter, field, complaint] of errors) {
+    await Model.collection.updateOne(filter, { $inc: { [field]: 1 } });
+    assert.match((await audit()).join('\n'), complaint);
+    await Model.collection.updateOne(filter, { $inc: { [field]: -1 } });
+  }
+});
