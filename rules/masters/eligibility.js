@@ -18,9 +18,16 @@ const isEligible = (portfolio, now) =>
 export const isMaster = (portfolio, now) =>
   Boolean(portfolio.optedIn) && isEligible(portfolio, now);
 
+/** When the last of the three conditions was met, or null for someone who is no Master. */
+export function masterSince(portfolio, now) {
+  if (!isMaster(portfolio, now)) return null;
+  return new Date(Math.max(portfolio.optedInAt, portfolio.qualifiedAt, seasonedAt(portfolio)));
+}
+
 /** How far a portfolio is on the way to Master. */
 export const masterProgress = ({ portfolio, now }) => ({
   isMaster: isMaster(portfolio, now),
+  masterSince: masterSince(portfolio, now),
   optedIn: Boolean(portfolio.optedIn),
   eligible: isEligible(portfolio, now),
   days: recordDays(portfolio, now),

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY } from '../calendar.js';
-import { isMaster, masterProgress } from './eligibility.js';
+import { isMaster, masterProgress, masterSince } from './eligibility.js';
 
 const resetAt = new Date('2027-01-11T03:00:00Z');
 const after = (milliseconds) => new Date(+resetAt + milliseconds);
@@ -27,6 +27,7 @@ test('progress counts whole days and closing trades', () => {
   const early = portfolio({ stats: { closingTrades: 7 } });
   assert.deepEqual(masterProgress({ portfolio: early, now: after(12.9 * DAY) }), {
     isMaster: false,
+    masterSince: null,
     optedIn: true,
     eligible: false,
     days: 12,
@@ -34,4 +35,12 @@ test('progress counts whole days and closing trades', () => {
     closingTrades: 7,
     requiredClosingTrades: 20,
   });
+});
+
+test('someone is a Master since the last condition was met', () => {
+  const since = (optedInOn, qualifiedOn) => {
+    const times = { optedInAt: after(optedInOn * DAY), qualifiedAt: after(qualifiedOn * DAY) };
+    return (masterSince(portfolio(times), after(90 * DAY)) - resetAt) / DAY;
+  };
+  assert.deepEqual([since(1, 2), since(40, 2), since(40, 50)], [30, 40, 50]);
 });

@@ -1,0 +1,49 @@
+import { navOf } from '../../../rules/desk/portfolio.js';
+import { closeDateBefore, lastDays, navSeries } from '../../../rules/masters/record.js';
+import { Refusal } from '../../../rules/refusal.js';
+import { navPointView } from '../../../rules/views/masters.js';
+import { NavSnapshot } from '../../models/NavSnapshot.js';
+import { Portfolio } from '../../models/Portfolio.js';
+
+// A range that begins on a holiday starts from the close before it.
+const LONGEST_CLOSURE_DAYS = 10;
+
+/** Snapshots after this date are all that the last `days` need. */
+export const historyStart = (now, days) => closeDateBefore(now, days + LONGEST_CLOSURE_DAYS);
+
+/** These portfolios' snapshots after a date, each portfolio's oldest first, of every epoch. */
+export const snapshotsAfter = (portfolioIds, date) =>
+  NavSnapshot.collection
+    .find({ portfolioId: { $in: portfolioIds }, date: { $gt: date } }, { batchSize: 100_000 })
+    .project({ _id: 0 })
+    .sort({ portfolioId: 1, date: 1 })
+    .toArray();
+
+/** The NAV at the last roll, or the starting cash if this epoch has seen none. */
+export async function previousNav({ _id, epoch, startCash }) {
+  const last = await NavSnapshot.collection.findOne({ portfolioId: _id }, { sort: { date: -1 } });
+  return last?.epoch === epoch ? last.nav : startCash;
+}
+
+/** This epoch's NAV over the last `days`, ending with the NAV now under the day being traded. */
+export async function readNavSeries({ market }, portfolio, days) {
+  const now = market.now();
+  const today = { date: market.calendar.tradingDate(now), nav: navOf(portfolio, market.prices()) };
+  const stored = await snapshotsAfter([portfolio._id], historyStart(now, days));
+  const closes = stored.filter(({ epoch, date }) => epoch === portfolio.epoch && date < today.date);
+  return [...lastDays(navSeries(portfolio, closes), now, days), today];
+}
+
+export async function requirePortfolio(id) {
+  const portfolio = await Portfolio.collection.findOne({ _id: id });
+  if (!portfolio) throw new Refusal('portfolioGone', { status: 401 });
+  return portfolio;
+}
+
+export async function readNavHistory(ctx, ownerId, days) {
+  const series = await readNavSeries(ctx, await requirePortfolio(ownerId), days);
+  return { items: series.map(navPointView) };
+}
+
+export const deleteNavHistory = (portfolioId, session) =>
+  NavSnapshot.collection.deleteMany({ portfolioId }, { session });

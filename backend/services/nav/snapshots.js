@@ -1,0 +1,41 @@
+import { navOf } from '../../../rules/desk/portfolio.js';
+import { newId } from '../../models/ids.js';
+import { NavSnapshot } from '../../models/NavSnapshot.js';
+import { Portfolio } from '../../models/Portfolio.js';
+
+const BATCH_SIZE = 2000;
+const VALUED_BY = { cash: 1, epoch: 1, resetAt: 1, 'positions.symbol': 1, 'positions.qty': 1 };
+
+export const snapshotOf = (portfolio, { date, nav }) => ({
+  _id: newId(),
+  portfolioId: portfolio._id,
+  epoch: portfolio.epoch,
+  date,
+  nav,
+});
+
+/** Returns the last id of a full batch, after which there may be more. */
+async function snapshotBatch(session, afterId, { at, date, prices }) {
+  const options = { session, batchSize: BATCH_SIZE + 1 };
+  const portfolios = await Portfolio.collection
+    .find({ _id: { $gt: afterId } }, { ...options, projection: VALUED_BY })
+    .sort({ _id: 1 })
+    .limit(BATCH_SIZE)
+    .toArray();
+  const ids = portfolios.map(({ _id }) => _id);
+  const filter = { portfolioId: { $in: ids }, date };
+  const done = new Set(await NavSnapshot.collection.distinct('portfolioId', filter, { session }));
+
+  const snapshots = portfolios
+    .filter(({ _id, resetAt }) => resetAt < at && !done.has(_id))
+    .map((portfolio) => snapshotOf(portfolio, { date, nav: navOf(portfolio, prices) }));
+  if (snapshots.length > 0) await NavSnapshot.collection.insertMany(snapshots, { session });
+  return ids.length === BATCH_SIZE ? ids.at(-1) : null;
+}
+
+/** Stores every portfolio's closing NAV. Run again after a crash, it adds only what is missing. */
+export async function snapshotNavs(engine, day) {
+  for (let afterId = ''; afterId !== null;) {
+    afterId = await engine.transaction((session) => snapshotBatch(session, afterId, day));
+  }
+}

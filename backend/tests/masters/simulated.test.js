@@ -1,0 +1,102 @@
+import assert from 'node:assert/strict';
+import { after, before, test } from 'node:test';
+import { DAY, HOUR, MINUTE } from '../../../rules/calendar.js';
+import { Trade } from '../../models/Trade.js';
+import { audit } from '../../services/audit/audit.js';
+import { bodyOf, startTestBackend } from '../support/index.js';
+import { follow, rowOf } from './trading.js';
+
+let api, bots;
+const ranking = async () => bodyOf(await api.admin.get('/masters')).items;
+const wait = (ms) => api.step({ at: new Date(+api.ctx.market.now() + ms) });
+const named = (name) => bots.find(({ displayName }) => displayName === name);
+const buysSince = ({ id }, at) =>
+  Trade.countDocuments({ portfolioId: id, side: 'buy', at: { $gt: at } });
+
+before(async () => {
+  api = await startTestBackend();
+  await api.newUser({ displayName: 'energy bot' });
+  await api.restart({ env: { DEMO_MASTERS: 'on' } });
+  bots = await ranking();
+});
+after(() => api.stop());
+
+test('twelve are ranked from the first answer, with records that pass the audit', async () => {
+  assert.equal(bots.length, 12);
+  assert.ok(bots.every(({ simulated, returnDays }) => simulated && returnDays === 90));
+  assert.ok(bots.some(({ returnPct }) => returnPct < 0));
+  for (const { id } of bots) {
+    const { recordSince, style, trades } = bodyOf(await api.admin.get(`/masters/${id}`));
+    assert.ok(api.ctx.market.now() - new Date(recordSince) >= 120 * DAY);
+    assert.ok(style && trades.length === 20);
+  }
+  assert.deepEqual(await audit(), []);
+});
+
+test('a name that a user already has is numbered', () => assert.ok(named('Energy Bot 2')));
+
+test('a restart creates none of them again', async () => {
+  await api.restart();
+  assert.deepEqual(await ranking(), bots);
+});
+
+test('a new Follower gets a filled copy within two minutes, once in ten minutes', async () => {
+  const bot = named('All-In Bot');
+  const [first, second, third] = [await api.newUser(), await api.newUser(), await api.newUser()];
+  const runAMinute = async () => {
+    for (let step = 0; step < 6; step += 1) await wait(10_000);
+  };
+
+  await follow(first, bot, { allocationPct: 5, perTradeCapThb: 5000 });
+  await runAMinute();
+  const { items } = bodyOf(await first.get('/orders?status=filled'));
+  assert.deepEqual(
+    items.map(({ source, side }) => [source, side]),
+    [['copy', 'buy']],
+  );
+
+  const since = api.ctx.market.now();
+  await follow(second, bot);
+  await runAMinute();
+  assert.equal(await buysSince(bot, since), 0);
+
+  await wait(8 * MINUTE);
+  await follow(third, bot);
+  await runAMinute();
+  assert.equal(await buysSince(bot, since), 1);
+});
+
+test('they keep trading, a few times a day', async () => {
+  const since = api.ctx.market.now();
+  for (let turn = 0; turn < 9; turn += 1) {
+    await wait(8 * HOUR);
+    await api.step();
+  }
+  const perBotAndDay = (await Trade.countDocuments({ at: { $gt: since } })) / 12 / 3;
+  assert.ok(perBotAndDay > 0.5 && perBotAndDay < 6, `${perBotAndDay}`);
+  assert.deepEqual(await audit(), []);
+});
+
+test('an admin retires one for good, and its Followers are stopped', async () => {
+  const bot = named('Day Trader Bot');
+  const path = `/admin/simulated-masters/${bot.id}`;
+  const user = await api.newUser();
+  await follow(user, bot);
+  assert.equal((await user.delete(path)).status, 403);
+  assert.equal((await api.admin.delete(`/admin/simulated-masters/${user.id}`)).status, 404);
+
+  bodyOf(await api.admin.delete(path));
+  assert.equal(await rowOf(api, bot), undefined);
+  await api.restart();
+  const since = api.ctx.market.now();
+  for (const ms of [DAY, 1000, 8 * HOUR, 1000]) await wait(ms);
+
+  assert.equal((await ranking()).length, 11);
+  assert.equal(await Trade.countDocuments({ portfolioId: bot.id, at: { $gt: since } }), 0);
+  assert.equal(bodyOf(await user.get('/follows')).items[0].active, false);
+  const listed = bodyOf(await api.admin.get('/admin/simulated-masters')).items;
+  assert.deepEqual(
+    listed.filter(({ retired }) => retired).map(({ id }) => id),
+    [bot.id],
+  );
+});

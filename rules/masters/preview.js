@@ -1,0 +1,60 @@
+import { sizeCopy } from '../copying/planCopy.js';
+import { navOf, openPortfolio } from '../desk/portfolio.js';
+import { Refusal } from '../refusal.js';
+import { createReplayDesk } from './replayDesk.js';
+
+/**
+ * What auto-copying a Master would have done, through the real sizing and the real desk. Each copy
+ * fills at the Master's own price, since the quote after it is not kept.
+ *
+ *   settings  {allocationPct, perTradeCap}
+ *   trades    the Master's, oldest first
+ *   days      [{at, prices}]: each day's close since the first trade or earlier, and then now
+ */
+export function previewCopying({ settings, startCash, startAt, trades, days, calendar }) {
+  const follow = { _id: 'follow', ...settings };
+  const copy = { followId: follow._id, masterId: 'master' };
+  const portfolio = openPortfolio('follower', startAt, startCash);
+  const prices = {};
+  let lastId = 0;
+  const desk = createReplayDesk({
+    portfolio,
+    prices,
+    calendar,
+    newId: () => String((lastId += 1)),
+  });
+  let tooSmall = 0;
+
+  function copyTrade(fill) {
+    const { symbol, side, price, at } = fill;
+    desk.now = at;
+    prices[symbol] = price;
+    const { qty, note } = sizeCopy({ follow, portfolio, fill });
+    if (note === 'tooSmall') tooSmall += 1;
+    if (!qty) return;
+    try {
+      const draft = { type: 'market', source: 'copy', symbol, side, qty, copy };
+      desk.fillAll([desk.place(portfolio._id, draft)]);
+    } catch (error) {
+      // Such as a sale worth less than its fee with no cash left: a real follow skips it too.
+      if (!(error instanceof Refusal)) throw error;
+    }
+  }
+
+  let next = 0;
+  const navs = days.map((day) => {
+    // A trade at 16:30 sharp belongs to the day that begins then.
+    const isInDay = (trade) => day === days.at(-1) || trade.at < day.at;
+    for (; next < trades.length && isInDay(trades[next]); next += 1) copyTrade(trades[next]);
+    return navOf(portfolio, day.prices);
+  });
+
+  const copies = desk.journal.trades;
+  return {
+    navs: [startCash, ...navs],
+    fees: copies.reduce((sum, { fee }) => sum + fee, 0),
+    trades: trades.length,
+    copied: copies.length,
+    tooSmall,
+  };
+}

@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { SORTS } from '../masters/ranking.js';
+import { RISK_LEVELS } from '../statistics/risk.js';
+import { baht, page } from './fields.js';
+
+export const HISTORY_DAYS = { '1W': 7, '1M': 30, '1Y': 365 };
+
+const sort = z.enum(SORTS).default('return');
+
+export const rankingQuery = page.extend({
+  sort,
+  q: z.string().max(100).optional().meta({ description: 'Part of a display name' }),
+  risk: z.enum(RISK_LEVELS).optional().meta({ description: 'Scores 1–3, 4–6 or 7–10' }),
+});
+
+export const standingQuery = z.object({ sort });
+
+export const previewQuery = z.object({
+  allocationPct: z.coerce.number().int().min(1).max(100),
+  perTradeCapThb: z.coerce.number().pipe(baht),
+});
+
+export const historyQuery = z.object({ range: z.enum(Object.keys(HISTORY_DAYS)).default('1M') });
