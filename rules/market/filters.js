@@ -5,15 +5,21 @@ import { TICKERS, tickerOf } from '../tickers.js';
 
 export const MAX_SEARCH_LENGTH = 100;
 
-// Case, spaces, dots and invisible characters make no difference: "cp all" finds CPALL.
+// Case, dots and invisible characters make no difference to a search.
 const searchForm = (text) =>
   text
     .normalize('NFKC')
     .toUpperCase()
-    .replace(/[\s.\u200B-\u200D]/g, '');
+    .replace(/[.\u200B-\u200D]/g, '')
+    .replace(/\s+/g, ' ')
+    .trim();
 
+// Thai is typed with spaces or without. English keeps them, or KBANK would find BANGKOK BANK.
 const searchForms = new Map(
-  TICKERS.map(({ symbol, nameEn, nameTh }) => [symbol, [symbol, nameEn, nameTh].map(searchForm)]),
+  TICKERS.map(({ symbol, nameEn, nameTh }) => [
+    symbol,
+    [symbol, nameEn, nameTh, nameTh.replace(/ /g, '')].map(searchForm),
+  ]),
 );
 
 const SIDES = {

@@ -6,14 +6,14 @@ import { TICKERS } from '../../../rules/tickers.js';
 const halfLife = (steps) => 0.5 ** (1 / steps);
 
 export const GAP_VARIANCE = 0.24;
-export const ANCHOR_PULL = 1 - halfLife(900);
+export const ANCHOR_PULL = 1 - halfLife(1200);
 /** Every share's expected return a day. It offsets the drag of volatility on a typical share. */
-export const DAILY_RETURN = 0.0002;
+export const DAILY_RETURN = 0.00018;
 
 // Processes that move once a day.
 export const MARKET_STRESS = { persistence: 0.96, spread: 0.22 };
 export const OWN_STRESS = { persistence: 0.96, spread: 0.26 };
-export const TREND = { persistence: halfLife(60), spread: 0.03 };
+export const TREND = { persistence: halfLife(60), spread: 0.035 };
 export const INTEREST = { persistence: 0.8, spread: 0.3 };
 
 /** A typical day's volume: a steady part, and a part for each daily sigma of range. */
