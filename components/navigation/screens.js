@@ -3,7 +3,7 @@
 // prettier-ignore
 export const TABS = [
   { name: 'Market', path: 'market', icon: 'chart-line', load: () => import('../../screens/MarketScreen') },
-  { name: 'Masters', path: 'masters', icon: 'crown', load: () => import('../../screens/HomeScreen') },
+  { name: 'Masters', path: 'masters', icon: 'crown', load: () => import('../../screens/MastersScreen') },
   { name: 'Home', path: '', icon: 'home', load: () => import('../../screens/HomeScreen') },
   { name: 'Tournaments', path: 'tournaments', icon: 'trophy', load: () => import('../../screens/TournamentsScreen') },
   { name: 'Profile', path: 'profile', icon: 'account-circle', load: () => import('../../screens/ProfileScreen') },
@@ -12,6 +12,7 @@ export const TABS = [
 // `admin: true` keeps a screen from everyone else.
 // prettier-ignore
 export const PUSHED = [
+  { name: 'MasterProfile', path: 'masters/:id', load: () => import('../../screens/MasterProfileScreen') },
   { name: 'TickerDetail', path: 'ticker/:symbol', load: () => import('../../screens/TickerDetailScreen') },
   { name: 'OrderTicket', path: 'ticket/:symbol', load: () => import('../../screens/OrderTicketScreen') },
   { name: 'Orders', path: 'orders', load: () => import('../../screens/OrdersScreen') },

@@ -71,10 +71,22 @@ test('they keep trading, a few times a day', async () => {
   for (let turn = 0; turn < 9; turn += 1) {
     await wait(8 * HOUR);
     await api.step();
+    await ranking();
   }
   const perBotAndDay = (await Trade.countDocuments({ at: { $gt: since } })) / 12 / 3;
   assert.ok(perBotAndDay > 0.5 && perBotAndDay < 6, `${perBotAndDay}`);
   assert.deepEqual(await audit(), []);
+});
+
+test('the ranking kept day by day covers 90 days, and equals one read afresh', async () => {
+  const kept = await ranking();
+  const { navHistory, nav } = bodyOf(await api.admin.get(`/masters/${kept[0].id}`));
+  // Today's value, 90 closes, and before them the close that the window starts from.
+  const start = navHistory.at(-92).nav;
+  assert.equal(kept[0].returnPct, Math.round((nav / start - 1) * 10_000) / 100);
+
+  await api.restart();
+  assert.deepEqual(await ranking(), kept);
 });
 
 test('an admin retires one for good, and its Followers are stopped', async () => {
