@@ -2,9 +2,9 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { calendarFor } from '../rules/calendar';
 import { toSatang } from '../rules/money';
-import { fieldsOf, formOf } from '../rules/ticket/form';
+import { draftOf, draftOfLink, fieldsOf, formOf } from '../rules/ticket/form';
 import { meansFromApi, quoteFromApi, reviewTicket } from '../rules/ticket/review';
-import { stepField } from '../rules/ticket/shortcuts';
+import { openForm, stepField } from '../rules/ticket/shortcuts';
 
 // "1" and "1," are only on the way to "1,000", so a new problem waits for a pause in typing.
 const TYPING_PAUSE_MS = 450;
@@ -22,24 +22,26 @@ function useSettled(value) {
 }
 
 /** The ticket's form, reviewed against the live quote and portfolio at every change. */
-export default function useTicket({ initial, quote, portfolio, edited }) {
+export default function useTicket({ link, quote, portfolio, edited }) {
   const { t } = useTranslation();
-  const [form, setForm] = useState(() => formOf(initial));
   const [tried, setTried] = useState(false);
   const [refusal, setRefusal] = useState(null);
 
   const setting = {
     quote: quoteFromApi(quote),
-    means: meansFromApi(portfolio, form.symbol, edited),
+    means: meansFromApi(portfolio, quote.symbol, edited),
     calendar: calendarFor(quote.market.hours),
     now: new Date(quote.market.now),
     highWater: toSatang(Math.max(edited?.highWater ?? 0, quote.last)),
   };
+  const [form, setForm] = useState(() =>
+    edited ? formOf(draftOf(edited)) : openForm(draftOfLink(link), setting),
+  );
   const review = reviewTicket(form, setting);
   const settledFields = useSettled(Object.keys(review.problems).join()).split(',');
 
   function change(changes) {
-    setForm((current) => ({ ...current, ...changes }));
+    setForm((current) => ({ ...current, ...changes, ...(changes.qty && { qtyIsChosen: true }) }));
     setRefusal(null);
     setTried(false);
   }

@@ -20,7 +20,6 @@ import useSendTicket from '../hooks/useSendTicket';
 import useTicket from '../hooks/useTicket';
 import useToast from '../hooks/useToast';
 import { isUnfilled } from '../rules/orders/conditions';
-import { draftOf, draftOfLink } from '../rules/ticket/form';
 import { QUOTE_POLL_MS, useGetQuoteQuery } from '../store/marketApi';
 import { ORDER_POLL_MS, useGetOrderQuery } from '../store/ordersApi';
 import { useGetPortfolioQuery } from '../store/portfolioApi';
@@ -39,8 +38,7 @@ function Ticket({ title, params, quote, portfolio, edited, navigation, onRefresh
   const format = useFormat();
   const toast = useToast();
   const { alertId, editId } = params;
-  const initial = edited ? draftOf(edited) : draftOfLink({ ...params, symbol: quote.symbol });
-  const ticket = useTicket({ initial, quote, portfolio, edited });
+  const ticket = useTicket({ link: { ...params, symbol: quote.symbol }, quote, portfolio, edited });
   const { side, type } = ticket.form;
 
   const { send, busy } = useSendTicket(ticket, {

@@ -19,7 +19,6 @@ const PRESET_ICONS = {
   breakout: 'rocket-launch-outline',
   stopLoss: 'shield-outline',
   takeProfit: 'flag-checkered',
-  trailing: 'stairs-up',
 };
 
 function Choice({ ticket, name, values = CHOICES[name], onChange }) {

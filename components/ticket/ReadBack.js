@@ -25,7 +25,7 @@ function Note({ icon, tone, text }) {
 export default function ReadBack({ ticket, quote }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { draft, isComplete, expiresAt, warnings } = ticket.review;
+  const { draft, isComplete, expiresAt, price, warnings } = ticket.review;
   const terms = { ...termsOf(draft), highWater: toBaht(ticket.setting.highWater) };
 
   return (
@@ -37,6 +37,13 @@ export default function ReadBack({ ticket, quote }) {
       {warnings.map((name) => (
         <Note key={name} icon="alert-outline" tone="gold" text={t(`ticket.warnings.${name}`)} />
       ))}
+      {isComplete && draft.type === 'conditional' && (
+        <Note
+          icon="calculator-variant-outline"
+          tone="muted"
+          text={t('ticket.estimatedAt', { price: format.baht(toBaht(price)) })}
+        />
+      )}
       {expiresAt && (draft.type !== 'market' || !quote.market.open) && (
         <Note
           icon="clock-outline"

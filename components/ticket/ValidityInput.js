@@ -7,6 +7,7 @@ import Chip from '../ui/Chip';
 import Row from '../ui/Row';
 import SectionTitle from '../ui/SectionTitle';
 import Sheet from '../ui/Sheet';
+import DayGrid from './DayGrid';
 
 export default function ValidityInput({ ticket }) {
   const { t } = useTranslation();
@@ -17,15 +18,12 @@ export default function ValidityInput({ ticket }) {
   const dates = validDates(calendar, now);
   const latest = dates[dates.length - 1];
   const isPicked = validUntil !== null && validUntil !== latest;
-  const dayOf = (date) => format.day(calendar.endOfDate(date));
 
-  const chipFor = (date) => ({
-    selected: validUntil === date,
-    onPress() {
-      ticket.change({ validUntil: date });
-      setPicking(false);
-    },
-  });
+  function choose(date) {
+    ticket.change({ validUntil: date });
+    setPicking(false);
+  }
+  const chipFor = (date) => ({ selected: validUntil === date, onPress: () => choose(date) });
 
   return (
     <>
@@ -35,18 +33,14 @@ export default function ValidityInput({ ticket }) {
         <Chip label={t('ticket.days', { days: MAX_VALIDITY_DAYS })} {...chipFor(latest)} />
         <Chip
           icon="calendar-outline"
-          label={isPicked ? dayOf(validUntil) : t('ticket.pickDay')}
+          label={isPicked ? format.day(validUntil) : t('ticket.pickDay')}
           selected={isPicked}
           onPress={() => setPicking(true)}
         />
       </Row>
       <Banner tone="down" text={ticket.errorOf('validUntil')} />
       <Sheet visible={picking} onClose={() => setPicking(false)} title={t('ticket.lastDay')}>
-        <Row wrap>
-          {dates.map((date) => (
-            <Chip key={date} label={dayOf(date)} {...chipFor(date)} />
-          ))}
-        </Row>
+        <DayGrid dates={dates} value={validUntil ?? dates[0]} onChange={choose} />
       </Sheet>
     </>
   );

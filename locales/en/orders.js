@@ -126,7 +126,7 @@ export default {
     editTitle: 'Edit order',
     side: 'Buy or sell',
     typeHelp: {
-      market: 'Trades straight away, at the next price.',
+      market: 'Trades at the next price, which may differ a little.',
       limit: 'Trades only at your price or better.',
       conditional: 'Waits for your price or volume, then trades at market.',
     },
@@ -144,8 +144,8 @@ export default {
       kind: 'Kind of condition',
     },
     choices: {
-      lte: 'Price ≤',
-      gte: 'Price ≥',
+      lte: 'At or below (≤)',
+      gte: 'At or above (≥)',
       and: 'Both (AND)',
       or: 'Either (OR)',
       conditions: 'Condition',
@@ -163,7 +163,6 @@ export default {
       breakout: 'Breakout on volume',
       stopLoss: 'Stop-loss',
       takeProfit: 'Take-profit',
-      trailing: 'Trailing stop',
     },
     volumeExample: 'Not set, e.g. 1.2M',
     volumeNow: 'So far today: {{volume}} shares',
@@ -175,6 +174,8 @@ export default {
     dayOrder: 'Day order',
     days: '{{days}} days',
     pickDay: 'Pick a day',
+    weekdays: 'Sun Mon Tue Wed Thu Fri Sat',
+    estimatedAt: 'The total is estimated at {{price}} a share',
     lastDay: 'Until 16:30 on',
     validityHelp:
       'An unfilled order expires at 16:30 Bangkok time on its last day. Day volume starts again from 0 each day.',

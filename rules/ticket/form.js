@@ -63,6 +63,7 @@ export function formOf(draft) {
   return {
     ...Object.fromEntries(typed),
     qty: printField('qty', draft.qty ?? BOARD_LOT),
+    qtyIsChosen: draft.qty != null,
     symbol: draft.symbol,
     side,
     type: draft.type ?? 'market',

@@ -5,13 +5,14 @@ import { mulDivFloor } from '../money.js';
 import { TRAIL_PCT } from '../orders/validation.js';
 import { latestValidDate } from '../orders/validity.js';
 import { stepPrice, tickSizeAt } from '../tickTable.js';
-import { printField, readField } from './form.js';
+import { formOf, printField, readField } from './form.js';
 
 export const SIZE_SHORTCUTS = [25, 50, 100];
 
 // A buy without a limit fills at a price not yet known, and is rejected if that no longer fits.
 const UPTICK_PER_THOUSAND = 5;
 const TRAIL_STEP = 0.5;
+const USUAL_TRAIL_PCT = 5;
 const BREAKOUT_VOLUME_FLOOR = 100_000;
 
 const withUptick = (price) =>
@@ -61,11 +62,17 @@ function surgeVolume(volume) {
 const stopLossAt = (price) => ({ stopLoss: priceAway(price, -5) });
 const takeProfitAt = (price) => ({ takeProfit: priceAway(price, 10) });
 
-/** Exits are meant to stay, so choosing one preselects the longest validity. */
-export const chooseKind = (form, kind, { calendar, now }) =>
-  kind === form.kind
-    ? {}
-    : { kind, validUntil: kind === 'conditions' ? null : latestValidDate(calendar, now) };
+/** An exit is there to protect, so it starts with the whole position and the longest validity. */
+export function chooseKind(form, kind, { calendar, now, means }) {
+  if (kind === form.kind) return {};
+  if (kind === 'conditions') return { kind, validUntil: null };
+  return {
+    kind,
+    trailPct: form.trailPct || printField('trailPct', USUAL_TRAIL_PCT),
+    ...(!form.qtyIsChosen && means.owned > 0 && { qty: printField('qty', means.owned) }),
+    ...(form.kind === 'conditions' && { validUntil: latestValidDate(calendar, now) }),
+  };
+}
 
 /** Only a sell can be an exit, and its levels would mean the opposite on the other side. */
 export const chooseSide = (form, side) =>
@@ -73,8 +80,18 @@ export const chooseSide = (form, side) =>
 
 export const chooseType = (form, type, { last }) => ({
   type,
-  limitPrice: form.limitPrice || printField('limitPrice', last),
+  limitPrice: form.limitPrice || (type === 'limit' ? printField('limitPrice', last) : ''),
 });
+
+/** The form of a new order, as if its type and kind had been chosen by hand. */
+export function openForm(draft, setting) {
+  const form = formOf(draft);
+  return {
+    ...form,
+    ...chooseType(form, form.type, setting.quote),
+    ...chooseKind({ ...form, kind: 'conditions' }, form.kind, setting),
+  };
+}
 
 export const attachExits = (form, attach, price) =>
   attach && !form.stopLoss && !form.takeProfit
@@ -95,7 +112,6 @@ export const PRESETS = {
   sell: {
     stopLoss: ({ last }) => ({ kind: 'pair', ...stopLossAt(last) }),
     takeProfit: ({ last }) => ({ kind: 'pair', ...takeProfitAt(last) }),
-    trailing: () => ({ kind: 'trail', trailPct: '5' }),
   },
 };
 

@@ -11,7 +11,7 @@ import { stepPrice } from '../tickTable.js';
 import { changesOf, CHOICES, CONDITIONAL_KINDS, draftOfLink, formOf, termsOf } from './form.js';
 import { progressOf } from './progress.js';
 import { meansFromApi, reviewTicket } from './review.js';
-import { applyPreset, chooseSide, PRESETS, qtyForShare, stepField } from './shortcuts.js';
+import { applyPreset, chooseSide, openForm, PRESETS, qtyForShare, stepField } from './shortcuts.js';
 
 const SEEDED = { seed: 4, numRuns: 1000 };
 const setting = {
@@ -159,6 +159,13 @@ test('every preset gives a valid order that waits, at any price', () => {
     }),
     SEEDED,
   );
+});
+
+test('an exit starts with the whole position, unless a quantity was chosen', () => {
+  const exit = { symbol: 'PTT', side: 'sell', type: 'conditional', trailPct: 3 };
+  const { qty, trailPct, validUntil } = openForm(exit, setting);
+  assert.deepEqual([qty, trailPct, validUntil], ['1,000', '3', '2027-02-10']);
+  assert.equal(openForm({ ...exit, qty: 100 }, setting).qty, '100');
 });
 
 test('changing side drops an exit, which a buy cannot be', () => {
