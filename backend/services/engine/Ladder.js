@@ -6,6 +6,8 @@ const lowestFirst = (a, b) => a - b;
 export class Ladder {
   #levels = new Heap(lowestFirst);
   #itemsAt = new Map();
+  // The top of the heap, kept beside it: most ticks reach nothing, and need look no further.
+  #lowest = Infinity;
 
   get isEmpty() {
     return this.#itemsAt.size === 0;
@@ -18,6 +20,7 @@ export class Ladder {
     } else {
       this.#itemsAt.set(level, [item]);
       this.#levels.push(level);
+      this.#lowest = Math.min(this.#lowest, level);
     }
   }
 
@@ -30,14 +33,13 @@ export class Ladder {
     if (items.length === 0) this.#itemsAt.delete(level);
   }
 
-  /** Takes out every level up to and including `reach`, and calls `take(items, level)` for each. */
-  takeUpTo(reach, take) {
-    while (this.#levels.peek() <= reach) {
+  /** Moves the items of every level up to and including `reach` into `reached`. */
+  takeUpTo(reach, reached) {
+    while (this.#lowest <= reach) {
       const level = this.#levels.pop();
-      const items = this.#itemsAt.get(level);
-      if (!items) continue;
+      for (const item of this.#itemsAt.get(level) ?? []) reached.push(item);
       this.#itemsAt.delete(level);
-      take(items, level);
+      this.#lowest = this.#levels.peek() ?? Infinity;
     }
   }
 

@@ -1,77 +1,48 @@
-import { Ladder } from './Ladder.js';
+import { Thresholds } from './Thresholds.js';
 import { TrailingStops } from './TrailingStops.js';
 
-const refOfItem = (item) => (typeof item === 'string' ? item : item.ref);
+const countThresholds = ({ atLeast, atMost, volume }) =>
+  (atLeast != null) + (atMost != null) + (volume != null);
 
 /**
  * One symbol's unfilled orders for one day, filed by what they wait for, so that a tick costs
  * what it triggers and not what is waiting.
  *
- * - An order with one threshold is filed as its bare ref.
+ * - An order with one threshold is filed as its bare ref, which a tick never has to look at.
  * - An order with alternatives is filed under each, and the first to be reached spends it.
  * - An order that needs both waits for its volume first. Day volume only rises, so from then on
- *   it is an ordinary price order.
+ *   it has one threshold, its price.
  */
 export class SymbolBook {
-  #rising = new Ladder();
-  // Filed under the negated price, so that the highest is reached first.
-  #falling = new Ladder();
-  #volume = new Ladder();
-  #trailing;
+  #simple = new Thresholds();
+  #compound = new Thresholds();
 
   constructor(marks) {
-    this.#trailing = new TrailingStops(marks);
-  }
-
-  #placesOf({ atLeast, atMost, volume }) {
-    const places = [];
-    if (atLeast != null) places.push([this.#rising, atLeast]);
-    if (atMost != null) places.push([this.#falling, -atMost]);
-    if (volume != null) places.push([this.#volume, volume]);
-    return places;
+    this.trailing = new TrailingStops(marks);
   }
 
   add(entry, last) {
-    const { ref, atLeast, atMost } = entry;
-    if (entry.trail) {
-      this.#trailing.add(entry, last);
-    } else if (entry.needsBoth) {
-      this.#volume.add(entry.volume, { ref, next: { ref, atLeast, atMost } });
-    } else {
-      const places = this.#placesOf(entry);
-      const item = places.length === 1 ? ref : { ref, spent: false };
-      for (const [ladder, level] of places) ladder.add(level, item);
-    }
+    const { ref, atLeast, atMost, volume } = entry;
+    if (entry.trail) this.trailing.add(entry, last);
+    else if (entry.needsBoth) this.#compound.add({ volume }, { ref, price: { atLeast, atMost } });
+    else if (countThresholds(entry) > 1) this.#compound.add(entry, { ref, spent: false });
+    else this.#simple.add(entry, ref);
   }
 
   remove(entry) {
-    if (entry.trail) this.#trailing.remove(entry);
-    for (const [ladder, level] of this.#placesOf(entry)) {
-      ladder.remove(level, (item) => refOfItem(item) === entry.ref);
-    }
+    if (entry.trail) this.trailing.remove(entry);
+    this.#simple.remove(entry, (ref) => ref === entry.ref);
+    this.#compound.remove(entry, ({ ref }) => ref === entry.ref);
   }
 
   /** Moves the refs of the orders that this quote triggers into `due`. */
-  trigger({ last, volume }, due) {
-    const take = (items) => {
-      for (const item of items) {
-        if (typeof item === 'string') {
-          due.push(item);
-        } else if (item.next) {
-          this.add(item.next);
-        } else if (!item.spent) {
-          item.spent = true;
-          due.push(item.ref);
-        }
-      }
-    };
-    this.#volume.takeUpTo(volume, take);
-    this.#rising.takeUpTo(last, take);
-    this.#falling.takeUpTo(-last, take);
-    this.#trailing.trigger(last, take);
-  }
-
-  get marks() {
-    return this.#trailing.marks;
+  trigger(quote, due) {
+    for (const order of this.#compound.take(quote, [])) {
+      if (order.price) this.#simple.add(order.price, order.ref);
+      else if (!order.spent) due.push(order.ref);
+      order.spent = true;
+    }
+    this.#simple.take(quote, due);
+    this.trailing.trigger(quote.last, due);
   }
 }

@@ -27,11 +27,11 @@ export class TrailingStops {
     markGroupOf(this.#groups, markFrom)?.stops.remove(trail, (other) => other === ref);
   }
 
-  trigger(last, take) {
-    if (this.#groups.length === 0) return;
+  trigger(last, due) {
+    if (this.isEmpty) return;
     this.#raiseMarksTo(last);
     for (const { high, stops } of this.#groups) {
-      stops.takeUpTo(Math.floor(((high - last) * BASIS_POINTS) / high), take);
+      stops.takeUpTo(Math.floor(((high - last) * BASIS_POINTS) / high), due);
     }
     this.#groups = this.#groups.filter(({ stops }) => !stops.isEmpty);
   }
@@ -42,6 +42,10 @@ export class TrailingStops {
     const passed = this.#groups.splice(firstPassed);
     const stops = passed.map((group) => group.stops).reduce(Ladder.merge);
     this.#groups.push({ until: passed.at(-1).until, high: last, stops });
+  }
+
+  get isEmpty() {
+    return this.#groups.length === 0;
   }
 
   get marks() {

@@ -20,9 +20,12 @@ export function createOrderBook({ marks = {}, quoteOf }) {
     },
 
     /** The trailing stops' high-water marks, to be stored with the tick. */
-    marks: () =>
-      Object.fromEntries(
-        [...books].map(([symbol, book]) => [symbol, book.marks]).filter(([, list]) => list.length),
-      ),
+    marks() {
+      const current = {};
+      books.forEach(({ trailing }, symbol) => {
+        if (!trailing.isEmpty) current[symbol] = trailing.marks;
+      });
+      return current;
+    },
   };
 }

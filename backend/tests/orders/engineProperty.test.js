@@ -9,7 +9,9 @@ import { createDesk } from '../../../rules/desk/desk.js';
 import { toBaht } from '../../../rules/money.js';
 import { Refusal } from '../../../rules/refusal.js';
 import { newId } from '../../models/ids.js';
-import { Order, Portfolio, Trade } from '../../models/index.js';
+import { Order } from '../../models/Order.js';
+import { Portfolio } from '../../models/Portfolio.js';
+import { Trade } from '../../models/Trade.js';
 import { anyPrice, anyQty, anyTerms, anyTrail, anyVolume, scanFor } from '../support/orderScan.js';
 import { useMarket } from './support.js';
 

@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { Lease, Order, Portfolio, Task, Trade } from '../../models/index.js';
+import { Lease } from '../../models/Lease.js';
+import { Order } from '../../models/Order.js';
+import { Portfolio } from '../../models/Portfolio.js';
+import { Task } from '../../models/Task.js';
+import { Trade } from '../../models/Trade.js';
 import { audit } from '../../services/audit/audit.js';
 import { bookEntryOf } from '../../services/engine/bookEntry.js';
 import { settlementTasks } from '../../services/engine/settlement.js';
@@ -15,7 +19,7 @@ test('an order triggered before a crash keeps that tick’s price, and fills onc
   const { ref } = bookEntryOf(await Order.findById(order.id).lean());
   const tick = {
     at: market.api.ctx.market.now(),
-    quotes: [{ symbol: 'PTT', last: 38.5, volume: 0 }],
+    quotes: [{ symbol: 'PTT', last: 38_50, volume: 0 }],
   };
   // What a crash leaves behind: the tick's task, here twice over, and no settlement.
   await Task.insertMany([1, 2].map((tickSeq) => ({ ...settlementTasks([ref], tick)[0], tickSeq })));
