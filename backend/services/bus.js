@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import mongoose from 'mongoose';
+import { isDatabaseUp } from '../database/connection.js';
 import { newId } from '../models/ids.js';
 import { Signal } from '../models/Signal.js';
 
@@ -8,7 +9,7 @@ const REOPEN_AFTER_MS = 250;
 
 /** Stops the driver from retrying a transaction for minutes while the database is away. */
 function requireDatabase() {
-  if (mongoose.connection.readyState !== mongoose.STATES.connected) {
+  if (!isDatabaseUp()) {
     throw new mongoose.mongo.MongoNotConnectedError('The database is away');
   }
 }
