@@ -4,7 +4,7 @@ import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import Sheet from '../ui/Sheet';
 
-export default function ResetCodeSheet({ username, code, expiresAt, onClose }) {
+export default function ResetCodeSheet({ name, code, expiresAt, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
   return (
@@ -15,7 +15,7 @@ export default function ResetCodeSheet({ username, code, expiresAt, onClose }) {
         </AppText>
       </Card>
       <AppText tone="muted">
-        {t('admin.resetCode.issued', { username, time: format.dateTime(expiresAt) })}
+        {t('admin.resetCode.issued', { name, time: format.dateTime(expiresAt) })}
       </AppText>
     </Sheet>
   );

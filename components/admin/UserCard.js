@@ -9,7 +9,7 @@ import PersonCard from './PersonCard';
 export default function UserCard({ user, onAction }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { displayName: name, username, role, suspended, createdAt } = user;
+  const { displayName: name, role, suspended, createdAt } = user;
 
   const button = (action, variant) => (
     <Button
@@ -26,7 +26,7 @@ export default function UserCard({ user, onAction }) {
   return (
     <PersonCard
       name={name}
-      caption={`@${username} · ${format.date(createdAt)}`}
+      caption={format.date(createdAt)}
       right={
         <Stack gap={4}>
           {role === 'admin' && <Badge label={t('admin.title')} tone="accent" />}

@@ -55,8 +55,7 @@ export default {
       message:
         'Whoever has the code can set a new password, so check who is asking. Any earlier code stops working.',
       confirm: 'Issue code',
-      issued:
-        'Give this code to @{{username}}. It works once, until {{time}}, and is not shown again.',
+      issued: 'Give this code to {{name}}. It works once, until {{time}}, and is not shown again.',
     },
 
     simulatedMasters: 'Simulated Masters',

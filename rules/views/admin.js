@@ -1,6 +1,5 @@
-export const adminUserView = ({ _id, displayName, role, suspended, createdAt }, username) => ({
+export const adminUserView = ({ _id, displayName, role, suspended, createdAt }) => ({
   id: _id,
-  username: username ?? null,
   displayName,
   role,
   suspended,

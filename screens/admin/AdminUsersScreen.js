@@ -27,7 +27,7 @@ export default function AdminUsersScreen() {
   async function run() {
     const { action, user } = asked;
     if (action === 'resetCode') {
-      setResetCode({ ...(await issueResetCode(user.id).unwrap()), username: user.username });
+      setResetCode({ ...(await issueResetCode(user.id).unwrap()), name: user.displayName });
     } else {
       await setSuspension({ id: user.id, suspended: action === 'suspend' }).unwrap();
       toast(t(`admin.${action}.done`, { name: user.displayName }));

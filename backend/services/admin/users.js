@@ -30,15 +30,7 @@ async function search(text, limit) {
 
 export async function findUsers({ q, ...page }) {
   const { items, next } = await (q ? search(q, page.limit) : findPage(Profile, PEOPLE, page));
-  const accounts = await Account.find(
-    { _id: { $in: items.map(({ _id }) => _id) } },
-    'username',
-  ).lean();
-  const usernames = new Map(accounts.map(({ _id, username }) => [_id, username]));
-  return {
-    items: items.map((profile) => adminUserView(profile, usernames.get(profile._id))),
-    next,
-  };
+  return { items: items.map(adminUserView), next };
 }
 
 export const grantResetCode = (ctx, admin, userId) =>

@@ -1,6 +1,5 @@
 import { Refusal } from '../../../rules/refusal.js';
 import { adminUserView } from '../../../rules/views/admin.js';
-import { Account } from '../../models/Account.js';
 import { Profile } from '../../models/Profile.js';
 import { recordAction } from '../admin/actionLog.js';
 import { stopFollowsBy, stopFollowsOn } from '../copying/stopFollows.js';
@@ -45,5 +44,5 @@ export async function setSuspension(ctx, admin, id, suspended) {
     };
   });
   await rankSmallTournaments(ctx, tournamentIds);
-  return adminUserView(profile, (await Account.findById(id, 'username').lean())?.username);
+  return adminUserView(profile);
 }
