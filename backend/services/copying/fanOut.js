@@ -8,7 +8,7 @@ import { hearsOf, openAlert, signalOf } from '../../../rules/copying/alerts.js';
 import { Alert } from '../../models/Alert.js';
 import { Follow } from '../../models/Follow.js';
 import { newId } from '../../models/ids.js';
-import { storeTasks } from '../engine/taskRunner.js';
+import { storeTasks } from '../engine/tasks.js';
 import { batchesByLane } from '../ledger/batches.js';
 import { laneOf } from '../ledger/lanes.js';
 

@@ -1,13 +1,4 @@
-import { newId } from '../../models/ids.js';
 import { Task } from '../../models/Task.js';
-
-/** Stores [{ kind, queue, payload }] in a transaction, and wakes their queues when it commits. */
-export async function storeTasks(tasks, { tickSeq, session, publish }) {
-  if (tasks.length === 0) return;
-  const stored = tasks.map((task) => ({ _id: newId(), tickSeq, ...task }));
-  await Task.collection.insertMany(stored, { session });
-  publish('tasks', { queues: [...new Set(tasks.map((task) => task.queue))] });
-}
 
 /**
  * Works off stored tasks: each queue in order, and all queues in parallel. A queue whose handler

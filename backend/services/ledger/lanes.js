@@ -8,7 +8,7 @@ export const PORTFOLIO_LANES = [0, 1, 2, 3];
 export const LANE_NAMES = [...PORTFOLIO_LANES.map(String), 'tick', 'jobs'];
 
 /** By the id's last two digits, which are random. */
-export const laneOf = (id) => parseInt(id.slice(-2), 16) % PORTFOLIO_LANES.length || 0;
+export const laneOf = (id) => Math.abs(parseInt(id.slice(-2), 16) || 0) % PORTFOLIO_LANES.length;
 
 /** Splits items into one list for each lane that has any. */
 export function byLane(items, idOf = (id) => id) {

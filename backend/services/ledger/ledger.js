@@ -1,4 +1,5 @@
 import { Portfolio } from '../../models/Portfolio.js';
+import { waitBrieflyFor } from '../engine/tasks.js';
 import { laneOf } from './lanes.js';
 import { keepPointRules } from './pointRules.js';
 import { createUnit } from './unit.js';
@@ -9,21 +10,24 @@ export async function createLedger(ctx) {
   const pointRules = await keepPointRules(ctx);
   const extraWriters = [];
 
-  const changeDuring = (term) => (owners, work) => {
+  const changeDuring = (term) => async (owners, work) => {
     const ids = [...new Set([owners].flat())];
     const lane = laneOf(ids[0]);
     if (ids.some((id) => laneOf(id) !== lane)) throw new Error('One change spans several lanes');
 
-    return ctx.lanes.run(lane, term, async (session, publish) => {
+    const { result, owed } = await ctx.lanes.run(lane, term, async (session, publish) => {
       const portfolios = await Portfolio.collection
         .find({ _id: { $in: ids } }, { session, batchSize: ids.length + 1 })
         .toArray();
       const unit = createUnit(ctx, { portfolios, session, publish, pointRules: pointRules() });
-      const result = await work(unit);
+      const value = await work(unit);
       for (const write of extraWriters) await write(unit);
       await writeJournal(unit);
-      return result;
+      return { result: value, owed: unit.owed };
     });
+    // So that a request's next read finds, say, the follows on a reset Master already stopped.
+    if (!term && owed.length > 0) await waitBrieflyFor(owed);
+    return result;
   };
 
   return {

@@ -29,7 +29,7 @@ export function createUnit({ market }, { portfolios, session, publish, pointRule
     owed: [],
 
     /** Records work for the engine to finish once this transaction has committed. */
-    owe: (kind, queue, payload) => unit.owed.push({ kind, queue, payload }),
+    owe: (kind, queue, payload) => unit.owed.push({ _id: newId(), kind, queue, payload }),
 
     /** Puts these portfolios' unfilled orders on the desk, all of them or those in `symbols`. */
     loadUnfilled: (owners, symbols) =>
