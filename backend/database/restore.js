@@ -1,5 +1,4 @@
 import { createReadStream } from 'node:fs';
-import { createInterface } from 'node:readline';
 import { compose } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import mongoose from 'mongoose';
@@ -11,8 +10,13 @@ const { EJSON } = mongoose.mongo.BSON;
 const BATCH = 1000;
 
 async function* entriesOf(file) {
-  const input = compose(createReadStream(file), createGunzip());
-  for await (const line of createInterface({ input })) yield EJSON.parse(line, { relaxed: false });
+  // Not readline, which lets the error of a file that is cut short escape its iterator.
+  let unfinished = '';
+  for await (const text of compose(createReadStream(file), createGunzip()).setEncoding('utf8')) {
+    const lines = (unfinished + text).split('\n');
+    unfinished = lines.pop();
+    for (const line of lines) yield EJSON.parse(line, { relaxed: false });
+  }
 }
 
 /** Reads the whole file before anything is written. Resolves with its count of documents. */

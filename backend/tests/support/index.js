@@ -59,10 +59,11 @@ export async function startTestBackend({ env, child = false } = {}) {
     /** One step of the scripted market. Throws if it is refused. */
     step: async (body = {}) => bodyOf(await api.admin.post('/admin/market/step', body)),
 
-    /** Stops the backend and starts it again on the same port and data, with `env` changed. */
-    async restart({ env: changes } = {}) {
+    /** Stops the backend and starts it again on the same port and data, with these changes. */
+    async restart(changes = {}) {
       await backend.stop();
-      Object.assign(api.env, changes);
+      Object.assign(api.env, changes.env);
+      child = changes.child ?? child;
       await start();
     },
 

@@ -9,7 +9,7 @@ import { bodyOf } from './client.js';
 export const PASSWORD = 'practice-makes-perfect';
 
 // Hashed once and cheaply: a real sign-up would spend most of each test in bcrypt.
-const passwordHash = bcrypt.hashSync(PASSWORD, 4);
+export const passwordHash = bcrypt.hashSync(PASSWORD, 4);
 let created = 0;
 
 /** A signed-in user with a profile, as an API client. `startCash` is in baht. */
