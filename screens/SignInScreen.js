@@ -69,6 +69,6 @@ export default function SignInScreen() {
 }
 
 const styles = StyleSheet.create({
-  language: { alignSelf: 'flex-end', minWidth: 140 },
+  language: { alignSelf: 'flex-end', width: 180 },
   pitch: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -1,11 +1,12 @@
 import { Platform } from 'react-native';
 import { fonts } from './theme';
 
-const THAI = /[\u0E00-\u0E7F]/;
+// Every Thai character but the baht sign, which English text uses too.
+const THAI = /[\u0E00-\u0E3E\u0E40-\u0E7F]/;
 
-// A phone falls back to its own font for a missing glyph, such as ≥. A browser must be told.
+// A phone falls back to its own font for a missing glyph, such as ≥ or ฿. A browser must be told.
 const withFallback = Platform.select({
-  web: (face) => `${face}, ${fonts.bold}, sans-serif`,
+  web: (face) => `${face}, ${fonts.bold}, ${fonts.thaiBold}, sans-serif`,
   default: (face) => face,
 });
 

@@ -12,6 +12,7 @@ import Loading from '../ui/Loading';
 import ToastHost from '../ui/ToastHost';
 import ScreenBoundary from './ScreenBoundary';
 import SignedInApp from './SignedInApp';
+import usePreloadedScreens from './usePreloadedScreens';
 
 function stageOf({ session }) {
   if (!session.ready) return Loading;
@@ -24,6 +25,7 @@ export default function Root() {
   const Stage = useSelector(stageOf);
   const [fontsLoaded, fontFailure] = useFonts(fontFiles);
   const canDraw = fontsLoaded || Boolean(fontFailure);
+  usePreloadedScreens(canDraw && Stage !== Loading);
 
   useEffect(() => {
     dispatch(restoreSession());

@@ -1,7 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { lazy } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import useFeedNotifications from '../../hooks/useFeedNotifications';
@@ -10,17 +9,14 @@ import useForeground from '../../hooks/useForeground';
 import { useGetProfileQuery } from '../../store/profileApi';
 import { colors } from '../../styles/theme';
 import { linking } from './linking';
+import { loadedScreens } from './loadedScreens';
 import ScreenBoundary from './ScreenBoundary';
 import { PUSHED, TABS } from './screens';
 import TabBar from './TabBar';
-import usePreloadedScreens from './usePreloadedScreens';
 
 const PROFILE_POLL_MS = 20_000;
 const Tab = createBottomTabNavigator();
 const Stack = createStackNavigator();
-const components = Object.fromEntries(
-  [...TABS, ...PUSHED].map(({ name, load }) => [name, lazy(load)]),
-);
 const theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.ground } };
 const screenLayout = ({ children }) => <ScreenBoundary>{children}</ScreenBoundary>;
 
@@ -51,7 +47,7 @@ function Tabs() {
       tabBar={(props) => <TabBar {...props} />}
     >
       {TABS.map(({ name }) => (
-        <Tab.Screen key={name} name={name} component={components[name]} />
+        <Tab.Screen key={name} name={name} component={loadedScreens[name].Component} />
       ))}
     </Tab.Navigator>
   );
@@ -61,7 +57,6 @@ function Tabs() {
 function Background() {
   useFeedPolling();
   useFeedNotifications();
-  usePreloadedScreens();
   useGetProfileQuery(undefined, { pollingInterval: useForeground() ? PROFILE_POLL_MS : 0 });
   return null;
 }
@@ -83,7 +78,7 @@ export default function SignedInApp() {
       >
         <Stack.Screen name="Tabs" component={Tabs} />
         {PUSHED.filter(({ admin }) => isAdmin || !admin).map(({ name }) => (
-          <Stack.Screen key={name} name={name} component={components[name]} />
+          <Stack.Screen key={name} name={name} component={loadedScreens[name].Component} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

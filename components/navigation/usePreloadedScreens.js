@@ -1,24 +1,28 @@
 import { useEffect } from 'react';
 import useOffline from '../../hooks/useOffline';
 import { keepForOffline } from '../../services/webPage';
-import { loadMotion } from '../ui/SlideIn';
-import { PUSHED, TABS } from './screens';
+import { motion } from '../ui/SlideIn';
+import { loadedScreens } from './loadedScreens';
 
 const AFTER_FIRST_SCREEN_MS = 1500;
+const report = (error) => console.info('Some screens will load on first use', error);
 
-async function preload() {
-  for (const load of [loadMotion, ...[...TABS, ...PUSHED].map((screen) => screen.load)])
-    await load();
+async function preloadTheRest() {
+  for (const part of [motion, ...Object.values(loadedScreens)]) await part.preload();
   await keepForOffline();
 }
 
-/** Once the first screen is up, fetches the others, so that they open at once and offline too. */
-export default function usePreloadedScreens() {
+/** Fetches Home at launch and the other screens once one is up, so that all open at once, offline too. */
+export default function usePreloadedScreens(firstScreenUp) {
   const offline = useOffline();
+
   useEffect(() => {
-    if (offline) return undefined;
-    const report = (error) => console.info('Some screens will load on first use', error);
-    const timer = setTimeout(() => preload().catch(report), AFTER_FIRST_SCREEN_MS);
+    loadedScreens.Home.preload().catch(report);
+  }, []);
+
+  useEffect(() => {
+    if (offline || !firstScreenUp) return undefined;
+    const timer = setTimeout(() => preloadTheRest().catch(report), AFTER_FIRST_SCREEN_MS);
     return () => clearTimeout(timer);
-  }, [offline]);
+  }, [offline, firstScreenUp]);
 }

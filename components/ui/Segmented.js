@@ -9,8 +9,11 @@ const CHOSEN = {
   down: { fill: colors.downFill, text: 'text' },
 };
 const UNCHOSEN = { fill: 'transparent', text: 'muted' };
+// Segments are of one width while that fits a small phone, and otherwise as wide as their words.
+const LETTERS_ACROSS = 30;
 
 export default function Segmented({ options, value, onChange, label, small, disabled, style }) {
+  const even = options.every((option) => option.label.length * options.length <= LETTERS_ACROSS);
   return (
     <View role="tablist" aria-label={label} style={[styles.track, small && styles.bare, style]}>
       {options.map((option) => {
@@ -23,7 +26,7 @@ export default function Segmented({ options, value, onChange, label, small, disa
             aria-selected={chosen}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, even && styles.even]}
           >
             <View style={[styles.segment, small && styles.small, { backgroundColor: fill }]}>
               <AppText variant="label" tone={text} align="center" numberOfLines={2}>
@@ -48,6 +51,7 @@ const styles = StyleSheet.create({
     minWidth: sizes.touch,
     padding: 3,
   },
+  even: { flexBasis: 0 },
   segment: {
     borderRadius: radius.sm,
     justifyContent: 'center',

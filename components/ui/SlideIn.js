@@ -1,14 +1,14 @@
-import { lazy, Suspense } from 'react';
+import { Suspense } from 'react';
+import onDemand from './onDemand';
 
 // Reanimated is the app's largest library, so it is fetched after the first screen is up.
-export const loadMotion = () => import('./SlideInMotion');
-const SlideInMotion = lazy(loadMotion);
+export const motion = onDemand(() => import('./SlideInMotion'));
 
 /** Springs into place from `from` points below, or above if negative. */
 export default function SlideIn(props) {
   return (
     <Suspense>
-      <SlideInMotion {...props} />
+      <motion.Component {...props} />
     </Suspense>
   );
 }

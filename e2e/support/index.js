@@ -66,6 +66,7 @@ export const goToTab = (page, name) =>
 /** Fails on anything that axe rates serious or critical. */
 export async function expectAccessible(page, screen = page.url()) {
   const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .analyze();
   const problems = violations

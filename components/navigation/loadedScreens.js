@@ -1,0 +1,7 @@
+import onDemand from '../ui/onDemand';
+import { PUSHED, TABS } from './screens';
+
+/** {Component, preload} by screen name. */
+export const loadedScreens = Object.fromEntries(
+  [...TABS, ...PUSHED].map(({ name, load }) => [name, onDemand(load)]),
+);

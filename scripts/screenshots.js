@@ -1,0 +1,38 @@
+// Takes the pictures in docs/screenshots/ from the built web app, on a throwaway backend.
+import path from 'node:path';
+import { chromium } from '@playwright/test';
+import { openAs, startApp } from '../e2e/support/app.js';
+import { launchOptions, PHONE } from '../e2e/support/chromium.js';
+import { settled } from '../e2e/support/layout.js';
+import { playScene, SCENE_ENV } from '../e2e/support/scene.js';
+import { ROOT } from './run.js';
+
+const CHARTS_DRAWN_MS = 1000;
+const PICTURES = [
+  { file: 'home', screen: 'Home' },
+  { file: 'market', screen: 'Market' },
+  { file: 'ticker', screen: 'TickerDetail' },
+  { file: 'ticket', screen: 'OrderTicket' },
+  { file: 'order', screen: 'OrderDetail' },
+  { file: 'masters', screen: 'Masters' },
+  { file: 'master', screen: 'MasterProfile' },
+  { file: 'home-th', screen: 'Home', locale: 'th' },
+  { file: 'alerts', screen: 'Alerts' },
+];
+
+const api = await startApp(SCENE_ENV);
+const browser = await chromium.launch(launchOptions());
+try {
+  const { user, paths } = await playScene(api, { days: 6, hours: 6 });
+  const page = await browser.newPage({ ...PHONE, deviceScaleFactor: 1.5 });
+  for (const { file, screen, locale = 'en' } of PICTURES) {
+    await user.patch('/profile', { locale });
+    await openAs(page, api.url, user, paths[screen]);
+    await settled(page);
+    await page.waitForTimeout(CHARTS_DRAWN_MS);
+    await page.screenshot({ path: path.join(ROOT, 'docs/screenshots', `${file}.png`) });
+  }
+} finally {
+  await browser.close();
+  await api.stop();
+}
