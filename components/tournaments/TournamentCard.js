@@ -27,14 +27,14 @@ export default function TournamentCard({ tournament, onPress }) {
             {name}
           </AppText>
           <AppText variant="caption" tone="muted">
-            {`${t(`tournaments.periods.${period}`)} · ${t('tournaments.starts')} ${format.dateTime(tournament.startAt)}`}
+            {`${t(`tournaments.metrics.${metric}`)} · ${format.date(tournament.startAt)}`}
           </AppText>
         </Stack>
         <Icon name="chevron-right" tone="muted" />
       </Row>
       <Figures
         items={[
-          { label: t('tournaments.metric'), value: t(`tournaments.metrics.${metric}`) },
+          { label: t('tournaments.period'), value: t(`tournaments.periods.${period}`) },
           { label: t('tournaments.entrants'), value: format.number(entrants) },
           {
             label: t('tournaments.firstPrize'),
