@@ -40,6 +40,6 @@ export const ruleSignal = (rule, closes) => SIGNALS[rule.type](closes, rule);
 export const confidenceOf = (chanceOfRise) => Math.max(chanceOfRise, 1 - chanceOfRise);
 
 export function modelSignal(chanceOfRise, threshold) {
-  if (confidenceOf(chanceOfRise) < threshold) return null;
-  return chanceOfRise >= 0.5 ? 'buy' : 'sell';
+  const side = chanceOfRise >= 0.5 ? 'buy' : 'sell';
+  return confidenceOf(chanceOfRise) >= threshold ? side : null;
 }

@@ -19,6 +19,8 @@ async function runBatch(unit, batch, at) {
   const runs = batch.filter(({ strategy }) => revisions.get(strategy._id) === strategy.revision);
   if (runs.length === 0) return;
 
+  // A clock that is behind the tick must not leave a strategy due again at once.
+  if (unit.now < at) unit.now = at;
   const owners = runs.map(({ strategy }) => strategy.ownerId);
   await unit.loadUnfilled(owners.filter((id) => unit.portfolio(id).unfilled > 0));
   const updates = runs.map(({ strategy, reading }) => ({
