@@ -20,7 +20,7 @@ async function closeServer(server) {
   clearTimeout(cutOff);
 }
 
-function urlOf(host, port) {
+export function urlOf(host, port) {
   if (host === '0.0.0.0' || host === '::') return `http://localhost:${port}`;
   return `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
 }

@@ -15,8 +15,8 @@ const safeHeaders = helmet({
 
 const isApi = ({ url }) => /^\/api(\/|\?|$)/i.test(url);
 
-const requireReady = (ctx) => (request, response, next) => {
-  const ready = isDatabaseUp() && ctx.market.isReady();
+const requireReady = (ctx, isStoreUp) => (request, response, next) => {
+  const ready = isStoreUp() && ctx.market.isReady();
   if (!ready && isApi(request)) throw new Refusal('unavailable', { status: 503 });
   next();
 };
@@ -25,13 +25,13 @@ function notFound() {
   throw new Refusal('notFound', { status: 404 });
 }
 
-/** The API under /api, and the web app everywhere else. */
-export function createHttpApp(ctx, routes) {
+/** The API under /api, and the web app everywhere else. The options are for the stand-in. */
+export function createHttpApp(ctx, routes, { authenticate, isStoreUp = isDatabaseUp } = {}) {
   const { corsOrigins, trustProxy, webDir } = ctx.config;
   const app = express().disable('x-powered-by').set('trust proxy', trustProxy);
   app.use(safeHeaders);
   if (corsOrigins.length > 0) app.use(cors({ origin: corsOrigins, maxAge: 600 }));
-  app.use(requireReady(ctx));
-  mountRoutes(app, ctx, withOpenApi(routes));
+  app.use(requireReady(ctx, isStoreUp));
+  mountRoutes(app, ctx, withOpenApi(routes), authenticate);
   return app.use('/api', notFound).use(webApp(webDir), notFound, answerErrors(ctx.log));
 }

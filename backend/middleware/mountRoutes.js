@@ -54,8 +54,7 @@ const answer = (ctx, route) => async (request, response) => {
 const countParameters = ({ path }) => path.split(':').length;
 
 /** Serves the route table: who is calling, how often, with what, and then the route's own work. */
-export function mountRoutes(app, ctx, routes) {
-  const authenticate = createAuthenticator(ctx);
+export function mountRoutes(app, ctx, routes, authenticate = createAuthenticator(ctx)) {
   const rateLimits = createRateLimits();
   const limiters = (names = []) =>
     ctx.config.rateLimit ? names.map((name) => rateLimits[name]) : [];

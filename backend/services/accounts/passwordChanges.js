@@ -16,6 +16,11 @@ const hashCode = (code) =>
 const randomLetters = () =>
   Array.from({ length: 4 }, () => CODE_LETTERS[randomInt(CODE_LETTERS.length)]).join('');
 
+export const newResetCode = () => ({
+  code: [randomLetters(), randomLetters(), randomLetters()].join('-'),
+  expiresAt: new Date(Date.now() + CODE_MS),
+});
+
 /** Sets the password of the account that matches, and signs out all but the calling device. */
 async function replacePassword(ctx, match, newPassword, refusal) {
   const change = {
@@ -41,8 +46,7 @@ export async function changePassword(ctx, id, { currentPassword, newPassword }) 
 
 /** A code that sets a new password once, within the hour. It replaces any earlier code. */
 export async function issueResetCode(accountId, session) {
-  const code = [randomLetters(), randomLetters(), randomLetters()].join('-');
-  const expiresAt = new Date(Date.now() + CODE_MS);
+  const { code, expiresAt } = newResetCode();
   const { matchedCount } = await Account.updateOne(
     { _id: accountId },
     { resetCodeHash: hashCode(code), resetCodeExpiresAt: expiresAt },

@@ -9,7 +9,7 @@ const DEFAULT_STEP_MS = 1000;
 const LONGEST_STEP_DAYS = 800;
 const ANSWER_WITHIN_MS = 120_000;
 
-function targetOf(at, now) {
+export function targetOf(at, now) {
   if (at == null) return new Date(+now + DEFAULT_STEP_MS);
   if (at < now) throw new Refusal('clockMovesBack', { field: 'at' });
   if (at - now > LONGEST_STEP_DAYS * DAY) {

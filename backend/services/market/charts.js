@@ -3,18 +3,25 @@ import {
   candleOf,
   CHART_RANGES,
   dayCandleOf,
+  INTRADAY,
   mergeCandles,
 } from '../../../rules/market/candles.js';
 import { INDEX_SYMBOL } from '../../../rules/market/marketIndex.js';
 import { toBaht } from '../../../rules/money.js';
 import { SYMBOLS } from '../../../rules/tickers.js';
 import { candleView } from '../../../rules/views/market.js';
-import { readCandles } from './candles.js';
+import { readCandles as readStoredCandles } from './candles.js';
 
 const SPARKLINE_POINTS = 24;
+const SHORTEST_SPARKLINE = 48; // candles
+
+const pathOf = (candles) =>
+  [...candles.slice(0, 1), ...mergeCandles(candles.slice(1), SPARKLINE_POINTS)].map(({ close }) =>
+    toBaht(close),
+  );
 
 /** Charts and sparklines. Closed candles are read once, and kept until the next one closes. */
-export function createCharts({ market }) {
+export function createCharts({ market }, readCandles = readStoredCandles) {
   const kept = new Map();
   let keptFor;
 
@@ -53,19 +60,16 @@ export function createCharts({ market }) {
     return { interval, items: open ? [...closed.slice(1 - limit), candleView(open)] : closed };
   }
 
-  /** `{SYMBOL: [price]}`: the path of today's closed candles. */
+  /** `{SYMBOL: [price]}`: the path since the previous close, or longer while the day is young. */
   const sparklines = () =>
     remembered('sparklines', async () => {
-      const from = market.calendar.dayEnd(market.now()) - DAY;
-      const today = await readCandles({
-        symbols: [...SYMBOLS, INDEX_SYMBOL],
-        interval: '5m',
-        from,
-      });
-      const paths = Object.entries(today).map(([symbol, candles]) => [
-        symbol,
-        mergeCandles(candles, SPARKLINE_POINTS).map((candle) => toBaht(candle.close)),
-      ]);
+      const { calendar } = market;
+      const now = market.now();
+      const today = calendar.openTimeBetween(new Date(calendar.dayEnd(now) - DAY), now);
+      const limit = Math.max(SHORTEST_SPARKLINE, Math.floor(today / INTRADAY['5m']) + 1);
+      const symbols = [...SYMBOLS, INDEX_SYMBOL];
+      const recent = await readCandles({ symbols, interval: '5m', limit });
+      const paths = Object.entries(recent).map(([symbol, candles]) => [symbol, pathOf(candles)]);
       return Buffer.from(JSON.stringify(Object.fromEntries(paths)));
     });
 

@@ -3,11 +3,9 @@ import { INDEX_SYMBOL } from '../../../rules/market/marketIndex.js';
 import { SYMBOLS } from '../../../rules/tickers.js';
 import { readCandles } from '../market/candles.js';
 
-const DAYS_KEPT = 380;
+export const DAILY_CANDLES = { symbols: [...SYMBOLS, INDEX_SYMBOL], interval: '1d', limit: 380 };
 
-async function load() {
-  const symbols = [...SYMBOLS, INDEX_SYMBOL];
-  const candles = await readCandles({ symbols, interval: '1d', limit: DAYS_KEPT });
+export function closesOfCandles(candles) {
   return candles[INDEX_SYMBOL].map(({ at, close: level }, day) => ({
     at,
     date: bangkokDate(at),
@@ -15,6 +13,8 @@ async function load() {
     prices: Object.fromEntries(SYMBOLS.map((symbol) => [symbol, candles[symbol][day].close])),
   }));
 }
+
+const load = async () => closesOfCandles(await readCandles(DAILY_CANDLES));
 
 /**
  * Returns an async function that gives the last year of closes, `[{at, date, level, prices}]`,

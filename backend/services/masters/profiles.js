@@ -9,7 +9,7 @@ import { Trade } from '../../models/Trade.js';
 import { readNavSeries, requirePortfolio } from '../nav/history.js';
 import { masterNotFound, requireMaster } from './membership.js';
 
-const TRADES_SHOWN = 20;
+export const TRADES_SHOWN = 20;
 const TRADES_REPLAYED = 2000;
 
 /** Newest first. Older epochs are dropped here: in the query, that would read every one of them. */
@@ -37,9 +37,8 @@ export async function readMaster(ctx, id) {
 }
 
 /** The user's own card: their progress, and their row once they are ranked. */
-export async function readOwnStanding(ctx, id, sort) {
-  const portfolio = await requirePortfolio(id);
-  const { standing, rank, total } = await ctx.ranking.placeOf(id, sort);
+export async function ownStandingOf(ctx, portfolio, sort) {
+  const { standing, rank, total } = await ctx.ranking.placeOf(portfolio._id, sort);
   return {
     ...masterProgress({ portfolio, now: ctx.market.now() }),
     total,
@@ -47,9 +46,10 @@ export async function readOwnStanding(ctx, id, sort) {
   };
 }
 
-/** Replays the Master's last 90 days for a Follower who began with the viewer's NAV in cash. */
+export const readOwnStanding = async (ctx, id, sort) =>
+  ownStandingOf(ctx, await requirePortfolio(id), sort);
+
 export async function previewFollow(ctx, viewerId, masterId, settings) {
-  const { market } = ctx;
   const [master, viewer] = await Promise.all([
     requireMaster(ctx, masterId),
     requirePortfolio(viewerId),
@@ -58,6 +58,11 @@ export async function previewFollow(ctx, viewerId, masterId, settings) {
     latestTrades(master, TRADES_REPLAYED),
     ctx.dailyCloses(),
   ]);
+  return previewOf(ctx.market, { master, viewer, trades, closes, settings });
+}
+
+/** Replays the Master's last 90 days for a Follower who began with the viewer's NAV in cash. */
+export function previewOf(market, { master, viewer, trades, closes, settings }) {
   const now = market.now();
   const recordStart = trades.length === TRADES_REPLAYED ? trades.at(-1).at : master.resetAt;
   const startAt = new Date(Math.max(now - WINDOW_DAYS * DAY, recordStart));

@@ -49,9 +49,8 @@ function buildBoard(candidates, market) {
 }
 
 /** The ranking, kept in memory and worked out again at most once for each tick or change. */
-export function createRanking(ctx) {
+export function createRanking(ctx, currentCandidates = createCandidates(ctx)) {
   const { market } = ctx;
-  const currentCandidates = createCandidates(ctx);
   const pagedOrders = new Map();
   let board;
 

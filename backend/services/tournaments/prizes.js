@@ -1,18 +1,23 @@
 import { Entry } from '../../models/Entry.js';
 
-async function payPrize(unit, { _id: tournamentId, name, prizes }, { _id, profileId, rank }) {
+export function awardPrize(desk, { _id: tournamentId, name }, { profileId, rank }, points) {
+  if (points === 0) return;
+  desk.awardPoints(profileId, 'tournament_rank', points, { tournamentId, rank });
+  if (name) desk.notify(profileId, 'tournamentPrize', { tournamentId, rank, points, name });
+  else desk.notify(profileId, 'weeklyPrize', { tournamentId, rank, points });
+}
+
+async function payPrize(unit, tournament, entry) {
+  const { _id, profileId, rank } = entry;
   const portfolio = unit.portfolio(profileId);
-  const points = portfolio && !portfolio.suspended ? prizes[rank - 1] : 0;
+  const points = portfolio && !portfolio.suspended ? tournament.prizes[rank - 1] : 0;
   // Marking the entry in the payment's own transaction is what makes it exactly once.
   const { matchedCount } = await Entry.collection.updateOne(
     { _id, prize: { $exists: false } },
     { $set: { prize: points } },
     { session: unit.session },
   );
-  if (matchedCount === 0 || points === 0) return;
-  unit.awardPoints(profileId, 'tournament_rank', points, { tournamentId, rank });
-  if (name) unit.notify(profileId, 'tournamentPrize', { tournamentId, rank, points, name });
-  else unit.notify(profileId, 'weeklyPrize', { tournamentId, rank, points });
+  if (matchedCount > 0) awardPrize(unit, tournament, entry, points);
 }
 
 /** The entries in the places that carry a prize, less those of deleted accounts. */

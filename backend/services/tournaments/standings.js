@@ -24,6 +24,17 @@ function* batchesOf(items) {
   }
 }
 
+export function standingOfEntry(tournament, entry, portfolio, prices) {
+  const tally = tallyOf(portfolio, tournament._id);
+  return {
+    entry,
+    joinOrder: entry.joinOrder,
+    // A deleted account keeps the score that it left with.
+    score: tally ? scoreOf(tournament, tally, navOf(portfolio, prices)) : entry.score,
+    qualifies: tally?.fills > 0 && !portfolio.suspended,
+  };
+}
+
 async function scoreBatch(tournament, entries, prices) {
   const ids = entries.map((entry) => entry.profileId).filter(Boolean);
   const found = await Portfolio.collection
@@ -31,17 +42,9 @@ async function scoreBatch(tournament, entries, prices) {
     .toArray();
   const portfolios = new Map(found.map((portfolio) => [portfolio._id, portfolio]));
 
-  return entries.map((entry) => {
-    const portfolio = portfolios.get(entry.profileId);
-    const tally = tallyOf(portfolio, tournament._id);
-    return {
-      entry,
-      joinOrder: entry.joinOrder,
-      // A deleted account keeps the score that it left with.
-      score: tally ? scoreOf(tournament, tally, navOf(portfolio, prices)) : entry.score,
-      qualifies: tally?.fills > 0 && !portfolio.suspended,
-    };
-  });
+  return entries.map((entry) =>
+    standingOfEntry(tournament, entry, portfolios.get(entry.profileId), prices),
+  );
 }
 
 /**

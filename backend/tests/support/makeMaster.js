@@ -15,32 +15,35 @@ const BREAK_EVEN = 11_00;
  * every sale breaks even, so the new Master has their starting cash and no shares. `profits` gives
  * the results of the first sales in whole baht, from −1,000 up.
  */
-export async function makeMaster({ ctx }, { id }, options = {}) {
+export async function makeMaster({ ctx }, { id }, options) {
+  const stored = await Portfolio.collection.findOne({ _id: id });
+  await ctx.bus.transaction(async (session, publish) => {
+    await storeRecord(masterRecordOf(stored, ctx.market, options), session);
+    publish('portfolios', { ids: [id] });
+  });
+}
+
+export function masterRecordOf(stored, market, options = {}) {
   const {
     days = 31,
     closingTrades = REQUIRED_CLOSING_TRADES,
     profits = [],
     optIn = true,
   } = options;
-  const resetAt = new Date(ctx.market.now() - days * DAY);
-  const stored = await Portfolio.collection.findOne({ _id: id });
+  const resetAt = new Date(market.now() - days * DAY);
   if (stored.seq > 0) throw new Error('makeMaster needs a user who has not traded yet');
 
   const portfolio = { ...stored, resetAt, optedIn: optIn, optedInAt: optIn ? resetAt : null };
   const prices = {};
-  const desk = createReplayDesk({ portfolio, prices, calendar: ctx.market.calendar, newId });
+  const desk = createReplayDesk({ portfolio, prices, calendar: market.calendar, newId });
   function trade(side, price) {
     desk.now = new Date(+desk.now + MINUTE);
     prices[SYMBOL] = price;
-    desk.fillAll([desk.place(id, { type: 'market', symbol: SYMBOL, side, qty: 100 })]);
+    desk.fillAll([desk.place(stored._id, { type: 'market', symbol: SYMBOL, side, qty: 100 })]);
   }
   for (let sale = 0; sale < closingTrades; sale += 1) {
     trade('buy', BOUGHT_AT);
     trade('sell', BREAK_EVEN + (profits[sale] ?? 0));
   }
-
-  await ctx.bus.transaction(async (session, publish) => {
-    await storeRecord({ portfolio, journal: desk.journal, snapshots: [] }, session);
-    publish('portfolios', { ids: [id] });
-  });
+  return { portfolio, journal: desk.journal, snapshots: [] };
 }

@@ -1,0 +1,60 @@
+// Each scenario is played on the real backend and on the stand-in. Its own assertions must hold on
+// both, and the two must give the same answer to every request, field for field.
+
+import assert from 'node:assert/strict';
+import { after, before, test } from 'node:test';
+import backendRoutes from '../../backend/routes/index.js';
+import { startTestBackend } from '../../backend/tests/support/index.js';
+import { makeMaster } from '../../backend/tests/support/makeMaster.js';
+import { SEED } from '../market.js';
+import { HANDLERS, keyOf } from '../routes.js';
+import { spawnFake } from '../spawnFake.js';
+import accounts from './accounts.js';
+import copying from './copying.js';
+import trading from './trading.js';
+import { transcribing } from './transcript.js';
+
+// Accounts come last, since asking for the AI models starts their training.
+const SCENARIOS = { ...trading, ...copying, ...accounts };
+
+let servers;
+let [real, fake] = [];
+
+before(async () => {
+  servers = await Promise.all([startTestBackend({ env: { MARKET_SEED: SEED } }), spawnFake()]);
+  const [backend, standIn] = servers;
+
+  async function newUser({ master, ...options } = {}) {
+    const user = await backend.newUser(options);
+    if (master) await makeMaster(backend, user);
+    return user;
+  }
+  [real, fake] = [{ ...backend, newUser }, standIn].map(transcribing);
+});
+
+after(() => Promise.all(servers.map((server) => server.stop())));
+
+test('the stand-in has a handler for each of the backend’s routes, and no other', () => {
+  assert.deepEqual(Object.keys(HANDLERS).sort(), backendRoutes.map(keyOf).sort());
+});
+
+for (const [name, scenario] of Object.entries(SCENARIOS)) {
+  test(`backend and stand-in agree: ${name}`, async () => {
+    const start = real.transcript.length;
+    await scenario(real);
+    await scenario(fake);
+    for (let line = start; line < real.transcript.length; line += 1) {
+      assert.deepEqual(fake.transcript[line], real.transcript[line]);
+    }
+  });
+}
+
+test('the scenarios call every route', () => {
+  const called = real.transcript.map(({ request }) => request.split('?')[0]);
+  const isCalled = (key) =>
+    called.some((call) => RegExp(`^${key.replace(/:\w+/g, '[^/]+')}$`).test(call));
+  assert.deepEqual(
+    backendRoutes.map(keyOf).filter((key) => !isCalled(key)),
+    [],
+  );
+});

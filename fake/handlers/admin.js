@@ -1,0 +1,99 @@
+import { newId } from '../../backend/models/ids.js';
+import { newResetCode } from '../../backend/services/accounts/passwordChanges.js';
+import { translatorFor } from '../../backend/services/translate.js';
+import { nameKeyOf } from '../../rules/displayName.js';
+import { planTournament, reviseTournament } from '../../rules/tournaments/schedule.js';
+import { adminActionView, adminUserView } from '../../rules/views/admin.js';
+import { tournamentName } from '../../rules/views/tournaments.js';
+import { setOptIn } from '../copying.js';
+import { followerCount } from '../navs.js';
+import { newestFirst, requireOne } from '../world.js';
+import { setSuspension } from './lifecycle.js';
+import { presentTournament, tournamentOf } from './tournaments.js';
+
+const record = (world, { user }, action, about) =>
+  world.actions.push({ _id: newId(), adminId: user.id, action, at: world.market.now(), ...about });
+
+function savedTournament(world, call, action, tournament) {
+  const name = tournamentName(tournament, translatorFor(call.user.locale));
+  record(world, call, action, { details: { tournamentId: tournament._id, name } });
+  return presentTournament(world, tournament, call);
+}
+
+const usernameOf = (world, { _id }) => world.accounts.get(_id)?.username;
+const presentUser = (world, profile) => adminUserView(profile, usernameOf(world, profile));
+
+const suspending = (suspended) => (world, call) => {
+  const { profileId: userId } = call.params;
+  const profile = requireOne([...world.profiles.values()], { _id: userId }, 'userNotFound');
+  if (profile.suspended !== suspended) {
+    setSuspension(world, profile, suspended);
+    record(world, call, suspended ? 'userSuspended' : 'userRestored', { userId });
+  }
+  return presentUser(world, profile);
+};
+
+export default {
+  'post /admin/tournaments'(world, call) {
+    const tournament = {
+      _id: newId(),
+      entrants: 0,
+      ...planTournament(call.body, world.market.now()),
+    };
+    world.tournaments.push(tournament);
+    return savedTournament(world, call, 'tournamentCreated', tournament);
+  },
+
+  'patch /admin/tournaments/:id'(world, call) {
+    const tournament = tournamentOf(world, call);
+    Object.assign(tournament, reviseTournament(tournament, call.body, world.market.now()));
+    return savedTournament(world, call, 'tournamentEdited', tournament);
+  },
+
+  'get /admin/point-rules': (world) => world.pointRules,
+
+  'put /admin/point-rules'(world, call) {
+    world.pointRules = call.body;
+    record(world, call, 'pointRulesSet', { details: call.body });
+    return world.pointRules;
+  },
+
+  'get /admin/users'(world, { query }) {
+    const { q = '' } = query;
+    const isMatch = (profile) =>
+      profile.nameKey.startsWith(nameKeyOf(q)) ||
+      usernameOf(world, profile).startsWith(q.toLowerCase());
+    const people = [...world.profiles.values()].filter(({ simulated }) => !simulated);
+    return newestFirst(people.filter(isMatch), query, (profile) => presentUser(world, profile));
+  },
+
+  'post /admin/users/:profileId/suspension': suspending(true),
+  'delete /admin/users/:profileId/suspension': suspending(false),
+
+  'post /admin/users/:profileId/reset-code'(world, call) {
+    const { profileId: userId } = call.params;
+    const account = requireOne([...world.accounts.values()], { _id: userId }, 'notFound');
+    const issued = newResetCode();
+    account.resetCode = issued.code;
+    record(world, call, 'resetCodeIssued', { userId });
+    return issued;
+  },
+
+  'get /admin/actions'(world, { query }) {
+    const names = new Map([...world.profiles].map(([id, { displayName }]) => [id, displayName]));
+    return newestFirst(world.actions, query, (action) => adminActionView(action, names));
+  },
+
+  'get /admin/simulated-masters': (world) => ({
+    items: world.bots.map((bot) => ({ ...bot, followers: followerCount(world, bot.id) })),
+    next: null,
+  }),
+
+  'delete /admin/simulated-masters/:id'(world, call) {
+    const bot = requireOne(world.bots, { id: call.params.id }, 'simulatedMasterNotFound');
+    if (bot.retired) return;
+    bot.retired = true;
+    setOptIn(world, bot.id, false);
+    record(world, call, 'masterRetired', { userId: bot.id, details: { name: bot.displayName } });
+  },
+};

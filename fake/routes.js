@@ -1,0 +1,44 @@
+import backendRoutes from '../backend/routes/index.js';
+import accounts from './handlers/accounts.js';
+import admin from './handlers/admin.js';
+import alerts from './handlers/alerts.js';
+import follows from './handlers/follows.js';
+import lifecycle from './handlers/lifecycle.js';
+import market from './handlers/market.js';
+import masters from './handlers/masters.js';
+import orders from './handlers/orders.js';
+import strategies from './handlers/strategies.js';
+import tournaments from './handlers/tournaments.js';
+
+export const keyOf = ({ method, path }) => `${method} ${path}`;
+
+// The backend answers these from memory, so its own handlers serve here too.
+const WITHOUT_DATABASE = [
+  'get /health',
+  'get /masters',
+  'get /quotes',
+  'get /quotes/:symbol',
+  'get /quotes/:symbol/candles',
+  'get /sparklines',
+];
+
+export const HANDLERS = {
+  ...Object.fromEntries(
+    backendRoutes
+      .filter((route) => WITHOUT_DATABASE.includes(keyOf(route)))
+      .map((route) => [keyOf(route), route.handle]),
+  ),
+  ...accounts,
+  ...admin,
+  ...alerts,
+  ...follows,
+  ...lifecycle,
+  ...market,
+  ...masters,
+  ...orders,
+  ...strategies,
+  ...tournaments,
+};
+
+/** The backend's table, with its paths, access levels, schemas and statuses, and other handlers. */
+export default backendRoutes.map((route) => ({ ...route, handle: HANDLERS[keyOf(route)] }));

@@ -1,0 +1,38 @@
+import { once } from 'node:events';
+import http from 'node:http';
+import express from 'express';
+import { createLog } from '../backend/config/log.js';
+import { listen } from '../backend/config/ports.js';
+import { parseConfig } from '../backend/config/settings.js';
+import { answerErrors } from '../backend/middleware/answerErrors.js';
+import { createHttpApp } from '../backend/middleware/httpApp.js';
+import { urlOf } from '../backend/server.js';
+import { controlRoutes, obeySwitches } from './controls.js';
+import { addDemo } from './demo.js';
+import { authenticate } from './people.js';
+import routes from './routes.js';
+import { createWorld } from './world.js';
+
+const FOR_TESTS = { PORT: '0', DEMO_MASTERS: 'off' };
+
+/** Serves the API from memory. `settings` are the backend's, and `startAt` for the market's clock. */
+export async function startFake(settings) {
+  const config = { ...parseConfig(FOR_TESTS), ...settings, rateLimit: false };
+  const world = createWorld(config, createLog(config));
+  if (config.demoMasters) addDemo(world);
+
+  const api = createHttpApp(world, [...routes, ...controlRoutes], {
+    authenticate: (token) => authenticate(world, token),
+    isStoreUp: () => true,
+  });
+  const app = express().use('/api', obeySwitches(world)).use(api, answerErrors(world.log));
+  const server = http.createServer({ keepAliveTimeout: 65_000 }, app);
+  const port = await listen(server, config);
+
+  async function stop() {
+    const closed = once(server.close(), 'close');
+    server.closeAllConnections();
+    await closed;
+  }
+  return { world, url: urlOf(config.host, port), stop };
+}
