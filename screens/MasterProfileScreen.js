@@ -53,7 +53,7 @@ export default function MasterProfileScreen({ navigation, route }) {
       <Button
         grow
         needsNetwork
-        title={t(follow ? 'masterProfile.editFollow' : 'masterProfile.follow')}
+        title={t(follow?.active ? 'masterProfile.editFollow' : 'masterProfile.follow')}
         onPress={() => setFollowing(true)}
       />
     </Row>
@@ -74,7 +74,7 @@ export default function MasterProfileScreen({ navigation, route }) {
             <MonthlyReturns months={master.monthlyReturns} />
             <MasterStatistics master={master} />
             <MasterHoldings holdings={master.holdings} cashPct={master.cashPct} />
-            <MasterTrades trades={master.trades} />
+            <MasterTrades trades={master.trades} now={master.at} />
             <FollowSheet
               master={master}
               follow={follow}

@@ -27,6 +27,7 @@ export default function MastersScreen({ navigation }) {
   const query = useLiveQuery(useGetMastersInfiniteQuery, { sort, q, risk: filter.risk }, POLL_MS);
   const standing = useLiveQuery(useGetMyStandingQuery, sort, POLL_MS);
   const follows = useGetFollowsQuery().data?.items ?? [];
+  const followedIds = follows.filter(({ active }) => active).map(({ masterId }) => masterId);
   const open = useCallback((id) => navigation.navigate('MasterProfile', { id }), [navigation]);
 
   const masters = itemsOf(query.error ? query.currentData : query.data);
@@ -41,9 +42,21 @@ export default function MastersScreen({ navigation }) {
         onRefresh={() => Promise.all([query.refetch(), standing.refetch()])}
         header={
           <Stack>
-            <RankingControls sort={sort} onSort={setSort} filter={filter} onFilter={setFilter} />
+            <RankingControls
+              sort={sort}
+              onSort={setSort}
+              filter={filter}
+              onFilter={setFilter}
+              onFollows={follows.length > 0 && (() => navigation.navigate('Follows'))}
+            />
             {podium.length > 0 && (
-              <MasterPodium masters={podium} sort={sort} myId={profile.id} onOpen={open} />
+              <MasterPodium
+                masters={podium}
+                sort={sort}
+                myId={profile.id}
+                followedIds={followedIds}
+                onOpen={open}
+              />
             )}
           </Stack>
         }
@@ -52,7 +65,7 @@ export default function MastersScreen({ navigation }) {
             master={item}
             sort={sort}
             mine={item.id === profile.id}
-            following={follows.some((follow) => follow.masterId === item.id && follow.active)}
+            following={followedIds.includes(item.id)}
             onOpen={open}
           />
         )}

@@ -2,11 +2,12 @@ import { useTranslation } from 'react-i18next';
 import useFormat from '../../hooks/useFormat';
 import { toneOf } from '../../styles/theme';
 import Sparkline from '../charts/Sparkline';
+import Badge from '../ui/Badge';
 import Podium from '../ui/Podium';
 import figureOf from './figureOf';
 import RiskBadge from './RiskBadge';
 
-export default function MasterPodium({ masters, sort, myId, onOpen }) {
+export default function MasterPodium({ masters, sort, myId, followedIds, onOpen }) {
   const { t } = useTranslation();
   const format = useFormat();
 
@@ -29,6 +30,7 @@ export default function MasterPodium({ masters, sort, myId, onOpen }) {
             height={22}
             tone={toneOf(master.returnPct)}
           />
+          {followedIds.includes(master.id) && <Badge label={t('masters.following')} tone="teal" />}
           <RiskBadge score={master.riskScore} />
         </>
       ),

@@ -6,6 +6,7 @@ import { cardSurface, colors, tint, toneOf } from '../../styles/theme';
 import Sparkline from '../charts/Sparkline';
 import AppText from '../ui/AppText';
 import Badge from '../ui/Badge';
+import Icon from '../ui/Icon';
 import Row from '../ui/Row';
 import Touchable from '../ui/Touchable';
 import figureOf from './figureOf';
@@ -35,13 +36,15 @@ function MasterRow({ master, sort, mine, following, onOpen }) {
         {master.rank}
       </AppText>
       <View style={styles.who}>
-        <AppText variant="strong" numberOfLines={1}>
-          {mine ? `${master.displayName} · ${t('common.you')}` : master.displayName}
-        </AppText>
+        <Row gap={4}>
+          <AppText variant="strong" numberOfLines={1} style={styles.name}>
+            {mine ? `${master.displayName} · ${t('common.you')}` : master.displayName}
+          </AppText>
+          {following && <Icon name="account-check" size={18} tone="teal" />}
+        </Row>
         <Row gap={4} wrap>
           <RiskBadge score={master.riskScore} />
           {master.simulated && <Badge label={t('common.simulated')} tone="accent" />}
-          {following && <Badge label={t('masters.following')} tone="up" />}
         </Row>
       </View>
       <Sparkline values={master.sparkline} width={48} height={30} tone={toneOf(master.returnPct)} />
@@ -72,5 +75,6 @@ const styles = StyleSheet.create({
   mine: { backgroundColor: tint(colors.violet), borderColor: colors.leadBorder },
   rank: { minWidth: 26 },
   who: { flex: 1, gap: 4 },
+  name: { flexShrink: 1 },
   figure: { alignItems: 'flex-end', minWidth: 68, maxWidth: 110 },
 });

@@ -2,6 +2,7 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useFormat from '../../hooks/useFormat';
+import { DAY } from '../../rules/calendar';
 import AppText from '../ui/AppText';
 import Badge from '../ui/Badge';
 import Card from '../ui/Card';
@@ -10,7 +11,7 @@ import Divider from '../ui/Divider';
 import Row from '../ui/Row';
 import SectionTitle from '../ui/SectionTitle';
 
-export default function MasterTrades({ trades }) {
+export default function MasterTrades({ trades, now }) {
   const { t } = useTranslation();
   const format = useFormat();
 
@@ -37,7 +38,7 @@ export default function MasterTrades({ trades }) {
               <View style={styles.result}>
                 {realizedPnl !== null && <Change value={realizedPnl} kind="baht" variant="label" />}
                 <AppText variant="tiny" tone="dim">
-                  {`${format.day(at)} ${format.time(at)}`}
+                  {new Date(now) - new Date(at) < DAY ? format.ago(at, now) : format.day(at)}
                 </AppText>
               </View>
             </Row>
@@ -49,7 +50,7 @@ export default function MasterTrades({ trades }) {
 }
 
 const styles = StyleSheet.create({
-  side: { minWidth: 40 },
+  side: { minWidth: 40, alignItems: 'flex-start' },
   what: { flex: 1 },
   result: { alignItems: 'flex-end' },
 });

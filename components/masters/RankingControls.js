@@ -15,7 +15,7 @@ const MORE_SORTS = ['drawdown', 'followersProfit'];
 export const NO_FILTER = { q: '', risk: undefined };
 
 /** The sort, and behind the magnifier the search and the risk filter. */
-export default function RankingControls({ sort, onSort, filter, onFilter }) {
+export default function RankingControls({ sort, onSort, filter, onFilter, onFollows }) {
   const { t } = useTranslation();
   const [filtering, setFiltering] = useState(false);
 
@@ -30,11 +30,20 @@ export default function RankingControls({ sort, onSort, filter, onFilter }) {
         <AppText variant="title" role="heading">
           {t('masters.title')}
         </AppText>
-        <IconButton
-          icon={filtering ? 'close' : 'account-search-outline'}
-          label={t(filtering ? 'masters.clearFilters' : 'masters.filters')}
-          onPress={toggleFiltering}
-        />
+        <Row gap={0}>
+          {onFollows && (
+            <IconButton
+              icon="account-heart-outline"
+              label={t('account.follows')}
+              onPress={onFollows}
+            />
+          )}
+          <IconButton
+            icon={filtering ? 'close' : 'magnify'}
+            label={t(filtering ? 'masters.clearFilters' : 'masters.filters')}
+            onPress={toggleFiltering}
+          />
+        </Row>
       </Row>
       {filtering && (
         <>
