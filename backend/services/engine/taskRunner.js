@@ -56,7 +56,7 @@ export function createTaskRunner({ handle, onError }) {
 
   /** Gives held queues, or those whose name begins with `prefix`, another try. */
   function resume(prefix = '') {
-    resumes += 1;
+    if (!prefix) resumes += 1;
     for (const queue of [...held.keys()].filter((name) => name.startsWith(prefix))) {
       held.delete(queue);
       wake(queue);
