@@ -1,9 +1,7 @@
 import { toneOf } from '../../styles/theme';
 import Sparkline from '../charts/Sparkline';
 
-/** Today's path, from the previous close to the last price. */
-export default function DaySparkline({ path = [], prevClose, last, ...size }) {
-  return (
-    <Sparkline values={[prevClose, ...path, last]} tone={toneOf(last - prevClose)} {...size} />
-  );
+/** The recent path up to the last price, in the colour of the day's change. */
+export default function DaySparkline({ prevClose, path = [prevClose], last, ...size }) {
+  return <Sparkline values={[...path, last]} tone={toneOf(last - prevClose)} {...size} />;
 }

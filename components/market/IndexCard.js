@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import useFormat from '../../hooks/useFormat';
 import { spacing } from '../../styles/theme';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
@@ -9,11 +10,11 @@ import Row from '../ui/Row';
 import Sheet from '../ui/Sheet';
 import ChartPanel from './chart/ChartPanel';
 import DaySparkline from './DaySparkline';
-import FlashingPrice from './FlashingPrice';
 import MarketStatus from './MarketStatus';
 
 export default function IndexCard({ index, market, path }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const [charting, setCharting] = useState(false);
   return (
     <>
@@ -24,7 +25,9 @@ export default function IndexCard({ index, market, path }) {
               {t('market.indexName')}
             </AppText>
             <Row wrap>
-              <FlashingPrice price={index.last} variant="headline" />
+              <AppText numeric variant="headline">
+                {format.price(index.last)}
+              </AppText>
               <Change value={index.changePct} />
             </Row>
           </View>

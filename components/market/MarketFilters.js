@@ -43,7 +43,7 @@ function MarketFilters({ filters, onChange, onPickSector }) {
         value={q}
         onChangeText={(text) => onChange({ q: text })}
       />
-      <Row wrap gap={0} style={styles.chips}>
+      <Row wrap gap={6} style={styles.chips}>
         {Object.entries(SIDE_TONES).map(([choice, tone]) => (
           <Chip
             key={choice}
@@ -90,4 +90,4 @@ function MarketFilters({ filters, onChange, onPickSector }) {
 
 export default memo(MarketFilters);
 
-const styles = StyleSheet.create({ clear: { marginRight: -10 }, chips: { columnGap: 6 } });
+const styles = StyleSheet.create({ clear: { marginRight: -10 }, chips: { rowGap: 0 } });

@@ -13,11 +13,12 @@ export const DAILY_RETURN = 0.00018;
 // Processes that move once a day.
 export const MARKET_STRESS = { persistence: 0.96, spread: 0.22 };
 export const OWN_STRESS = { persistence: 0.96, spread: 0.26 };
+export const NEWS = { persistence: 0, spread: 0.24 };
 export const TREND = { persistence: halfLife(60), spread: 0.035 };
 export const INTEREST = { persistence: 0.8, spread: 0.3 };
 
 /** A typical day's volume: a steady part, and a part for each daily sigma of range. */
-export const VOLUME = { steady: 0.45, perSigma: 0.42 };
+export const VOLUME = { steady: 0.58, perSigma: 0.33 };
 
 // Processes that move once a second.
 export const PRESSURE = { persistence: halfLife(600), spread: 0.3 };

@@ -90,13 +90,15 @@ function addVolume(quote, share, profile, steadyPart, newRange, random) {
 export function openDay({ quotes, hidden }, random) {
   hidden.stress = wander(hidden.stress, model.MARKET_STRESS, random);
   // Keeps the average variance at the share's own, however far stress spreads.
-  const calm = model.MARKET_STRESS.spread ** 2 + model.OWN_STRESS.spread ** 2;
+  const calm =
+    Math.hypot(model.MARKET_STRESS.spread, model.OWN_STRESS.spread, model.NEWS.spread) ** 2;
   drawShocks(random.fatTailed).forEach((shock, index) => {
     const [quote, share, profile] = [quotes[index], hidden.shares[index], PROFILES[index]];
     share.stress = wander(share.stress, model.OWN_STRESS, random);
     share.trend = wander(share.trend, model.TREND, random);
     share.interest = wander(share.interest, model.INTEREST, random);
-    share.sigma = profile.sigma * Math.exp(hidden.stress + share.stress - calm);
+    const news = wander(0, model.NEWS, random);
+    share.sigma = profile.sigma * Math.exp(hidden.stress + share.stress + news - calm);
     share.drift =
       model.DAILY_RETURN +
       share.trend * profile.sigma -

@@ -27,8 +27,11 @@ export function CandleBodies({ candles, x, y, barWidth }) {
 }
 
 export function VolumeBars({ candles, x, barWidth, floor, height }) {
-  const largest = Math.max(1, ...candles.map((candle) => candle.volume));
+  // The opening's volume would flatten every other bar, so the tallest are cut off.
+  const volumes = candles.map((candle) => candle.volume).sort((a, b) => b - a);
+  const full =
+    Math.min(volumes[0], 1.5 * volumes[Math.floor(volumes.length / 20)] || Infinity) || 1;
   const shapeOf = ({ volume }, index) =>
-    bar(x(index), barWidth, floor - (volume / largest) * height, floor);
+    bar(x(index), barWidth, floor - Math.min(1, volume / full) * height, floor);
   return <ByDirection candles={candles} shapeOf={shapeOf} opacity={0.45} />;
 }
