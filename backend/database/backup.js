@@ -42,7 +42,10 @@ export async function writeBackup(file) {
     });
   } catch (error) {
     await rm(file);
-    throw error;
+    if (error.codeName !== 'SnapshotTooOld') throw error;
+    throw new SetupError(
+      "The backup outlasted the server's snapshots. Raise its minSnapshotHistoryWindowInSeconds.",
+    );
   }
   return count;
 }

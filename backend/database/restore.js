@@ -1,5 +1,5 @@
 import { createReadStream } from 'node:fs';
-import { compose } from 'node:stream';
+import { createInterface } from 'node:readline';
 import { createGunzip } from 'node:zlib';
 import mongoose from 'mongoose';
 import { SetupError } from '../config/SetupError.js';
@@ -10,13 +10,11 @@ const { EJSON } = mongoose.mongo.BSON;
 const BATCH = 1000;
 
 async function* entriesOf(file) {
-  // Not readline, which lets the error of a file that is cut short escape its iterator.
-  let unfinished = '';
-  for await (const text of compose(createReadStream(file), createGunzip()).setEncoding('utf8')) {
-    const lines = (unfinished + text).split('\n');
-    unfinished = lines.pop();
-    for (const line of lines) yield EJSON.parse(line, { relaxed: false });
-  }
+  const input = createGunzip();
+  createReadStream(file)
+    .on('error', (error) => input.destroy(error))
+    .pipe(input);
+  for await (const line of createInterface({ input })) yield EJSON.parse(line, { relaxed: false });
 }
 
 /** Reads the whole file before anything is written. Resolves with its count of documents. */

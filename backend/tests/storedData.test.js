@@ -67,16 +67,16 @@ describe('a backup', () => {
     Promise.all(OWN.map(async (route) => bodyOf(await client.get(route))));
 
   test('is taken while trading goes on, is private, and overwrites nothing', async (context) => {
-    const api = await startTestBackend({ env: settingsFor('original') });
+    const api = await startTestBackend({ env: { MONGODB_URI: database.uri } });
     context.after(() => api.stop());
     const { ann, bob } = await buildWorld(api);
     tokens = { ann: ann.token, bob: bob.token };
     seenBefore = await readOwn(ann);
 
     let finished = false;
-    const backup = succeed({ DATA_DIR: folder }, 'backup', path.join(folder, 'local.gz'))
-      .then(() => succeed(api.env, 'backup', backupFile))
-      .finally(() => (finished = true));
+    const backup = succeed({ DATA_DIR: folder }, 'backup', backupFile).finally(
+      () => (finished = true),
+    );
     for (let round = 0; !finished; round += 1) {
       const side = round % 2 === 0 ? 'buy' : 'sell';
       bodyOf(await bob.post('/orders', { symbol: 'PTT', side, type: 'market', qty: 100 }));

@@ -5,13 +5,12 @@ import { fitsBcrypt } from '../../../rules/requests/accounts.js';
 
 const MAX_WAITING = 1000;
 
-// bcrypt runs on other threads, at a lower priority, so that a class signing in delays no tick.
+// bcrypt runs on other threads, so that a class signing in delays no tick.
 const pool = new Piscina({
   filename: new URL('./passwordWorker.js', import.meta.url).href,
   minThreads: 0,
   maxThreads: Math.min(availableParallelism(), 8),
   idleTimeout: 30_000,
-  niceIncrement: 10,
 });
 
 function run(name, task) {
