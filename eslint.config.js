@@ -46,7 +46,7 @@ export default defineConfig([
     },
   },
   {
-    ignores: ['**/*.test.js'],
+    ignores: ['**/*.test.js', 'screens/testing/**'],
     rules: { 'import/no-restricted-paths': ['error', { zones: IMPORT_DIRECTIONS }] },
   },
   {

@@ -82,7 +82,7 @@ describe('a server that is slow, down or refusing', () => {
     expect(screen.queryByText(/^Offline/)).toBeNull();
     await fake.setSwitches();
     await press('Try again');
-    await waitFor(() => expect(screen.queryByText('This could not be loaded')).toBeNull());
+    await screen.findByText('No strategies yet');
   });
 
   test('a refusal shows beside its field, and what was typed stays', async () => {

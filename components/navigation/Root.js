@@ -14,18 +14,20 @@ import ScreenBoundary from './ScreenBoundary';
 import SignedInApp from './SignedInApp';
 import usePreloadedScreens from './usePreloadedScreens';
 
-function stageOf({ session }) {
-  if (!session.ready) return Loading;
-  if (!session.token) return SignInScreen;
-  return session.profile ? SignedInApp : FirstProfileScreen;
+function Stage() {
+  const ready = useSelector(({ session }) => session.ready);
+  const signedIn = useSelector(({ session }) => Boolean(session.token));
+  const hasProfile = useSelector(({ session }) => Boolean(session.profile));
+  usePreloadedScreens(ready);
+  if (!ready) return <Loading />;
+  if (!signedIn) return <SignInScreen />;
+  return hasProfile ? <SignedInApp /> : <FirstProfileScreen />;
 }
 
 export default function Root() {
   const dispatch = useDispatch();
-  const Stage = useSelector(stageOf);
   const [fontsLoaded, fontFailure] = useFonts(fontFiles);
   const canDraw = fontsLoaded || Boolean(fontFailure);
-  usePreloadedScreens(canDraw && Stage !== Loading);
 
   useEffect(() => {
     dispatch(restoreSession());

@@ -9,6 +9,8 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+
 jest.mock('expo-constants', () => ({
   expoConfig: { extra: { apiPort: '4000' }, hostUri: '192.0.2.7:8081' },
 }));
