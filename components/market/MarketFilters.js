@@ -1,13 +1,13 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { MAX_SEARCH_LENGTH, SORTS, WHOLE_RANGE } from '../../rules/market/filters';
 import { TICKERS } from '../../rules/tickers';
+import { spacing } from '../../styles/theme';
 import AppText from '../ui/AppText';
 import Chip from '../ui/Chip';
 import Field from '../ui/Field';
 import IconButton from '../ui/IconButton';
-import Row from '../ui/Row';
 import Segmented from '../ui/Segmented';
 import Slider from '../ui/Slider';
 import Stack from '../ui/Stack';
@@ -43,7 +43,13 @@ function MarketFilters({ filters, onChange, onPickSector }) {
         value={q}
         onChangeText={(text) => onChange({ q: text })}
       />
-      <Row wrap gap={6} style={styles.chips}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        style={styles.chipBar}
+        contentContainerStyle={styles.chips}
+      >
         {Object.entries(SIDE_TONES).map(([choice, tone]) => (
           <Chip
             key={choice}
@@ -64,7 +70,7 @@ function MarketFilters({ filters, onChange, onPickSector }) {
           selected={Boolean(sector)}
           onPress={onPickSector}
         />
-      </Row>
+      </ScrollView>
       {side && (
         <AppText variant="tiny" tone="dim">
           {t(`market.${side}SideHelp`)}
@@ -90,4 +96,8 @@ function MarketFilters({ filters, onChange, onPickSector }) {
 
 export default memo(MarketFilters);
 
-const styles = StyleSheet.create({ clear: { marginRight: -10 }, chips: { rowGap: 0 } });
+const styles = StyleSheet.create({
+  clear: { marginRight: -10 },
+  chipBar: { marginHorizontal: -spacing.side },
+  chips: { gap: 6, paddingHorizontal: spacing.side },
+});
