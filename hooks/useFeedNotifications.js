@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { alertHeadline, pendingHeadline } from '../components/alerts/alertText';
+import { alertHeadline, pendingHeadline } from '../services/alertText';
 import { AlertNotifier } from '../services/AlertNotifier';
 import { addLocalAlert } from '../store/alertsApi';
 import useAlertFeed from './useAlertFeed';

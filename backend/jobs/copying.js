@@ -16,9 +16,9 @@ export default {
   afterTick: () => lossLimits.check(),
 
   // Owed as a task, so that a large delete does not hold up the day's roll.
-  dayEnd: (engine) =>
+  dayEnd: (engine, { at }) =>
     engine.transaction((session, publish) =>
-      storeTasks([{ kind: 'pruneFeeds', queue: 'pruneFeeds', payload: {} }], {
+      storeTasks([{ kind: 'pruneFeeds', queue: 'pruneFeeds', payload: { at } }], {
         tickSeq: engine.market.seq,
         session,
         publish,

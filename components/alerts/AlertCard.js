@@ -13,7 +13,7 @@ import ProgressBar from '../ui/ProgressBar';
 import Row from '../ui/Row';
 import Touchable from '../ui/Touchable';
 import AlertActions from './AlertActions';
-import { copyOutcome } from './alertText';
+import { copyOutcome } from '../../services/alertText';
 import FeedHeading from './FeedHeading';
 import NoteLine from './NoteLine';
 

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import useAlertFeed from '../../hooks/useAlertFeed';
 import useFormat from '../../hooks/useFormat';
 import { sizes } from '../../styles/theme';
-import { alertHeadline } from '../alerts/alertText';
+import { alertHeadline } from '../../services/alertText';
 import AppText from '../ui/AppText';
 import Badge from '../ui/Badge';
 import Card from '../ui/Card';

@@ -1,7 +1,8 @@
+import { checkCopying } from './copyChecks.js';
 import { checkPortfolios } from './portfolioChecks.js';
 import { checkPrizes } from './prizeChecks.js';
 
-const CHECKS = [checkPortfolios, checkPrizes];
+const CHECKS = [checkPortfolios, checkCopying, checkPrizes];
 
 /** Everything that is wrong with the books, in words. An empty list means that they balance. */
 export async function audit() {

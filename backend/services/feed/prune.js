@@ -11,8 +11,8 @@ async function deleteBefore({ collection }, cutoff) {
   });
 }
 
-export async function pruneFeeds({ market }) {
-  const cutoff = new Date(market.now() - FEED_HISTORY);
+export async function pruneFeeds(_engine, { payload: { at } }) {
+  const cutoff = new Date(at - FEED_HISTORY);
   await deleteBefore(Alert, cutoff);
   await deleteBefore(Notice, cutoff);
 }
