@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import useFormat from '../../hooks/useFormat';
 import { cardSurface, colors, tint, toneOf } from '../../styles/theme';
 import Sparkline from '../charts/Sparkline';
@@ -15,6 +15,7 @@ import RiskBadge from './RiskBadge';
 function MasterRow({ master, sort, mine, following, onOpen }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const narrow = useWindowDimensions().width < 360;
   const { value, tone, caption } = figureOf(master, sort, { t, format });
   const label = [
     t('masters.rankLabel', { rank: master.rank }),
@@ -47,7 +48,12 @@ function MasterRow({ master, sort, mine, following, onOpen }) {
           {master.simulated && <Badge label={t('common.simulated')} tone="accent" />}
         </Row>
       </View>
-      <Sparkline values={master.sparkline} width={48} height={30} tone={toneOf(master.returnPct)} />
+      <Sparkline
+        values={master.sparkline}
+        width={narrow ? 32 : 48}
+        height={30}
+        tone={toneOf(master.returnPct)}
+      />
       <View style={styles.figure}>
         <AppText variant="strong" tone={tone} numeric>
           {value}

@@ -4,6 +4,7 @@ import { RISK_LEVELS } from '../../rules/statistics/risk';
 import AppText from '../ui/AppText';
 import Chip from '../ui/Chip';
 import Field from '../ui/Field';
+import Icon from '../ui/Icon';
 import IconButton from '../ui/IconButton';
 import Row from '../ui/Row';
 import Segmented from '../ui/Segmented';
@@ -77,11 +78,11 @@ export default function RankingControls({ sort, onSort, filter, onFilter, onFoll
         value={sort}
         onChange={onSort}
       />
-      <Row wrap>
+      <Row gap={6} wrap>
+        <Icon name="sort" size={16} tone="dim" />
         {MORE_SORTS.map((value) => (
           <Chip
             key={value}
-            icon="sort"
             label={t(`masters.sort.${value}`)}
             selected={sort === value}
             onPress={() => onSort(sort === value ? MAIN_SORTS[0] : value)}

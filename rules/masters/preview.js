@@ -1,6 +1,6 @@
+import { placeOrNote } from '../copying/placeCopy.js';
 import { sizeCopy } from '../copying/planCopy.js';
 import { navOf, openPortfolio } from '../desk/portfolio.js';
-import { Refusal } from '../refusal.js';
 import { createReplayDesk } from './replayDesk.js';
 
 /**
@@ -32,13 +32,9 @@ export function previewCopying({ settings, startCash, startAt, trades, days, cal
     const { qty, note } = sizeCopy({ follow, portfolio, fill });
     if (note === 'tooSmall') tooSmall += 1;
     if (!qty) return;
-    try {
-      const draft = { type: 'market', source: 'copy', symbol, side, qty, copy };
-      desk.fillAll([desk.place(portfolio._id, draft)]);
-    } catch (error) {
-      // Such as a sale worth less than its fee with no cash left: a real follow skips it too.
-      if (!(error instanceof Refusal)) throw error;
-    }
+    const draft = { type: 'market', source: 'copy', symbol, side, qty, copy };
+    const { order } = placeOrNote(desk, portfolio._id, draft);
+    if (order) desk.fillAll([order]);
   }
 
   let next = 0;

@@ -1,3 +1,4 @@
+import { placeOrNote } from '../../../../rules/copying/placeCopy.js';
 import { decideTurn, decideWelcome } from '../../../../rules/masters/bots/decide.js';
 import { isTurnDue, isWelcomeDue } from '../../../../rules/masters/bots/schedule.js';
 import { LOOKBACK_DAYS, STYLES } from '../../../../rules/masters/bots/styles.js';
@@ -40,7 +41,10 @@ export async function takeTurn(engine, id) {
 
     const view = { style: STYLES[bot.style], portfolio, now, prices: market.prices(), closes };
     const { drafts, done } = decide(bot, view);
-    for (const draft of drafts) unit.place(id, draft);
+    for (const draft of drafts) {
+      const { note } = placeOrNote(unit, id, draft);
+      if (note) engine.log.warn({ style: bot.style, draft, note }, 'A bot’s order was refused');
+    }
     await SimulatedMaster.collection.updateOne({ _id: id }, { $set: done }, { session });
     unit.publish('simulatedMasters');
   });
