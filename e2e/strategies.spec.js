@@ -16,7 +16,7 @@ test('a rule strategy is created, switched off and deleted', async ({ page, api,
   await expect(page.getByText('No strategies yet')).toBeVisible();
 
   await startStrategy(page, 'Golden cross', 'ptt, aot\nnope');
-  await button(page, 'Two averages cross').click();
+  await button(page, 'Average cross').click();
   await page.getByLabel('Maximum position for each ticker').fill('฿25,000');
   await button(page, 'Save').click();
   await expect(page.getByText('There is no ticker NOPE in this market')).toBeVisible();

@@ -9,12 +9,12 @@ import { strategyFields, strategyRequest } from '../../rules/strategies/form';
 import { useSaveStrategyMutation } from '../../store/strategiesApi';
 import Banner from '../ui/Banner';
 import Button from '../ui/Button';
+import DiscardGuard from '../ui/DiscardGuard';
 import Field from '../ui/Field';
 import Screen from '../ui/Screen';
 import Segmented from '../ui/Segmented';
 import SwitchRow from '../ui/SwitchRow';
 import DeleteStrategy from './DeleteStrategy';
-import DiscardGuard from './DiscardGuard';
 import ModelFields from './ModelFields';
 import RuleFields from './RuleFields';
 
@@ -97,7 +97,10 @@ export default function StrategyForm({ strategy }) {
         value={enabled}
         onChange={(value) => form.set('enabled', value)}
       />
-      <DiscardGuard unsaved={!finished && !shallowEqual(form.values, initial)} />
+      <DiscardGuard
+        message={t('strategies.discardMessage')}
+        unsaved={!finished && !shallowEqual(form.values, initial)}
+      />
     </Screen>
   );
 }

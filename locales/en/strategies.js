@@ -55,8 +55,8 @@ export default {
     kind: 'Type',
     kinds: { rule: 'Rule', ai: 'AI model' },
     rules: {
-      priceCross: 'Price crosses an average',
-      averagesCross: 'Two averages cross',
+      priceCross: 'Price cross',
+      averagesCross: 'Average cross',
       rsi: 'RSI',
     },
     ruleSummaries: {
@@ -80,10 +80,10 @@ export default {
       oversold: 'Buy below',
       overbought: 'Sell above',
     },
-    periodHelp: 'A period counts 5-minute candles.',
+    periodHelp: 'A period counts candles of 5 minutes.',
     models: { 'logistic-1': 'Logistic regression', 'gru-1': 'GRU network' },
     modelKinds: { 'logistic-1': 'Machine learning', 'gru-1': 'Deep learning' },
-    modelSummary: '{{model}}, confidence {{threshold}} or more',
+    modelSummary: '{{model}}, confidence {{threshold}}+',
     modelHelp:
       'A model predicts whether the price will be higher in 30 minutes. Accuracy is measured on history that it did not train on. A few points either side of 50% is chance, and every trade still pays a fee.',
     training: 'Training on market history…',
@@ -100,10 +100,7 @@ export default {
     deleted: 'Strategy deleted',
     deleteTitle: 'Delete “{{name}}”?',
     deleteMessage: 'It stops trading. You keep the shares that it bought.',
-    discardTitle: 'Discard your changes?',
     discardMessage: 'This strategy has not been saved.',
-    discard: 'Discard',
-    keepEditing: 'Keep editing',
     checkField: 'Not saved. Check the field marked in red.',
   },
 };

@@ -1,6 +1,6 @@
 // The editor's fields, which hold text as it was typed. They are named as refusals name them.
 
-import { toBaht } from '../money.js';
+import { bahtText, toBaht, toSatang } from '../money.js';
 import { Refusal } from '../refusal.js';
 import { parseMoney, parseQuantity } from '../typedInput.js';
 import { AVERAGES, checkedTerms, completeRule, DEFAULT_MODEL, RULE_TYPES } from './terms.js';
@@ -26,7 +26,7 @@ export const strategyFields = (strategy = BLANK) => ({
   average: strategy.ruleJson?.average ?? AVERAGES[0],
   modelVersion: strategy.modelVersion ?? DEFAULT_MODEL,
   threshold: strategy.threshold ?? USUAL_THRESHOLD,
-  maxPositionThb: `${strategy.maxPositionThb}`,
+  maxPositionThb: bahtText(toSatang(strategy.maxPositionThb)).replace('.00', ''),
   enabled: strategy.enabled,
 });
 
