@@ -165,6 +165,8 @@ test('an order that holds all the cash is edited, then cancelled', async ({ page
   await open(ann, '/orders');
   await button(page, 'Edit').click();
   await field(page, 'Limit price').fill('34');
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
   await button(page, 'Save changes').click();
   await expect(rows(page)).toContainText('Limit ≤ 34.00');
 

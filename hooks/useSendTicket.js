@@ -1,4 +1,4 @@
-import { randomUUID } from 'expo-crypto';
+import { nanoid } from '@reduxjs/toolkit';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { changesOf, termsOf } from '../rules/ticket/form';
@@ -7,12 +7,14 @@ import { useEditOrderMutation, usePlaceOrderMutation } from '../store/ordersApi'
 const isRefusal = (error) => error.status >= 400 && error.status < 500;
 
 /**
- * Sends the ticket, and gives the order to `onSent`. A ticket keeps one idempotency key for life,
+ * Sends the ticket; `sent` is the order once there is one. A ticket keeps one idempotency key for life,
  * so it places one order at most, whatever is tapped or changed after an answer is lost.
  */
-export default function useSendTicket(ticket, { alertId, editId, onSent }) {
+export default function useSendTicket(ticket, { alertId, editId }) {
   const { t } = useTranslation();
-  const [key] = useState(randomUUID);
+  // Not crypto.randomUUID, which a browser withholds from a page served over plain HTTP.
+  const [key] = useState(nanoid);
+  const [sent, setSent] = useState(null);
   const [placeOrder, placing] = usePlaceOrderMutation();
   const [editOrder, editing] = useEditOrderMutation();
   const inFlight = useRef(false);
@@ -29,7 +31,7 @@ export default function useSendTicket(ticket, { alertId, editId, onSent }) {
     const { data: order, error } = await (editId
       ? editOrder({ id: editId, changes: changesOf(terms) })
       : placeOrder({ terms, key, alertId }));
-    if (order) return onSent(order);
+    if (order) return setSent(order);
 
     inFlight.current = false;
     if (isRefusal(error)) return ticket.setRefusal(error);
@@ -37,5 +39,5 @@ export default function useSendTicket(ticket, { alertId, editId, onSent }) {
     return ticket.setRefusal({ message: t('ticket.noAnswer') });
   }
 
-  return { send, busy: placing.isLoading || editing.isLoading };
+  return { send, sent, busy: placing.isLoading || editing.isLoading };
 }

@@ -1,25 +1,14 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { calendarFor } from '../rules/calendar';
 import { toSatang } from '../rules/money';
 import { draftOf, draftOfLink, fieldsOf, formOf } from '../rules/ticket/form';
 import { meansFromApi, quoteFromApi, reviewTicket } from '../rules/ticket/review';
 import { openForm, stepField } from '../rules/ticket/shortcuts';
-
-// "1" and "1," are only on the way to "1,000", so a new problem waits for a pause in typing.
-const TYPING_PAUSE_MS = 450;
+import useDebounced from './useDebounced';
 
 // A field that is simply not filled in yet is no mistake until the order is sent.
 const BLANK_CODES = ['numberMissing', 'conditionRequired', 'exitPriceRequired'];
-
-function useSettled(value) {
-  const [settled, setSettled] = useState(value);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(value), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [value]);
-  return settled;
-}
 
 /** The ticket's form, reviewed against the live quote and portfolio at every change. */
 export default function useTicket({ link, quote, portfolio, edited }) {
@@ -34,11 +23,13 @@ export default function useTicket({ link, quote, portfolio, edited }) {
     now: new Date(quote.market.now),
     highWater: toSatang(Math.max(edited?.highWater ?? 0, quote.last)),
   };
-  const [form, setForm] = useState(() =>
+  const [opened] = useState(() =>
     edited ? formOf(draftOf(edited)) : openForm(draftOfLink(link), setting),
   );
+  const [form, setForm] = useState(opened);
   const review = reviewTicket(form, setting);
-  const settledFields = useSettled(Object.keys(review.problems).join()).split(',');
+  // "1" and "1," are only on the way to "1,000", so a new problem waits for a pause in typing.
+  const settledFields = useDebounced(Object.keys(review.problems).join()).split(',');
 
   function change(changes) {
     setForm((current) => ({ ...current, ...changes, ...(changes.qty && { qtyIsChosen: true }) }));
@@ -77,6 +68,10 @@ export default function useTicket({ link, quote, portfolio, edited }) {
     }),
     /** Why the last try did not go through, for beside the button: its field may be out of view. */
     failure: refusal?.message ?? (tried ? firstError : undefined),
+    /** A plain new order takes a moment to enter again. Conditions and edits are worth a question. */
+    isWorthKeeping:
+      (edited || form.type === 'conditional') &&
+      fieldsOf(form).some((name) => form[name] !== opened[name]),
     showProblems: () => setTried(true),
     setRefusal,
   };

@@ -1,5 +1,6 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { headlineOf } from '../components/orders/orderText';
+import { headlineOf, sideTone } from '../components/orders/orderText';
 import AttachedExits from '../components/ticket/AttachedExits';
 import ConditionInputs from '../components/ticket/ConditionInputs';
 import PriceInput from '../components/ticket/PriceInput';
@@ -9,8 +10,10 @@ import SideAndType from '../components/ticket/SideAndType';
 import TicketFooter from '../components/ticket/TicketFooter';
 import TicketQuote from '../components/ticket/TicketQuote';
 import ValidityInput from '../components/ticket/ValidityInput';
+import AppText from '../components/ui/AppText';
 import Banner from '../components/ui/Banner';
 import Card from '../components/ui/Card';
+import DiscardGuard from '../components/ui/DiscardGuard';
 import LoadingOverlay from '../components/ui/LoadingOverlay';
 import QueryState from '../components/ui/QueryState';
 import Screen from '../components/ui/Screen';
@@ -41,14 +44,16 @@ function Ticket({ title, params, quote, portfolio, edited, navigation, onRefresh
   const ticket = useTicket({ link: { ...params, symbol: quote.symbol }, quote, portfolio, edited });
   const { side, type } = ticket.form;
 
-  const { send, busy } = useSendTicket(ticket, {
-    alertId,
-    editId,
-    onSent(order) {
-      toast(t(editId ? 'ticket.saved' : 'ticket.placed', { order: headlineOf(order, t, format) }));
-      leaveTicket(navigation, params);
-    },
+  const { send, sent, busy } = useSendTicket(ticket, { alertId, editId });
+
+  // In an effect, so that the guard below has stood down first.
+  const finish = useEffectEvent(() => {
+    toast(t(editId ? 'ticket.saved' : 'ticket.placed', { order: headlineOf(sent, t, format) }));
+    leaveTicket(navigation, { symbol: sent.symbol, editId });
   });
+  useEffect(() => {
+    if (sent) finish();
+  }, [sent]);
 
   const blocker =
     (edited && !isUnfilled(edited) && t('errors.orderFinished')) ||
@@ -63,7 +68,13 @@ function Ticket({ title, params, quote, portfolio, edited, navigation, onRefresh
       <TicketQuote quote={quote} />
       {alertId && <Banner tone="accent" icon="content-copy" text={t(`ticket.copying.${side}`)} />}
       {!quote.market.open && <Banner tone="gold" icon="clock-outline" text={t('ticket.closed')} />}
-      {!edited && <SideAndType ticket={ticket} sideIsFixed={!!alertId} />}
+      {edited ? (
+        <AppText variant="heading" tone={sideTone(side)}>
+          {t(`common.${side}`)} · {t(`orders.kinds.${type}`)}
+        </AppText>
+      ) : (
+        <SideAndType ticket={ticket} sideIsFixed={!!alertId} />
+      )}
       <QuantityInput ticket={ticket} />
       {type === 'limit' && (
         <Card>
@@ -75,6 +86,7 @@ function Ticket({ title, params, quote, portfolio, edited, navigation, onRefresh
       {type !== 'market' && <ValidityInput ticket={ticket} />}
       {side === 'buy' && <AttachedExits ticket={ticket} />}
       <LoadingOverlay visible={busy} />
+      <DiscardGuard unsaved={!sent && ticket.isWorthKeeping} message={t('ticket.unsent')} />
     </Screen>
   );
 }

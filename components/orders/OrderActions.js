@@ -14,14 +14,13 @@ export default function OrderActions({ order, onCancel, small }) {
       {order.type !== 'market' && (
         <Button
           {...shared}
-          icon="pencil-outline"
           title={t('common.edit')}
           onPress={() =>
             navigation.navigate('OrderTicket', { symbol: order.symbol, editId: order.id })
           }
         />
       )}
-      <Button {...shared} icon="close" title={t('orders.cancel.action')} onPress={onCancel} />
+      <Button {...shared} title={t('orders.cancel.action')} onPress={onCancel} />
     </Row>
   );
 }

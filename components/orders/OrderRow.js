@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useFormat from '../../hooks/useFormat';
 import { isUnfilled } from '../../rules/orders/conditions';
-import { cardSurface, colors, radius, spacing, tint } from '../../styles/theme';
+import { cardSurface, spacing } from '../../styles/theme';
 import AppText from '../ui/AppText';
-import Icon from '../ui/Icon';
 import Row from '../ui/Row';
 import Stack from '../ui/Stack';
 import Touchable from '../ui/Touchable';
@@ -31,7 +30,6 @@ function Outcome({ order, quote }) {
 export default function OrderRow({ order, quote, onPress, children }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const tone = sideTone(order.side);
   const details = [
     t(`orders.kinds.${kindOf(order)}`),
     order.source !== 'manual' && t(`orders.sources.${order.source}`),
@@ -43,18 +41,17 @@ export default function OrderRow({ order, quote, onPress, children }) {
   return (
     <View style={styles.card} testID="order-row">
       <Touchable onPress={onPress} style={styles.body}>
-        <Row gap={10}>
-          <View style={[styles.mark, { backgroundColor: tint(colors[tone]) }]}>
-            <Icon name={order.side === 'buy' ? 'plus' : 'minus'} size={20} tone={tone} />
-          </View>
-          <Stack gap={0} style={styles.titles}>
-            <AppText variant="strong">{headlineOf(order, t, format)}</AppText>
-            <AppText variant="caption" tone="dim">
-              {details.filter(Boolean).join(' · ')}
+        <Stack gap={2}>
+          <Row between>
+            <AppText variant="strong" tone={sideTone(order.side)} style={styles.title}>
+              {headlineOf(order, t, format)}
             </AppText>
-          </Stack>
-          <StatusBadge status={order.status} />
-        </Row>
+            <StatusBadge status={order.status} />
+          </Row>
+          <AppText variant="caption" tone="dim">
+            {details.filter(Boolean).join(' · ')}
+          </AppText>
+        </Stack>
         <Outcome order={order} quote={quote} />
       </Touchable>
       {children ? <View style={styles.actions}>{children}</View> : null}
@@ -65,13 +62,6 @@ export default function OrderRow({ order, quote, onPress, children }) {
 const styles = StyleSheet.create({
   card: cardSurface,
   body: { gap: 10, padding: 14 },
-  mark: {
-    alignItems: 'center',
-    borderRadius: radius.sm,
-    height: 36,
-    justifyContent: 'center',
-    width: 36,
-  },
-  titles: { flex: 1 },
+  title: { flex: 1 },
   actions: { paddingBottom: spacing.md, paddingHorizontal: 14 },
 });

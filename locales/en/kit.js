@@ -2,6 +2,9 @@ export default {
   common: {
     back: 'Back',
     buy: 'Buy',
+    discardTitle: 'Discard your changes?',
+    discard: 'Discard',
+    keepEditing: 'Keep editing',
     cancel: 'Cancel',
     close: 'Close',
     confirm: 'Confirm',

@@ -198,6 +198,7 @@ export default {
     send: { buy: 'Place buy order', sell: 'Place sell order', edit: 'Save changes' },
     placed: 'Order placed: {{order}}',
     saved: 'Order updated: {{order}}',
+    unsent: 'These terms have not been sent.',
     noAnswer: 'No answer from the server. Send it again: it will not be placed twice.',
   },
 };

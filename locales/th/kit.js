@@ -2,6 +2,9 @@ export default {
   common: {
     back: 'ย้อนกลับ',
     buy: 'ซื้อ',
+    discardTitle: 'ยกเลิกการแก้ไขใช่ไหม',
+    discard: 'ไม่บันทึก',
+    keepEditing: 'แก้ไขต่อ',
     cancel: 'ยกเลิก',
     close: 'ปิด',
     confirm: 'ยืนยัน',
