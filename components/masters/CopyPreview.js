@@ -40,6 +40,7 @@ function Result({ preview }) {
           trades: format.number(preview.trades),
           cash: format.bahtShort(Math.round(preview.startCash)),
         })}
+        {preview.noHolding > 0 && ` ${t('copyPreview.noHolding', { count: preview.noHolding })}`}
       </AppText>
       {preview.tooSmall > 0 && (
         <AppText variant="caption" tone="gold">

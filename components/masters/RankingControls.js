@@ -4,7 +4,6 @@ import { RISK_LEVELS } from '../../rules/statistics/risk';
 import AppText from '../ui/AppText';
 import Chip from '../ui/Chip';
 import Field from '../ui/Field';
-import Icon from '../ui/Icon';
 import IconButton from '../ui/IconButton';
 import Row from '../ui/Row';
 import Segmented from '../ui/Segmented';
@@ -78,8 +77,7 @@ export default function RankingControls({ sort, onSort, filter, onFilter, onFoll
         value={sort}
         onChange={onSort}
       />
-      <Row gap={6} wrap>
-        <Icon name="sort" size={16} tone="dim" />
+      <Row wrap>
         {MORE_SORTS.map((value) => (
           <Chip
             key={value}

@@ -109,6 +109,8 @@ export default {
       '{{count}} copy would have been too small. A higher allocation or cap catches more.',
     tooSmall_other:
       '{{count}} copies would have been too small. A higher allocation or cap catches more.',
+    noHolding_one: '{{count}} was a sale of shares that you would not have held.',
+    noHolding_other: '{{count}} were sales of shares that you would not have held.',
     noPromise:
       'The past is no promise. This replay fills at the Master’s prices; real copies fill one quote later.',
   },

@@ -23,14 +23,14 @@ export function previewCopying({ settings, startCash, startAt, trades, days, cal
     calendar,
     newId: () => String((lastId += 1)),
   });
-  let tooSmall = 0;
+  const skipped = { tooSmall: 0, noHolding: 0 };
 
   function copyTrade(fill) {
     const { symbol, side, price, at } = fill;
     desk.now = at;
     prices[symbol] = price;
     const { qty, note } = sizeCopy({ follow, portfolio, fill });
-    if (note === 'tooSmall') tooSmall += 1;
+    if (note in skipped) skipped[note] += 1;
     if (!qty) return;
     const draft = { type: 'market', source: 'copy', symbol, side, qty, copy };
     const { order } = placeOrNote(desk, portfolio._id, draft);
@@ -51,6 +51,6 @@ export function previewCopying({ settings, startCash, startAt, trades, days, cal
     fees: copies.reduce((sum, { fee }) => sum + fee, 0),
     trades: trades.length,
     copied: copies.length,
-    tooSmall,
+    ...skipped,
   };
 }
