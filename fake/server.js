@@ -25,7 +25,9 @@ export async function startFake(settings) {
     authenticate: (token) => authenticate(world, token),
     isStoreUp: () => true,
   });
-  const app = express().use('/api', obeySwitches(world)).use(api, answerErrors(world.log));
+  // A failure that was asked for is not worth a log line.
+  const answerSwitches = answerErrors(createLog({ logLevel: 'silent' }));
+  const app = express().use('/api', obeySwitches(world), answerSwitches).use(api);
   const server = http.createServer({ keepAliveTimeout: 65_000 }, app);
   const port = await listen(server, config);
 

@@ -1,0 +1,41 @@
+import { screen } from '@testing-library/react-native';
+import { launch, press, type, withStandIn } from './testing/phone';
+
+const fake = withStandIn();
+
+const ordersOf = async (user) => (await user.get('/orders')).body.items;
+
+beforeEach(() => fake.step({ quotes: [{ symbol: 'PTT', last: 35, prevClose: 35 }] }));
+
+test('a preset becomes an order on a chosen day, and a failed send loses nothing', async () => {
+  const ann = await fake.newUser();
+  await launch(ann, 'ticket/PTT?type=conditional');
+  await press('Buy the dip');
+  await type('Day volume', '1.2m');
+  await press('Pick a day');
+  await press('20 Jan 2027', 'radio');
+
+  await fake.setSwitches({ fail: 500, only: '/orders' });
+  await press('Place buy order');
+  await screen.findByText(/Send it again/);
+  await fake.setSwitches();
+  await press('Place buy order');
+  await screen.findByText('Order placed: Buy 100 PTT');
+
+  expect(await ordersOf(ann)).toMatchObject([
+    { condPrice: 33.94, condVolumeMin: 1_200_000, condJoin: 'and', validUntil: '2027-01-20' },
+  ]);
+});
+
+test('cancelling an order that has just filled says so', async () => {
+  const ann = await fake.newUser();
+  const order = { symbol: 'PTT', side: 'buy', type: 'limit', qty: 100, limitPrice: 34 };
+  await launch(ann, `orders/${(await ann.post('/orders', order)).body.id}`);
+  await screen.findByText('Now 35.00 · 2.86% to go');
+  await press('Cancel order');
+
+  await fake.step({ quotes: [{ symbol: 'PTT', last: 33.5 }] });
+  await press('Yes, cancel');
+  await screen.findByText('This order has already finished');
+  expect(await screen.findByText('At ฿33.50', { includeHiddenElements: true })).toBeTruthy();
+});
