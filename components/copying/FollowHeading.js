@@ -16,7 +16,9 @@ export default function FollowHeading({ follow }) {
       <Avatar name={follow.masterName} size={44} />
       <View style={styles.words}>
         <Row gap={6} wrap>
-          <AppText variant="strong">{follow.masterName}</AppText>
+          <AppText variant="strong" numberOfLines={1} style={styles.name}>
+            {follow.masterName}
+          </AppText>
           <Badge {...followBadge(follow, t)} />
           {follow.simulated && <Badge label={t('common.simulated')} />}
         </Row>
@@ -29,4 +31,4 @@ export default function FollowHeading({ follow }) {
   );
 }
 
-const styles = StyleSheet.create({ words: { flex: 1, gap: 2 } });
+const styles = StyleSheet.create({ words: { flex: 1, gap: 2 }, name: { maxWidth: '100%' } });

@@ -47,5 +47,5 @@ export default function LatestAlert() {
 
 const styles = StyleSheet.create({
   strip: { justifyContent: 'center', minHeight: sizes.touch, paddingVertical: 8 },
-  words: { flex: 1 },
+  words: { flex: 1, minWidth: 0 },
 });
