@@ -34,6 +34,8 @@ export const isDatabaseAway = (error) =>
   error instanceof MongoNotConnectedError ||
   error instanceof MongoServerSelectionError ||
   error instanceof mongoose.Error.MongooseServerSelectionError ||
+  // A bulk write wraps whatever stopped it.
+  (error.errorResponse instanceof MongoError && isDatabaseAway(error.errorResponse)) ||
   (error instanceof MongoError &&
     (PASSING_CODES.test(error.codeName) ||
       PASSING_LABELS.some((label) => error.hasErrorLabel(label))));
