@@ -35,8 +35,8 @@ export default function HomeScreen() {
         {(data) => (
           <>
             <NavCard portfolio={data} />
-            <Shortcuts pointsToday={points.data?.today} />
             <FirstSteps hasTraded={hasTraded} />
+            <Shortcuts pointsToday={points.data?.today} />
             {positions.length > 0 && (
               <SectionTitle title={t('home.positions')} hint={t('home.positionsHint')} />
             )}

@@ -23,7 +23,7 @@ const PICTURES = [
 const api = await startApp(SCENE_ENV);
 const browser = await chromium.launch(launchOptions());
 try {
-  const { user, paths } = await playScene(api, { days: 6, hours: 6 });
+  const { user, paths } = await playScene(api, { hours: 5 * 24 + 5, minutesApart: 5 });
   const page = await browser.newPage({ ...PHONE, deviceScaleFactor: 1.5 });
   for (const { file, screen, locale = 'en' } of PICTURES) {
     await user.patch('/profile', { locale });

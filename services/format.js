@@ -36,8 +36,8 @@ function createFormat(language) {
   const year = (at) => bangkok(at).year() + (language === 'th' ? BUDDHIST_ERA : 0);
   const date = (at) => `${day(at)} ${year(at)}`;
 
-  /** The two largest units: "2d 3h", "5m". */
-  function duration(ms) {
+  /** The largest units: "2d 3h", "5m". */
+  function duration(ms, units = 2) {
     const left = Math.max(0, ms);
     if (left < MINUTE) return t('format.seconds', { n: Math.floor(left / 1000) });
     const parts = [
@@ -46,13 +46,13 @@ function createFormat(language) {
       ['format.minutes', Math.floor((left % HOUR) / MINUTE)],
     ];
     const first = parts.findIndex(([, n]) => n > 0);
-    const shown = parts.slice(first, first + 2).filter(([, n]) => n > 0);
+    const shown = parts.slice(first, first + units).filter(([, n]) => n > 0);
     return shown.map(([key, n]) => t(key, { n })).join(' ');
   }
 
   function ago(at, now = Date.now()) {
     const age = new Date(now) - new Date(at);
-    return age < MINUTE ? t('format.justNow') : t('format.ago', { duration: duration(age) });
+    return age < MINUTE ? t('format.justNow') : t('format.ago', { duration: duration(age, 1) });
   }
 
   const formats = {

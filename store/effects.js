@@ -5,6 +5,7 @@ import { tokenStore } from '../services/tokenStore';
 import { resetPageAddress } from '../services/webPage';
 import { api } from './api';
 import { connectionLost, connectionRestored } from './connection';
+import { portfolioApi } from './portfolioApi';
 import { forgetPreferences } from './preferences';
 import { profileApi } from './profileApi';
 import { profileReceived, sessionEnded, sessionStarted } from './session';
@@ -12,6 +13,7 @@ import { chooseLanguage } from './sessionActions';
 
 const PROBE_EVERY_MS = 2000;
 const { getProfile, createProfile, updateProfile } = profileApi.endpoints;
+const selectPortfolio = portfolioApi.endpoints.getPortfolio.select();
 
 const serverAnswers = () =>
   send({ url: '/health' }).then(
@@ -36,6 +38,11 @@ function adoptProfile(_action, { dispatch, getState }) {
   if (!getState().connection.offline) offlineCache.write('/profile', profile);
 }
 
+const fillsIn = (state) => selectPortfolio(state).data?.fills;
+
+/** A fill also changes points and orders, which are polled less often than the portfolio. */
+const sawFill = (_action, now, before) => fillsIn(now) > fillsIn(before);
+
 async function forgetUser({ payload }, { dispatch }) {
   if (!payload?.expired) resetPageAddress();
   await Promise.all([tokenStore.clear(), offlineCache.clear(), dispatch(forgetPreferences())]);
@@ -58,6 +65,10 @@ export function createEffects() {
     effect: ({ payload }, { dispatch }) => dispatch(profileReceived(payload)),
   });
   startListening({ matcher: isAnyOf(sessionStarted, profileReceived), effect: adoptProfile });
+  startListening({
+    predicate: sawFill,
+    effect: (_action, { dispatch }) => dispatch(api.util.invalidateTags(['Points', 'Orders'])),
+  });
   startListening({ actionCreator: sessionEnded, effect: forgetUser });
   return middleware;
 }

@@ -1,6 +1,6 @@
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Line } from 'react-native-svg';
+import Svg, { Circle, Line, Rect } from 'react-native-svg';
 import useFormat from '../../hooks/useFormat';
 import useWidth from '../../hooks/useWidth';
 import { colorOf, colors, spacing } from '../../styles/theme';
@@ -15,11 +15,12 @@ const AXIS_HEIGHT = 20;
 const DIGIT_WIDTH = 6.2;
 const colorOfLine = (line) => colorOf(line.color ?? 'accent');
 
-function Plot({ lines, markers, width, height, touchX, formatX, formatY }) {
+function Plot({ leastSpan, lines, markers, width, height, touchX, formatX, formatY }) {
   const points = lines.flatMap((line) => line.points);
   const domain = extent(
     [...points, ...markers].map((point) => point.y),
     0.1,
+    leastSpan,
   );
   const ticks = niceTicks(...domain, 3);
   const right = width - 8 - DIGIT_WIDTH * Math.max(0, ...ticks.map((tick) => formatY(tick).length));
@@ -55,6 +56,15 @@ function Plot({ lines, markers, width, height, touchX, formatX, formatY }) {
         {markers.map((marker, index) => (
           <Fragment key={index}>
             <Line {...across(marker.y)} stroke={colorOfLine(marker)} strokeDasharray="3 4" />
+            <Rect
+              x={0}
+              y={y(marker.y) - 17}
+              width={(marker.label?.length ?? 0) * DIGIT_WIDTH}
+              height={16}
+              rx={4}
+              fill={colors.card}
+              opacity={0.85}
+            />
             <ChartLabel x={2} y={y(marker.y) - 4} tone={colorOfLine(marker)}>
               {marker.label}
             </ChartLabel>
@@ -83,7 +93,15 @@ function Plot({ lines, markers, width, height, touchX, formatX, formatY }) {
   );
 }
 
-export default function LineChart({ series, markers = [], height = 180, formatX, formatY, label }) {
+export default function LineChart({
+  series,
+  markers = [],
+  height = 180,
+  formatX,
+  formatY,
+  label,
+  leastSpan,
+}) {
   const format = useFormat();
   const [width, onLayout] = useWidth();
   const [touchX, touchHandlers] = useCrosshair();
@@ -102,7 +120,7 @@ export default function LineChart({ series, markers = [], height = 180, formatX,
           <Plot
             formatX={formatX ?? format.day}
             formatY={formatY ?? format.price}
-            {...{ lines, markers, width, height, touchX }}
+            {...{ lines, markers, width, height, touchX, leastSpan }}
           />
         )}
       </View>

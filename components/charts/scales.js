@@ -7,11 +7,15 @@ export function linearScale([domainFrom, domainTo], [rangeFrom, rangeTo]) {
   return scale;
 }
 
-/** [lowest, highest], each moved out by a share of the span. Flat data still gets some room. */
-export function extent(values, padShare = 0) {
+/**
+ * [lowest, highest], each moved out by a share of the span. Flat data still gets some room, and
+ * `leastSpan` keeps a tiny move from filling the chart.
+ */
+export function extent(values, padShare = 0, leastSpan = 0) {
   const low = Math.min(...values);
   const high = Math.max(...values);
-  const pad = (high - low || Math.abs(high) * 0.1 || 1) * padShare;
+  const span = Math.max(high - low, leastSpan);
+  const pad = (span - (high - low)) / 2 + (span || Math.abs(high) * 0.1 || 1) * padShare;
   return [low - pad, high + pad];
 }
 

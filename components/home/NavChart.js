@@ -32,6 +32,7 @@ export default function NavChart({ portfolio }) {
         <LineChart
           label={t('home.chart', { range: t(`home.ranges.${range}`) })}
           height={124}
+          leastSpan={portfolio.nav / 100}
           series={[{ points, area: true, color: falling ? 'down' : 'teal' }]}
           formatY={(value) => format.number(value)}
         />

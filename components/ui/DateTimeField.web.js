@@ -1,11 +1,14 @@
+import useFormat from '../../hooks/useFormat';
 import { bangkok, fromBangkok } from '../../rules/calendar';
 import { fontFor } from '../../styles/fontFor';
 import { colors } from '../../styles/theme';
 import FieldFrame from './FieldFrame';
 
 export default function DateTimeField({ label, value, onChange, error, help, disabled }) {
+  // The browser writes the date in its own order, which may put the month first.
+  const spelledOut = useFormat().dateTime(value);
   return (
-    <FieldFrame {...{ label, error, help, disabled }}>
+    <FieldFrame help={help ?? spelledOut} {...{ label, error, disabled }}>
       <input
         type="datetime-local"
         aria-label={label}

@@ -30,12 +30,7 @@ function Step({ entry, place, onPress }) {
       <AppText variant="label" align="center" numberOfLines={2}>
         {entry.name}
       </AppText>
-      <AppText
-        numeric
-        variant={first ? 'strong' : 'label'}
-        tone={entry.valueTone ?? 'gold'}
-        align="center"
-      >
+      <AppText numeric variant="label" tone={entry.valueTone ?? 'gold'} align="center">
         {entry.value}
       </AppText>
       {entry.caption ? (

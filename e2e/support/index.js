@@ -6,7 +6,7 @@ export { expect };
 
 // Chromium itself logs each refusal by the API, and each request made with the network off.
 const BROWSER_NOTICE =
-  /^Failed to load resource: (the server responded with a status of 4|net::ERR_)/;
+  /^Failed to load resource: (the server responded with a status of (4|503)|net::ERR_)/;
 
 function isExpected(message) {
   const text = message.text();

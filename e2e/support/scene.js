@@ -1,39 +1,27 @@
-import { liveTicks, sampleDays } from '../../backend/services/market/sample.js';
+import { liveTicks } from '../../backend/services/market/sample.js';
+import { TICK } from '../../backend/services/market/simulation.js';
 import { bodyOf, eventually } from '../../backend/tests/support/index.js';
 import { makeMaster } from '../../backend/tests/support/makeMaster.js';
-import { DAY, HOUR, MINUTE } from '../../rules/calendar.js';
+import { HOUR, MINUTE } from '../../rules/calendar.js';
 import { toBaht } from '../../rules/money.js';
-import { SYMBOLS } from '../../rules/tickers.js';
-import { tickSizeAt } from '../../rules/tickTable.js';
 
 export const SCENE_ENV = { DEMO_MASTERS: 'on' };
 
 const SEED = 'scene-3';
-const onTick = (price) => Math.round(price / tickSizeAt(price)) * tickSizeAt(price);
 const post = async (user, path, body) => bodyOf(await user.post(path, body));
 const order = (user, symbol, qty, terms) =>
   post(user, '/orders', { symbol, qty, side: 'buy', type: 'market', ...terms });
 
-/** Replays the price model's closes, one step a day. */
-async function passDays(api, count) {
-  const days = sampleDays(count, { seed: SEED });
-  for (let day = 0; day < count; day += 1) {
-    const quotes = SYMBOLS.map((symbol) => ({ symbol, last: toBaht(days[symbol][day].close) }));
-    await api.step({ quotes });
-    await api.step({ at: new Date(+api.ctx.market.now() + DAY), publish: false });
-  }
-}
-
-/** Replays the price model's live ticks from the present prices, one step in five minutes. */
-async function passHours(api, hours) {
-  const start = api.ctx.market.prices();
+/** Feeds the scripted market what the live model would have quoted, at intervals. */
+async function replayMarket(api, hours, minutesApart) {
   const opening = +api.ctx.market.now();
   let elapsed = 0;
-  for (const market of liveTicks((hours * HOUR) / 1000, { seed: SEED })) {
-    elapsed += 1000;
-    if (elapsed % (5 * MINUTE) !== 0) continue;
-    const quotes = market.quotes.map(({ symbol, last, prevClose, volume, bidVol, offerVol }) => ({
-      last: toBaht(onTick((start[symbol] * last) / prevClose)),
+  for (const market of liveTicks((hours * HOUR) / TICK, { seed: SEED })) {
+    elapsed += TICK;
+    // Just short of each mark, so that no quote falls on the day's roll.
+    if ((elapsed + MINUTE) % (minutesApart * MINUTE) !== 0) continue;
+    const quotes = market.quotes.map(({ symbol, last, volume, bidVol, offerVol }) => ({
+      last: toBaht(last),
       ...{ symbol, volume, bidVol, offerVol },
     }));
     await api.step({ at: new Date(opening + elapsed), quotes });
@@ -41,10 +29,10 @@ async function passHours(api, hours) {
 }
 
 /**
- * A few days in the life of an admin who trades and follows three Masters, made through the API,
+ * Some hours in the life of an admin who trades and follows three Masters, made through the API,
  * so that every screen has something on it. Gives the user and each screen's address.
  */
-export async function playScene(api, { days = 2, hours = 0.5 } = {}) {
+export async function playScene(api, { hours = 8, minutesApart = 60 } = {}) {
   const user = await api.newUser({ displayName: 'Demo Trader', role: 'admin' });
   const master = await api.newUser({ displayName: 'Demo Master' });
   await makeMaster(api, master, { profits: [900, 400, -200, 700] });
@@ -70,8 +58,7 @@ export async function playScene(api, { days = 2, hours = 0.5 } = {}) {
   await order(user, 'KBANK', 1000);
   await order(master, 'CPALL', 2000);
   await order(api.admin, 'SCB', 1000);
-  await passDays(api, days);
-  await passHours(api, hours);
+  await replayMarket(api, hours, minutesApart);
 
   const { last, volume } = bodyOf(await user.get('/quotes/PTT'));
   const dip = { type: 'conditional', condPriceOp: 'lte', condPrice: Math.floor(last * 0.98) };
