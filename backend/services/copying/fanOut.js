@@ -8,13 +8,14 @@ import { hearsOf, openAlert, signalOf } from '../../../rules/copying/alerts.js';
 import { Alert } from '../../models/Alert.js';
 import { Follow } from '../../models/Follow.js';
 import { newId } from '../../models/ids.js';
+import { Task } from '../../models/Task.js';
 import { storeTasks } from '../engine/tasks.js';
 import { batchesByLane } from '../ledger/batches.js';
 import { laneOf } from '../ledger/lanes.js';
 
 const DUPLICATE_KEY = 11000;
-const ALERTS_PER_WRITE = 1000;
-const PARALLEL_WRITES = 3;
+const ALERTS_PER_WRITE = 500;
+const PARALLEL_WRITES = 4;
 
 const readAudience = (masterId) =>
   Follow.collection
@@ -23,35 +24,28 @@ const readAudience = (masterId) =>
     .batchSize(10_000)
     .toArray();
 
-async function insertOnce(alerts) {
-  if (alerts.length === 0) return;
+async function alertBatch({ bus }, follows, signal) {
+  const alerts = follows.map((follow) => openAlert(newId(), follow, signal));
+  const followerIds = follows.map((follow) => follow.followerId);
   try {
     await Alert.collection.insertMany(alerts, { ordered: false });
   } catch (error) {
     const failures = error.writeErrors ?? [];
     if (failures.length === 0 || failures.some(({ code }) => code !== DUPLICATE_KEY)) throw error;
+    // On a second run the stored alerts have other ids, so their feeds are read again.
+    return bus.publish('feed', { ids: followerIds });
   }
+  return bus.publish('alerts', { signal, followerIds, ids: alerts.map(({ _id }) => _id) });
 }
 
-async function writeAlerts({ bus }, audience, fills) {
-  const followsPerWrite = Math.ceil(ALERTS_PER_WRITE / fills.length);
+async function writeAlerts(engine, audience, fill) {
+  const follows = audience.filter((follow) => hearsOf(follow, fill));
   let next = 0;
-
   async function writeBatches() {
-    while (next < audience.length) {
-      const follows = audience.slice(next, (next += followsPerWrite));
-      await insertOnce(
-        fills.flatMap((fill) => {
-          const signal = signalOf(fill);
-          return follows
-            .filter((follow) => hearsOf(follow, fill))
-            .map((follow) => openAlert(newId(), follow, signal));
-        }),
-      );
-      await bus.publish('feed', { ids: follows.map((follow) => follow.followerId) });
+    while (next < follows.length) {
+      await alertBatch(engine, follows.slice(next, (next += ALERTS_PER_WRITE)), signalOf(fill));
     }
   }
-
   await Promise.all(Array.from({ length: PARALLEL_WRITES }, writeBatches));
 }
 
@@ -66,11 +60,15 @@ function copyTasks(audience, fill) {
     }));
 }
 
-export async function fanOut(engine, { tickSeq, payload: { masterId, fills } }) {
+export async function fanOut(engine, { _id, tickSeq, payload: { masterId, fills } }) {
   const audience = await readAudience(masterId);
-  await writeAlerts(engine, audience, fills);
+  for (const fill of fills) await writeAlerts(engine, audience, fill);
 
   const tasks = fills.flatMap((fill) => copyTasks(audience, fill));
   if (tasks.length === 0) return;
-  await engine.transaction((session, publish) => storeTasks(tasks, { tickSeq, session, publish }));
+  await engine.transaction(async (session, publish) => {
+    // Owed twice, a sell that was skipped would be tried again after the buy that followed it.
+    const { deletedCount } = await Task.collection.deleteOne({ _id }, { session });
+    if (deletedCount === 1) await storeTasks(tasks, { tickSeq, session, publish });
+  });
 }
