@@ -26,6 +26,7 @@ const copyFor = (engine, signal, followerIds) =>
         { followerId: { $in: followerIds }, masterId: signal.masterId },
         { session: unit.session },
       )
+      .project({ mirrored: 0, createdAt: 0, stopReason: 0, sellOnLossLimit: 0 })
       .hint({ followerId: 1, masterId: 1 })
       .batchSize(followerIds.length + 1)
       .toArray();

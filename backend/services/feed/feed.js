@@ -1,9 +1,8 @@
-import { hash } from 'node:crypto';
-import DataLoader from 'dataloader';
 import { Refusal } from '../../../rules/refusal.js';
-import { feedView, nextExpiryOf } from '../../../rules/views/alerts.js';
+import { batchedReads } from '../batchedReads.js';
 import { translatorFor } from '../translate.js';
 import { loadFeeds } from './loadFeeds.js';
+import { answerOf, renderFeed } from './renderedFeed.js';
 import { createWatches } from './watches.js';
 
 const FEEDS_PER_READ = 200;
@@ -26,37 +25,45 @@ export function createFeed(ctx) {
   ctx.ledger.onWrite(announceFollowers);
 
   // One fill wakes all of a Master's waiting Followers at once, and they share one set of queries.
-  const loader = new DataLoader(
+  const load = batchedReads(
     (batch) =>
       loadFeeds(
         batch.map((watch) => watch.userId),
         (index, masterIds) => watches.include(batch[index], masterIds),
       ),
-    { cache: false, maxBatchSize: FEEDS_PER_READ },
+    FEEDS_PER_READ,
   );
 
   async function read(watch, locale) {
-    const loaded = await loader.load(watch);
+    watch.reads += 1;
+    const loaded = await load(watch).catch((error) => {
+      watches.forget(watch.userId);
+      throw error;
+    });
+    watch.reads -= 1;
     if (!loaded) throw new Refusal('portfolioGone', { status: 401 });
-    const now = market.now();
-    const setting = { prices: market.prices(), now, translate: translatorFor(locale) };
-    const feed = feedView(loaded.stored, { ...loaded.reader, ...setting });
-
-    const content = JSON.stringify(feed);
-    const cursor = hash('sha1', content, 'base64url');
-    watch.cursors[locale] = cursor;
-    watch.expiresAt = Math.min(watch.expiresAt ?? Infinity, nextExpiryOf(feed));
-    // Joined as text, since the content is the bulk of the answer and is JSON already.
-    return { cursor, json: `${content.slice(0, -1)},${JSON.stringify({ cursor, now }).slice(1)}` };
+    const setting = {
+      prices: market.prices(),
+      now: market.now(),
+      translate: translatorFor(locale),
+    };
+    const feed = renderFeed(loaded.stored, { ...loaded.reader, ...setting });
+    watch.expiresAt = Math.min(watch.expiresAt, feed.expiresAt);
+    if (watch.feeds) watch.feeds[locale] = feed;
+    return feed;
   }
 
   return {
     async poll(userId, { after, wait, locale, signal }) {
       const deadline = Date.now() + wait * 1000;
+      // Opening the app or pulling to refresh always reads the database.
+      if (!after) watches.forget(userId);
       for (;;) {
         const watch = watches.of(userId);
         if (!after || watch.cursors[locale] !== after) {
-          const { cursor, json } = await read(watch, locale);
+          const feed = watch.feeds?.[locale] ?? (await read(watch, locale));
+          const { cursor, json } = answerOf(feed, market.now());
+          watch.cursors[locale] = cursor;
           if (cursor !== after) return Buffer.from(json);
         }
         const left = deadline - Date.now();

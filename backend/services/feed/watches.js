@@ -1,29 +1,65 @@
 // What this process remembers of the feeds it has served: a cursor for each, until anything that
-// went into it changes. That is all an unchanged poll needs.
+// went into it changes. That is all an unchanged poll needs. As far as memory allows it keeps the
+// feeds themselves too, and then a new alert is answered without a read.
+
+import { addAlert } from './renderedFeed.js';
 
 const FORGET_AFTER_MS = 60_000;
+// A full feed takes up to about 60 kB.
+const FEEDS_KEPT = 1000;
 
 export function createWatches({ bus, market }) {
   const byUser = new Map();
   const byMaster = new Map();
   const waitedOn = new Set();
+  const withFeeds = new Set();
+  const wakeAll = (watch, changed) => watch.wakers.forEach((wake) => wake(changed));
 
   function drop(watch) {
     if (!watch || watch.stale) return;
     watch.stale = true;
     byUser.delete(watch.userId);
+    withFeeds.delete(watch);
     for (const masterId of watch.masterIds) {
       const watches = byMaster.get(masterId);
       watches.delete(watch);
       if (watches.size === 0) byMaster.delete(masterId);
     }
-    watch.wakers.forEach((wake) => wake(true));
+    wakeAll(watch, true);
+  }
+
+  function open(userId) {
+    const watch = {
+      userId,
+      cursors: {},
+      reads: 0,
+      expiresAt: Infinity,
+      masterIds: new Set(),
+      wakers: new Set(),
+    };
+    if (withFeeds.size < FEEDS_KEPT) withFeeds.add(Object.assign(watch, { feeds: {} }));
+    byUser.set(userId, watch);
+    return watch;
+  }
+
+  function hearAlert(watch, id, signal) {
+    // A read that is under way may or may not see the alert.
+    if (!watch?.feeds || watch.reads > 0) return drop(watch);
+    for (const feed of Object.values(watch.feeds)) {
+      if (!addAlert(feed, id, signal, market.now())) return drop(watch);
+      watch.expiresAt = Math.min(watch.expiresAt, feed.expiresAt);
+    }
+    watch.cursors = {};
+    return wakeAll(watch, true);
   }
 
   const dropUsers = ({ ids }) => ids.forEach((id) => drop(byUser.get(id)));
   const dropMasters = ({ ids }) => ids.forEach((id) => byMaster.get(id)?.forEach(drop));
   const dropIfExpired = (watch, now) => watch?.expiresAt <= now && drop(watch);
 
+  bus.on('alerts', ({ signal, followerIds, ids }) =>
+    followerIds.forEach((userId, index) => hearAlert(byUser.get(userId), ids[index], signal)),
+  );
   bus.on('feed', dropUsers);
   bus.on('follows', dropUsers);
   bus.on('masterOrders', dropMasters);
@@ -43,13 +79,12 @@ export function createWatches({ bus, market }) {
     /** Take it before reading the feed: a change during the read then makes it stale. */
     of(userId) {
       dropIfExpired(byUser.get(userId), +market.now());
-      if (!byUser.has(userId)) {
-        byUser.set(userId, { userId, cursors: {}, masterIds: new Set(), wakers: new Set() });
-      }
-      const watch = byUser.get(userId);
+      const watch = byUser.get(userId) ?? open(userId);
       watch.usedAt = Date.now();
       return watch;
     },
+
+    forget: (userId) => drop(byUser.get(userId)),
 
     /** Call it before reading these Masters' orders and names. */
     include(watch, masterIds) {
@@ -83,7 +118,7 @@ export function createWatches({ bus, market }) {
 
     close() {
       clearInterval(sweeper);
-      waitedOn.forEach((watch) => watch.wakers.forEach((wake) => wake(false)));
+      waitedOn.forEach((watch) => wakeAll(watch, false));
     },
   };
 }

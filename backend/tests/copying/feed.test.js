@@ -55,8 +55,18 @@ test('an unchanged poll reads nothing, and is held until its time is up', async 
   assert.equal(reads.mock.callCount(), 0);
 
   assert.equal(bodyOf(await follower.get('/alerts?after=unknown&wait=5')).cursor, cursor);
-  assert.equal(reads.mock.callCount(), 1);
   assertRefused(await follower.get('/alerts?wait=soon'), { field: 'wait' });
+});
+
+test('a new alert is answered from memory, exactly as the database would give it', async (t) => {
+  const { master, follower } = await alerted();
+  await master.trades('buy', 100);
+  await master.place('buy', 200);
+  const reads = t.mock.method(Alert.collection, 'find');
+  const woken = await pollDuring(follower, () => market.quote(40));
+  assert.equal(reads.mock.callCount(), 1);
+  assert.deepEqual(woken, await follower.feed());
+  assert.equal(reads.mock.callCount(), 2);
 });
 
 test('a poll in another process wakes too, with the same cursor', async (t) => {
