@@ -6,8 +6,8 @@ const lowestFirst = (a, b) => a - b;
 export class Ladder {
   #levels = new Heap(lowestFirst);
   #itemsAt = new Map();
-  // The top of the heap, kept beside it: most ticks reach nothing, and need look no further.
-  #lowest = Infinity;
+  /** No item is filed under a lower level than this. */
+  lowest = Infinity;
 
   get isEmpty() {
     return this.#itemsAt.size === 0;
@@ -20,7 +20,7 @@ export class Ladder {
     } else {
       this.#itemsAt.set(level, [item]);
       this.#levels.push(level);
-      this.#lowest = Math.min(this.#lowest, level);
+      this.lowest = Math.min(this.lowest, level);
     }
   }
 
@@ -35,11 +35,11 @@ export class Ladder {
 
   /** Moves the items of every level up to and including `reach` into `reached`. */
   takeUpTo(reach, reached) {
-    while (this.#lowest <= reach) {
+    while (this.lowest <= reach) {
       const level = this.#levels.pop();
       for (const item of this.#itemsAt.get(level) ?? []) reached.push(item);
       this.#itemsAt.delete(level);
-      this.#lowest = this.#levels.peek() ?? Infinity;
+      this.lowest = this.#levels.peek() ?? Infinity;
     }
   }
 

@@ -1,6 +1,8 @@
 import { Thresholds } from './Thresholds.js';
 import { TrailingStops } from './TrailingStops.js';
 
+const NO_BOUNDS = { atLeast: 0, atMost: 0, volume: 0 };
+
 const countThresholds = ({ atLeast, atMost, volume }) =>
   (atLeast != null) + (atMost != null) + (volume != null);
 
@@ -16,6 +18,8 @@ const countThresholds = ({ atLeast, atMost, volume }) =>
 export class SymbolBook {
   #simple = new Thresholds();
   #compound = new Thresholds();
+  // Most quotes stay inside these bounds, and so cost three comparisons.
+  #quiet = NO_BOUNDS;
 
   constructor(marks) {
     this.trailing = new TrailingStops(marks);
@@ -23,6 +27,7 @@ export class SymbolBook {
 
   add(entry, last) {
     const { ref, atLeast, atMost, volume } = entry;
+    this.#quiet = NO_BOUNDS;
     if (entry.trail) this.trailing.add(entry, last);
     else if (entry.needsBoth) this.#compound.add({ volume }, { ref, price: { atLeast, atMost } });
     else if (countThresholds(entry) > 1) this.#compound.add(entry, { ref, spent: false });
@@ -30,6 +35,7 @@ export class SymbolBook {
   }
 
   remove(entry) {
+    this.#quiet = NO_BOUNDS;
     if (entry.trail) this.trailing.remove(entry);
     this.#simple.remove(entry, (ref) => ref === entry.ref);
     this.#compound.remove(entry, ({ ref }) => ref === entry.ref);
@@ -37,6 +43,9 @@ export class SymbolBook {
 
   /** Moves the refs of the orders that this quote triggers into `due`. */
   trigger(quote, due) {
+    const { atLeast, atMost, volume } = this.#quiet;
+    if (quote.last < atLeast && quote.last > atMost && quote.volume < volume) return;
+
     for (const order of this.#compound.take(quote, [])) {
       if (order.price) this.#simple.add(order.price, order.ref);
       else if (!order.spent) due.push(order.ref);
@@ -44,5 +53,17 @@ export class SymbolBook {
     }
     this.#simple.take(quote, due);
     this.trailing.trigger(quote.last, due);
+    this.#quiet = this.#boundsAround(quote.last);
+  }
+
+  #boundsAround(last) {
+    const [simple, compound] = [this.#simple.nearest, this.#compound.nearest];
+    // Any move at all may raise a trailing stop's mark or reach it.
+    const leeway = this.trailing.isEmpty ? Infinity : 1;
+    return {
+      atLeast: Math.min(simple.atLeast, compound.atLeast, last + leeway),
+      atMost: Math.max(simple.atMost, compound.atMost, last - leeway),
+      volume: Math.min(simple.volume, compound.volume),
+    };
   }
 }

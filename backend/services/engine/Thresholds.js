@@ -19,6 +19,15 @@ export class Thresholds {
     this.#volume.remove(volume, matches);
   }
 
+  /** The nearest threshold of each kind. */
+  get nearest() {
+    return {
+      atLeast: this.#rising.lowest,
+      atMost: -this.#falling.lowest,
+      volume: this.#volume.lowest,
+    };
+  }
+
   /** Moves the items whose threshold this quote reaches into `reached`, which it returns. */
   take({ last, volume }, reached) {
     this.#volume.takeUpTo(volume, reached);

@@ -7,9 +7,13 @@ import { SymbolBook } from './SymbolBook.js';
  */
 export function createOrderBook({ marks = {}, quoteOf }) {
   const books = new Map(SYMBOLS.map((symbol) => [symbol, new SymbolBook(marks[symbol])]));
+  const everTrailed = new Set(Object.keys(marks));
 
   return {
-    add: (entry) => books.get(entry.symbol).add(entry, quoteOf(entry.symbol).last),
+    add(entry) {
+      if (entry.trail) everTrailed.add(entry.symbol);
+      books.get(entry.symbol).add(entry, quoteOf(entry.symbol).last);
+    },
     remove: (entry) => books.get(entry.symbol).remove(entry),
 
     /** Takes out, and returns the refs of, the orders that these quotes trigger. */
@@ -22,9 +26,10 @@ export function createOrderBook({ marks = {}, quoteOf }) {
     /** The trailing stops' high-water marks, to be stored with the tick. */
     marks() {
       const current = {};
-      books.forEach(({ trailing }, symbol) => {
+      for (const symbol of everTrailed) {
+        const { trailing } = books.get(symbol);
         if (!trailing.isEmpty) current[symbol] = trailing.marks;
-      });
+      }
       return current;
     },
   };
