@@ -18,19 +18,21 @@ export default function FeedHeading({ entry, now, badge, withMaster = true }) {
     <Row gap={10} align="flex-start">
       {withMaster && <Avatar name={masterName} size={40} />}
       <View style={styles.words}>
-        <Row gap={6}>
+        <Row gap={6} wrap>
           <AppText variant="heading" tone={sideTone(side)}>
             {t(`common.${side}`)}
           </AppText>
-          <AppText variant="heading">{symbol}</AppText>
+          <AppText variant="heading" style={styles.symbol}>
+            {symbol}
+          </AppText>
+          <Badge {...badge} />
         </Row>
         <AppText variant="caption" tone="muted">
           {[...by, format.ago(createdAt, now)].filter(Boolean).join(' · ')}
         </AppText>
       </View>
-      <Badge {...badge} />
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ words: { flex: 1 } });
+const styles = StyleSheet.create({ words: { flex: 1 }, symbol: { flexGrow: 1 } });

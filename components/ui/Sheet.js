@@ -56,6 +56,6 @@ const styles = StyleSheet.create({
     width: '100%',
   },
   header: { paddingLeft: spacing.side, paddingRight: spacing.xs, paddingTop: spacing.md },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: { gap: spacing.md, padding: spacing.side, paddingTop: spacing.sm },
 });

@@ -9,8 +9,7 @@ import { sizeCopy } from '../copying/planCopy.js';
 import { toBaht } from '../money.js';
 import { isUnfilled, referencePrice } from '../orders/conditions.js';
 import { masterFields, noteFields } from './follows.js';
-
-const bahtOrNull = (satang) => (satang == null ? null : toBaht(satang));
+import { bahtOrNull, conditionsView } from './orders.js';
 
 /** Sized from the portfolio as it is now, so that a suggestion can always be paid for. */
 const suggest = ({ portfolio, copyOrders }, follow, fill) =>
@@ -73,14 +72,7 @@ function pendingView(order, reader) {
     type: order.type,
     status: order.status,
     qty: order.qty,
-    limitPrice: bahtOrNull(order.limitPrice),
-    condPriceOp: order.condPriceOp ?? null,
-    condPrice: bahtOrNull(order.condPrice),
-    condVolumeMin: order.condVolumeMin ?? null,
-    condJoin: order.condJoin ?? null,
-    takeProfit: bahtOrNull(order.takeProfit),
-    stopLoss: bahtOrNull(order.stopLoss),
-    trailPct: order.trailPct ?? null,
+    ...conditionsView(order),
     suggestedQty: qty,
     autoCopied: follow.mode === 'auto' && !follow.pausedBy,
     ...noteFields(note, reader.translate),

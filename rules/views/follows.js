@@ -1,8 +1,7 @@
 import { followersByDay } from '../copying/followerHistory.js';
 import { copiedHoldings, copyBookOf, sumOf, unrealizedPnlOf } from '../copying/holdings.js';
 import { toBaht } from '../money.js';
-
-const bahtOrNull = (satang) => (satang == null ? null : toBaht(satang));
+import { bahtOrNull } from './orders.js';
 
 /** `master` is a Profile, or undefined once the account is deleted. */
 export const masterFields = (masterId, master, translate) => ({

@@ -2,7 +2,7 @@ import { availableCash, navOf } from '../desk/portfolio.js';
 import { toBaht } from '../money.js';
 import { isTrailing, isUnfilled, markGroupOf, trailStopOf } from '../orders/conditions.js';
 
-const bahtOrNull = (satang) => (satang == null ? null : toBaht(satang));
+export const bahtOrNull = (satang) => (satang == null ? null : toBaht(satang));
 
 function timelineOf(order, reason) {
   const { trigger, finishedAt: at, fillPrice } = order;
@@ -28,6 +28,18 @@ function trailOf(order, market) {
   return { highWater: toBaht(high), trailStop: toBaht(trailStopOf(order, high)) };
 }
 
+/** The prices and conditions that an order was given. */
+export const conditionsView = (order) => ({
+  limitPrice: bahtOrNull(order.limitPrice),
+  condPriceOp: order.condPriceOp ?? null,
+  condPrice: bahtOrNull(order.condPrice),
+  condVolumeMin: order.condVolumeMin ?? null,
+  condJoin: order.condJoin ?? null,
+  takeProfit: bahtOrNull(order.takeProfit),
+  stopLoss: bahtOrNull(order.stopLoss),
+  trailPct: order.trailPct ?? null,
+});
+
 /** `market` is { quote(symbol), state: { marks } }; `translate(key)` is in the reader's language. */
 export function orderView(order, market, translate) {
   const reason = order.reason ? translate(`reasons.${order.reason}`) : null;
@@ -39,14 +51,7 @@ export function orderView(order, market, translate) {
     type: order.type,
     qty: order.qty,
     requestedQty: order.requestedQty ?? order.qty,
-    limitPrice: bahtOrNull(order.limitPrice),
-    condPriceOp: order.condPriceOp ?? null,
-    condPrice: bahtOrNull(order.condPrice),
-    condVolumeMin: order.condVolumeMin ?? null,
-    condJoin: order.condJoin ?? null,
-    takeProfit: bahtOrNull(order.takeProfit),
-    stopLoss: bahtOrNull(order.stopLoss),
-    trailPct: order.trailPct ?? null,
+    ...conditionsView(order),
     ...trailOf(order, market),
     validUntil: order.validUntil ?? null,
     status: order.status,
