@@ -155,8 +155,11 @@ test('links and the browser’s back button move between screens', async ({ page
   await expect(page).toHaveURL(/\/ticker\/AOT$/);
   await page.goBack();
   await expect(page.getByTestId('quote-AOT')).toBeVisible();
+  await button(page, 'Sector').click();
+  await expect(sheet(page)).toBeVisible();
   await page.goBack();
   await expect(page.getByTestId('nav')).toBeVisible();
+  await expect(sheet(page)).toHaveCount(0);
 
   for (const path of ['/admin', '/no/such/screen']) {
     await page.goto(path);

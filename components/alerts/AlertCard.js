@@ -47,9 +47,10 @@ function CopyLine({ alert }) {
   return (
     <Touchable
       label={text}
+      style={styles.copy}
       onPress={() => navigation.navigate('OrderDetail', { id: alert.orderId })}
     >
-      <Row gap={6} style={styles.copy}>
+      <Row gap={6}>
         <Icon name={icon} size={18} tone={tone} />
         <AppText variant="label" style={styles.words}>
           {text}
@@ -93,6 +94,6 @@ export default function AlertCard({ alert, last, now, fresh, withMaster }) {
 }
 
 const styles = StyleSheet.create({
-  copy: { marginVertical: -8, minHeight: sizes.touch },
+  copy: { justifyContent: 'center', marginVertical: -8, minHeight: sizes.touch },
   words: { flex: 1 },
 });

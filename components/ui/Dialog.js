@@ -1,9 +1,11 @@
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import useCloseOnLeave from '../../hooks/useCloseOnLeave';
 import { cardSurface, colors, radius, spacing } from '../../styles/theme';
 import AppText from './AppText';
 import Backdrop from './Backdrop';
 
 export default function Dialog({ visible, title, message, onClose, children }) {
+  useCloseOnLeave(visible, onClose);
   if (!visible) return null;
   return (
     <Modal

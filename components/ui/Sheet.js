@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useCloseOnLeave from '../../hooks/useCloseOnLeave';
 import { colors, radius, sizes, spacing } from '../../styles/theme';
 import AppText from './AppText';
 import Backdrop from './Backdrop';
@@ -11,6 +12,7 @@ import SlideIn from './SlideIn';
 export default function Sheet({ visible, onClose, title, footer, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  useCloseOnLeave(visible, onClose);
   if (!visible) return null;
   return (
     <Modal

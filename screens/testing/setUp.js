@@ -44,3 +44,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: sized(100),
   };
 });
+
+// The stack navigator reads a deprecated module as it loads. Its one warning is spent here, unseen.
+const warn = jest.spyOn(console, 'warn').mockImplementation();
+void jest.requireActual('react-native').InteractionManager;
+warn.mockRestore();
