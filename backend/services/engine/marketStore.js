@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import { MarketState, MARKET_ID } from '../../models/MarketState.js';
 import { createPriceSource } from '../market/priceSource.js';
 
@@ -31,8 +30,7 @@ export async function openMarketStore({ config, market, lanes, log }, term) {
   if (!store.state) {
     log.info('Making the market’s history');
     const at = config.marketMode === 'scripted' ? SCRIPTED_START : new Date();
-    const seed = config.marketSeed ?? randomBytes(16).toString('hex');
-    const { state, history } = source.create({ seed, at });
+    const { state, history } = source.create({ seed: config.marketSeed, at });
     await source.storeHistory(history);
     const dayEndsAt = calendar.dayEnd(at);
     await store.save({ ...state, seq: 0, now: at, dayEndsAt, marks: {}, ready: false });
