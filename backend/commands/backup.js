@@ -1,11 +1,7 @@
-import { keepingSnapshots, writeBackup } from '../database/backup.js';
+import { writeBackup } from '../database/backup.js';
 import { withDatabase } from './withDatabase.js';
 
 export default async function backup(config, file) {
-  const write = () => writeBackup(file);
-  const count = await withDatabase(
-    config,
-    config.mongodbUri ? write : () => keepingSnapshots(write),
-  );
+  const count = await withDatabase(config, () => writeBackup(file));
   console.log(`Wrote ${count} documents to ${file}. It holds password hashes, so keep it private.`);
 }

@@ -1,6 +1,24 @@
+import mongoose from 'mongoose';
 import { SetupError } from '../config/SetupError.js';
 import { hasLocalDatabase, runningLocalUri } from '../database/localDatabase.js';
+import { SNAPSHOT_SECONDS } from '../database/mongodProcess.js';
 import { openDatabase } from '../database/openDatabase.js';
+
+const LONGEST_COMMAND_SECONDS = 3600;
+
+/** For speed, the local mongod forgets a snapshot within seconds. Backups and audits need longer. */
+async function keepingSnapshots(work) {
+  const keepFor = (seconds) =>
+    mongoose.connection.db
+      .admin()
+      .command({ setParameter: 1, minSnapshotHistoryWindowInSeconds: seconds });
+  await keepFor(LONGEST_COMMAND_SECONDS);
+  try {
+    return await work();
+  } finally {
+    await keepFor(SNAPSHOT_SECONDS);
+  }
+}
 
 /** Runs `work` on the database of a running backend, or else starts it for just that long. */
 export async function withDatabase({ mongodbUri, dataDir }, work, { create = false } = {}) {
@@ -12,7 +30,7 @@ export async function withDatabase({ mongodbUri, dataDir }, work, { create = fal
   const uri = mongodbUri ?? (await runningLocalUri(dataDir));
   const database = await openDatabase({ mongodbUri: uri, dataDir });
   try {
-    return await work();
+    return await (mongodbUri ? work() : keepingSnapshots(work));
   } finally {
     await database.close();
   }

@@ -8,7 +8,6 @@ import { SetupError } from '../config/SetupError.js';
 import { appliedMigrations, MIGRATION_LOCK } from './migrate.js';
 
 export const BACKUP_FORMAT = 'tamtrade-backup-1';
-const LONGEST_BACKUP_SECONDS = 3600;
 
 // Not relaxed and not promoted, so that every number comes back as the type that it was.
 const line = (value) => `${mongoose.mongo.BSON.EJSON.stringify(value, { relaxed: false })}\n`;
@@ -48,18 +47,4 @@ export async function writeBackup(file) {
     );
   }
   return count;
-}
-
-/** The local mongod forgets old snapshots within seconds, for speed. A backup needs its own kept. */
-export async function keepingSnapshots(work) {
-  const keepFor = (seconds) =>
-    mongoose.connection.db
-      .admin()
-      .command({ setParameter: 1, minSnapshotHistoryWindowInSeconds: seconds });
-  const { was } = await keepFor(LONGEST_BACKUP_SECONDS);
-  try {
-    return await work();
-  } finally {
-    await keepFor(was);
-  }
 }

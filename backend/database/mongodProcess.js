@@ -7,6 +7,7 @@ import { SetupError } from '../config/SetupError.js';
 
 const KEEPER = new URL('./keeper.js', import.meta.url);
 const READY_LINE = 'Waiting for connections';
+export const SNAPSHOT_SECONDS = 5;
 
 const FIXED_OPTIONS = [
   '--bind_ip=127.0.0.1',
@@ -16,7 +17,7 @@ const FIXED_OPTIONS = [
   '--slowms=2000',
   '--setParameter=transactionLifetimeLimitSeconds=10',
   '--setParameter=diagnosticDataCollectionEnabled=false',
-  '--setParameter=minSnapshotHistoryWindowInSeconds=5',
+  `--setParameter=minSnapshotHistoryWindowInSeconds=${SNAPSHOT_SECONDS}`,
   '--setParameter=shutdownTimeoutMillisForSignaledShutdown=0',
   ...(process.platform === 'win32' ? [] : ['--nounixsocket']),
 ];
