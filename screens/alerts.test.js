@@ -1,7 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { AlertNotifier } from '../services/AlertNotifier';
-import { launch, press, withStandIn } from './testing/phone';
+import { launch, withStandIn } from './testing/phone';
 
 const fake = withStandIn();
 const tick = () => fake.step({ quotes: [{ symbol: 'PTT', last: 40 }] });
@@ -45,7 +45,7 @@ test('with permission denied, an alert stays in the feed', async () => {
 
 test('switching alert notifications off leaves only the badge', async () => {
   const { buy } = await follow('granted', 'profile');
-  await press('Masters’ trades', 'switch');
+  fireEvent(await screen.findByLabelText('Masters’ trades'), 'valueChange', false);
   await buy();
 
   await screen.findByRole('button', { name: /1 unread/ });
