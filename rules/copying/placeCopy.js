@@ -64,6 +64,9 @@ export function autoCopy(desk, { follow, signal, keyedOrders, prices }) {
     if (draft.qty === 0) return { note: 'tooSmall' };
     const maxPrice = highestCopyPrice(follow, signal.price);
     if (maxPrice) draft.copy.maxPrice = maxPrice;
+  } else if (desk.calendar.dayEnd(desk.now) < alertExpiry(signal.createdAt)) {
+    // Placed after the day's last tick it would expire unfilled, and strand the Follower's shares.
+    draft.validUntil = desk.calendar.tradingDate(alertExpiry(signal.createdAt));
   }
   return placeOrNote(desk, followerId, draft);
 }

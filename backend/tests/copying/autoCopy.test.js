@@ -189,6 +189,16 @@ test('a sale on the same tick waits for the buy, but its alert does not', async 
   assertHas((await follower.orders())[0], { side: 'sell', qty: 200 });
 });
 
+test('a sale on the day’s last tick is still copied, on the next day’s first', async () => {
+  const { master, follower } = await market.pair();
+  await master.trades('buy', 1000);
+  await market.quote(40);
+  await master.place('sell', 1000);
+  await market.api.step({ at: new Date(market.api.ctx.market.state.dayEndsAt - 1000) });
+  await market.api.step();
+  assert.equal(await follower.shares(), 0);
+});
+
 test('a follow gets no fill from before it began', async () => {
   const master = await market.master();
   await master.trades('buy', 100);
