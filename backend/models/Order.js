@@ -1,8 +1,7 @@
 import mongoose from 'mongoose';
 import { ORDER_STATUSES, ORDER_TYPES, SIDES, UNFILLED } from '../../rules/orders/conditions.js';
 import { idField } from './ids.js';
-
-const part = (fields) => new mongoose.Schema(fields, { _id: false });
+import { part } from './part.js';
 
 const orderSchema = new mongoose.Schema(
   {

@@ -1,6 +1,5 @@
 import mongoose from 'mongoose';
-
-const part = (fields) => new mongoose.Schema(fields, { _id: false });
+import { part } from './part.js';
 
 const position = part({
   symbol: String,

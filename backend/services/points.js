@@ -1,6 +1,6 @@
 import { pointEntryView, pointsView } from '../../rules/views/points.js';
 import { PointEntry } from '../models/PointEntry.js';
-import { requirePortfolio } from './nav/history.js';
+import { requirePortfolio } from './ledger/portfolios.js';
 import { findPage } from './paging.js';
 
 export async function readPoints({ ledger, market }, profileId, page) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import useFormat from '../../hooks/useFormat';
-import { sumOf } from '../../rules/copying/holdings';
+import { sumOf } from '../../rules/lists.js';
 import { toBaht, toSatang } from '../../rules/money';
 import { toneOf } from '../../styles/theme';
 import AppText from '../ui/AppText';

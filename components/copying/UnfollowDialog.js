@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import useFormat from '../../hooks/useFormat';
 import useToast from '../../hooks/useToast';
-import { sumOf } from '../../rules/copying/holdings';
+import { sumOf } from '../../rules/lists.js';
 import { useUnfollowMutation } from '../../store/followsApi';
 import Banner from '../ui/Banner';
 import Button from '../ui/Button';

@@ -5,9 +5,10 @@
 //   not active               nothing; `stopReason` says why
 
 import { availableQty } from '../desk/portfolio.js';
+import { sumOf } from '../lists.js';
 import { bahtText } from '../money.js';
 import { Refusal } from '../refusal.js';
-import { copiedHoldings, exposureOf, profitOf, sumOf } from './holdings.js';
+import { copiedHoldings, exposureOf, profitOf } from './holdings.js';
 import { MAX_FOLLOWS } from './limits.js';
 import { placeOrNote, unsettledCopies } from './placeCopy.js';
 import { reachedLossLimit } from './protections/lossLimit.js';

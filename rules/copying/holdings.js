@@ -1,8 +1,8 @@
+import { sumOf } from '../lists.js';
+
 // What a Follower holds and has earned through one follow, read from the portfolio.
 
 const NO_BOOK = { fills: 0, fees: 0, realizedPnl: 0, gapBps: 0 };
-
-export const sumOf = (items, valueOf) => items.reduce((sum, item) => sum + valueOf(item), 0);
 
 export const copyBookOf = (portfolio, followId) =>
   portfolio.copyBooks.find((book) => book.followId === followId) ?? NO_BOOK;

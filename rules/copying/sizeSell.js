@@ -1,6 +1,6 @@
 import { BOARD_LOT, roundDownToLots } from '../fees.js';
+import { sumOf } from '../lists.js';
 import { mulDivRound } from '../money.js';
-import { sumOf } from './holdings.js';
 import { ownSharesAtStake } from './protections/keepOwnShares.js';
 
 /**

@@ -1,7 +1,7 @@
+import { mean } from '../lists.js';
+
 // Returns are simple and per period, as fractions. The risk-free rate is 0.
 // A statistic that its input cannot define is null.
-
-export const mean = (numbers) => numbers.reduce((sum, number) => sum + number, 0) / numbers.length;
 
 /** The change from one value to another, as a fraction. */
 export const growth = (from, to) => (from > 0 ? (to - from) / from : 0);

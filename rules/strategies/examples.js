@@ -1,5 +1,6 @@
 // Turns five-minute candles into what the models see, and scores what they say.
 
+import { mean } from '../lists.js';
 import { confidenceOf } from './signals.js';
 import { THRESHOLD } from './terms.js';
 
@@ -13,7 +14,6 @@ export const LOOKBACK = 48;
 const TRAINING_SHARE = 0.8;
 const OUTLIER = 4;
 
-const mean = (values) => values.reduce((sum, value) => sum + value, 0) / values.length;
 const clip = (value) => Math.max(-OUTLIER, Math.min(OUTLIER, value));
 
 /** WINDOW × FEATURES numbers for the moment that candle `index` closed, from no later candle. */

@@ -2,12 +2,13 @@
 
 import { availableCash, availableQty, positionOf } from '../desk/portfolio.js';
 import { affordableQty, roundDownToLots } from '../fees.js';
+import { sumOf } from '../lists.js';
 import { mulDivFloor } from '../money.js';
 import { priceBand } from '../tickTable.js';
 
 export const BUY_SLACK_PCT = 1;
 
-const sumOfQty = (items) => items.reduce((sum, { qty }) => sum + qty, 0);
+const sumOfQty = (items) => sumOf(items, ({ qty }) => qty);
 
 /**
  * Buys up to the maximum position, which counts every share of the symbol that is held or on

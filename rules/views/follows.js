@@ -1,5 +1,6 @@
 import { followersByDay } from '../copying/followerHistory.js';
-import { copiedHoldings, copyBookOf, sumOf, unrealizedPnlOf } from '../copying/holdings.js';
+import { copiedHoldings, copyBookOf, unrealizedPnlOf } from '../copying/holdings.js';
+import { sumOf } from '../lists.js';
 import { toBaht } from '../money.js';
 import { bahtOrNull } from './orders.js';
 

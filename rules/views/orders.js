@@ -1,6 +1,7 @@
 import { availableCash, navOf } from '../desk/portfolio.js';
 import { toBaht } from '../money.js';
 import { isTrailing, isUnfilled, markGroupOf, trailStopOf } from '../orders/conditions.js';
+import { toPercent } from '../statistics/returns.js';
 
 export const bahtOrNull = (satang) => (satang == null ? null : toBaht(satang));
 
@@ -84,7 +85,7 @@ export const tradeView = (trade) => ({
   at: trade.at,
 });
 
-const percentOf = (change, base) => (base ? Math.round((change * 10_000) / base) / 100 : 0);
+const percentOf = (change, base) => (base ? toPercent(change / base) : 0);
 
 function positionView({ symbol, qty, heldQty, cost }, last) {
   const unrealizedPnl = qty * last - cost;

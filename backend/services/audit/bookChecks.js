@@ -3,10 +3,9 @@
 
 import { sharesHeldBy } from '../../../rules/desk/holds.js';
 import { orderTotals } from '../../../rules/fees.js';
+import { sumOf } from '../../../rules/lists.js';
 import { mulDivRound } from '../../../rules/money.js';
 import { isUnfilled } from '../../../rules/orders/conditions.js';
-
-const sum = (items, valueOf) => items.reduce((total, item) => total + valueOf(item), 0);
 
 function replay(portfolio, trades, compare) {
   let cash = portfolio.startCash;
@@ -37,11 +36,11 @@ function checkPositions(portfolio, holdings, unfilled, compare) {
     const sells = unfilled.filter((order) => order.symbol === symbol);
     compare(`${symbol} shares`, qty, holdings.get(symbol)?.qty ?? 0);
     compare(`${symbol} cost`, cost, holdings.get(symbol)?.cost ?? 0);
-    compare(`${symbol} held shares`, heldQty, sum(sells, sharesHeldBy));
+    compare(`${symbol} held shares`, heldQty, sumOf(sells, sharesHeldBy));
     const overcounted =
       Math.max(
         heldQty,
-        sum(copied, (lot) => lot.qty),
+        sumOf(copied, (lot) => lot.qty),
       ) > qty;
     compare(`${symbol} held or copied beyond the position`, overcounted, false);
   }
@@ -78,14 +77,14 @@ export function problemsIn({ portfolio, orders, trades, pointEntries }) {
   compare(
     'held cash',
     portfolio.heldCash,
-    sum(unfilled, (order) => order.heldCash),
+    sumOf(unfilled, (order) => order.heldCash),
   );
   compare('held beyond the cash', portfolio.heldCash > portfolio.cash, false);
   compare('unfilled orders', portfolio.unfilled, unfilled.length);
   compare(
     'points',
     portfolio.points,
-    sum(pointEntries, (entry) => entry.amount),
+    sumOf(pointEntries, (entry) => entry.amount),
   );
   compare('closing trades', portfolio.stats.closingTrades, closing.length);
   compare('wins', portfolio.stats.wins, closing.filter((trade) => trade.realizedPnl > 0).length);

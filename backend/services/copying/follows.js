@@ -6,9 +6,9 @@ import {
 } from '../../../rules/copying/follows.js';
 import { mirrorHoldings } from '../../../rules/copying/mirror.js';
 import { isMaster } from '../../../rules/masters/eligibility.js';
-import { Refusal } from '../../../rules/refusal.js';
 import { Follow } from '../../models/Follow.js';
 import { Portfolio } from '../../models/Portfolio.js';
+import { stillThere } from '../ledger/portfolios.js';
 import { welcomeFollower } from '../masters/bots/welcome.js';
 import { requireMaster } from '../masters/membership.js';
 import { requireFollow, storeFollow } from './followStore.js';
@@ -17,8 +17,7 @@ import { stopFollowsOn } from './stopFollows.js';
 /** A ledger change on one Follower's portfolio, with their unfilled orders on the desk. */
 export const changeFollower = (ledger, followerId, work) =>
   ledger.change(followerId, async (unit) => {
-    const portfolio = unit.portfolio(followerId);
-    if (!portfolio) throw new Refusal('portfolioGone', { status: 401 });
+    const portfolio = stillThere(unit.portfolio(followerId));
     if (portfolio.unfilled > 0) await unit.loadUnfilled(followerId);
     return work(unit);
   });

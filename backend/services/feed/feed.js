@@ -1,5 +1,5 @@
-import { Refusal } from '../../../rules/refusal.js';
 import { batchedReads } from '../batchedReads.js';
+import { stillThere } from '../ledger/portfolios.js';
 import { translatorFor } from '../translate.js';
 import { loadFeeds } from './loadFeeds.js';
 import { answerOf, renderFeed } from './renderedFeed.js';
@@ -41,7 +41,7 @@ export function createFeed(ctx) {
       throw error;
     });
     watch.reads -= 1;
-    if (!loaded) throw new Refusal('portfolioGone', { status: 401 });
+    stillThere(loaded);
     const setting = {
       prices: market.prices(),
       now: market.now(),

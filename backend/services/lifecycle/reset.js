@@ -1,10 +1,10 @@
-import { Refusal } from '../../../rules/refusal.js';
 import { stopFollowsOn } from '../copying/stopFollows.js';
+import { stillThere } from '../ledger/portfolios.js';
 import { readPortfolio } from '../orders/portfolio.js';
 
 export async function resetPortfolio(ctx, id) {
   await ctx.ledger.change(id, async (unit) => {
-    if (!unit.portfolio(id)) throw new Refusal('portfolioGone', { status: 401 });
+    stillThere(unit.portfolio(id));
     await unit.loadUnfilled(id);
     unit.reset(id);
     stopFollowsOn(unit, id, 'reset');

@@ -6,7 +6,8 @@ import { WINDOW_DAYS } from '../../../rules/masters/record.js';
 import { masterDetailView, masterView, previewView } from '../../../rules/views/masters.js';
 import { SimulatedMaster } from '../../models/SimulatedMaster.js';
 import { Trade } from '../../models/Trade.js';
-import { readNavSeries, requirePortfolio } from '../nav/history.js';
+import { requirePortfolio } from '../ledger/portfolios.js';
+import { readNavSeries } from '../nav/history.js';
 import { masterNotFound, requireMaster } from './membership.js';
 
 export const TRADES_SHOWN = 20;

@@ -1,9 +1,8 @@
 import { navOf } from '../../../rules/desk/portfolio.js';
 import { closeDateBefore, lastDays, navSeries } from '../../../rules/masters/record.js';
-import { Refusal } from '../../../rules/refusal.js';
 import { navPointView } from '../../../rules/views/masters.js';
 import { NavSnapshot } from '../../models/NavSnapshot.js';
-import { Portfolio } from '../../models/Portfolio.js';
+import { requirePortfolio } from '../ledger/portfolios.js';
 
 // A range that begins on a holiday starts from the close before it.
 const LONGEST_CLOSURE_DAYS = 10;
@@ -32,12 +31,6 @@ export async function readNavSeries({ market }, portfolio, days) {
   const stored = await snapshotsAfter([portfolio._id], historyStart(now, days));
   const closes = stored.filter(({ epoch, date }) => epoch === portfolio.epoch && date < today.date);
   return [...lastDays(navSeries(portfolio, closes), now, days), today];
-}
-
-export async function requirePortfolio(id) {
-  const portfolio = await Portfolio.collection.findOne({ _id: id });
-  if (!portfolio) throw new Refusal('portfolioGone', { status: 401 });
-  return portfolio;
 }
 
 export async function readNavHistory(ctx, ownerId, days) {

@@ -1,5 +1,6 @@
 import { Refusal } from '../../../rules/refusal.js';
 import { laneOf, PORTFOLIO_LANES } from '../ledger/lanes.js';
+import { stillThere } from '../ledger/portfolios.js';
 
 const ORDERS_PER_BATCH = 200;
 
@@ -7,8 +8,8 @@ const ORDERS_PER_BATCH = 200;
 function placeOnce(unit, placed, { ownerId, draft }) {
   const key = `${ownerId} ${draft.key}`;
   if (draft.key && placed.has(key)) return placed.get(key);
-  if (!unit.portfolio(ownerId)) return new Refusal('portfolioGone', { status: 401 });
   try {
+    stillThere(unit.portfolio(ownerId));
     const order = unit.place(ownerId, draft);
     placed.set(key, order);
     return order;

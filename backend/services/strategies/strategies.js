@@ -5,10 +5,11 @@ import { openStrategy, reviseStrategy } from '../../../rules/strategies/lifecycl
 import { withdrawBuys } from '../../../rules/strategies/running.js';
 import { newId } from '../../models/ids.js';
 import { Strategy } from '../../models/Strategy.js';
+import { stillThere } from '../ledger/portfolios.js';
 
 function changeStrategies(ctx, ownerId, work) {
   return ctx.ledger.change(ownerId, (unit) => {
-    if (!unit.portfolio(ownerId)) throw new Refusal('portfolioGone', { status: 401 });
+    stillThere(unit.portfolio(ownerId));
     // Writing the portfolio makes a suspension or a save in another process wait its turn too.
     const portfolio = unit.touch(ownerId);
     portfolio.strategyEdits = (portfolio.strategyEdits ?? 0) + 1;

@@ -7,6 +7,7 @@ import { entryView } from '../../../rules/views/tournaments.js';
 import { Entry } from '../../models/Entry.js';
 import { newId } from '../../models/ids.js';
 import { Tournament } from '../../models/Tournament.js';
+import { stillThere } from '../ledger/portfolios.js';
 import { rankSmallTournaments } from './standings.js';
 import { startTally, tallyOf, tradesSince } from './tallies.js';
 import { requireTournament } from './tournaments.js';
@@ -14,8 +15,7 @@ import { requireTournament } from './tournaments.js';
 /** Returns whether the newcomer has fills to be ranked by. */
 async function enter(unit, profileId, tournamentId, prices) {
   const { session, now } = unit;
-  const portfolio = unit.portfolio(profileId);
-  if (!portfolio) throw new Refusal('portfolioGone', { status: 401 });
+  const portfolio = stillThere(unit.portfolio(profileId));
   const tournament = await requireTournament(tournamentId, session);
   checkJoinable(tournament, now);
   if (await Entry.collection.findOne({ profileId, tournamentId }, { session })) {

@@ -1,5 +1,6 @@
 import { affordableQty, orderTotals } from '../../fees.js';
-import { copiedHoldings, sumOf } from '../holdings.js';
+import { sumOf } from '../../lists.js';
+import { copiedHoldings } from '../holdings.js';
 
 /** What a follow's holdings cost, fees included, plus its buys that have yet to fill. */
 export function budgetInUse(follow, portfolio, unsettled = []) {

@@ -1,0 +1,11 @@
+import { Refusal } from '../../../rules/refusal.js';
+import { Portfolio } from '../../models/Portfolio.js';
+
+/** What was read for a signed-in user, who may have deleted the account since the token was checked. */
+export function stillThere(found) {
+  if (!found) throw new Refusal('portfolioGone', { status: 401 });
+  return found;
+}
+
+export const requirePortfolio = async (id) =>
+  stillThere(await Portfolio.collection.findOne({ _id: id }));
