@@ -56,11 +56,11 @@ const orderSchema = new mongoose.Schema(
 /** The filter that the index on `expiresAt` covers. */
 export const UNFILLED_ORDERS = { status: { $in: UNFILLED } };
 
-orderSchema.index({ portfolioId: 1, status: 1, seq: -1 });
-orderSchema.index(
-  { portfolioId: 1, key: 1 },
-  { unique: true, partialFilterExpression: { key: { $exists: true } } },
-);
+export const BY_STATUS = { portfolioId: 1, status: 1, seq: -1 };
+export const BY_KEY = { portfolioId: 1, key: 1 };
+
+orderSchema.index(BY_STATUS);
+orderSchema.index(BY_KEY, { unique: true, partialFilterExpression: { key: { $exists: true } } });
 orderSchema.index({ expiresAt: 1 }, { partialFilterExpression: UNFILLED_ORDERS });
 
 export const Order = mongoose.model('Order', orderSchema);

@@ -95,10 +95,12 @@ export async function createBus({ log }) {
       return () => events.off(topic, listener);
     },
 
+    /** For news of something already stored, so this process need not wait for the signal to be. */
     async publish(topic, payload = {}) {
       const signal = signalOf([{ topic, payload }]);
-      await Signal.collection.insertOne(signal);
+      const stored = Signal.collection.insertOne(signal);
       deliver(signal);
+      await stored;
     },
 
     /** Runs `work(session, publish)`, which may be retried. What it publishes goes out on commit. */

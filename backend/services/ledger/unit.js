@@ -1,6 +1,6 @@
 import { createDesk } from '../../../rules/desk/desk.js';
 import { newId } from '../../models/ids.js';
-import { Order, UNFILLED_ORDERS } from '../../models/Order.js';
+import { BY_KEY, BY_STATUS, Order, UNFILLED_ORDERS } from '../../models/Order.js';
 
 const WHOLE_RESULT = 100_000;
 
@@ -17,8 +17,9 @@ export function createUnit({ market }, { portfolios, session, publish, pointRule
     pointRules,
   });
 
-  async function loadOrders(filter) {
-    const found = Order.collection.find(filter, { session, batchSize: WHOLE_RESULT });
+  // Naming the index spares MongoDB a trial of each, which costs more than a batch's read.
+  async function loadOrders(filter, hint) {
+    const found = Order.collection.find(filter, { session, hint, batchSize: WHOLE_RESULT });
     return unit.track(await found.toArray());
   }
 
@@ -33,14 +34,17 @@ export function createUnit({ market }, { portfolios, session, publish, pointRule
 
     /** Puts these portfolios' unfilled orders on the desk, all of them or those in `symbols`. */
     loadUnfilled: (owners, symbols) =>
-      loadOrders({
-        portfolioId: { $in: [owners].flat() },
-        ...UNFILLED_ORDERS,
-        ...(symbols && { symbol: { $in: [symbols].flat() } }),
-      }),
+      loadOrders(
+        {
+          portfolioId: { $in: [owners].flat() },
+          ...UNFILLED_ORDERS,
+          ...(symbols && { symbol: { $in: [symbols].flat() } }),
+        },
+        BY_STATUS,
+      ),
 
     /** The orders that these portfolios have already placed under any of these keys. */
     findByKeys: (owners, keys) =>
-      loadOrders({ portfolioId: { $in: [owners].flat() }, key: { $in: [keys].flat() } }),
+      loadOrders({ portfolioId: { $in: [owners].flat() }, key: { $in: [keys].flat() } }, BY_KEY),
   });
 }
