@@ -1,5 +1,6 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useDeferredWhileCovered from '../../hooks/useDeferredWhileCovered';
 import { colors, spacing } from '../../styles/theme';
 import BackHeader from '../navigation/BackHeader';
 import BrandHeader from '../navigation/BrandHeader';
@@ -10,6 +11,7 @@ import Refresher from './Refresher';
 /** With a title it is a pushed screen; without one it is a tab, whose bar covers the home bar. */
 export default function Screen({ title, right, footer, onRefresh, scroll = true, glow, children }) {
   const insets = useSafeAreaInsets();
+  const content = useDeferredWhileCovered(children);
   const pushed = title !== undefined;
   return (
     <View style={[styles.screen, pushed && { paddingBottom: insets.bottom }]}>
@@ -23,10 +25,10 @@ export default function Screen({ title, right, footer, onRefresh, scroll = true,
             keyboardShouldPersistTaps="handled"
             refreshControl={onRefresh ? <Refresher onRefresh={onRefresh} /> : undefined}
           >
-            {children}
+            {content}
           </ScrollView>
         ) : (
-          <View style={styles.fill}>{children}</View>
+          <View style={styles.fill}>{content}</View>
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </KeyboardAvoidingView>
