@@ -1,11 +1,9 @@
-import { sumOf } from '../lists.js';
-
 // What a Follower holds and has earned through one follow, read from the portfolio.
 
-const NO_BOOK = { fills: 0, fees: 0, realizedPnl: 0, gapBps: 0 };
+import { copyBookOf, EMPTY_BOOK } from '../desk/copiedLots.js';
+import { sumOf } from '../lists.js';
 
-export const copyBookOf = (portfolio, followId) =>
-  portfolio.copyBooks.find((book) => book.followId === followId) ?? NO_BOOK;
+export const bookOrEmpty = (portfolio, followId) => copyBookOf(portfolio, followId) ?? EMPTY_BOOK;
 
 /** [{symbol, qty, cost}] */
 export const copiedHoldings = (portfolio, followId) =>
@@ -20,7 +18,7 @@ export const unrealizedPnlOf = (holdings, prices) =>
 
 /** All that decides a follow's profit besides prices. */
 export const exposureOf = (portfolio, followId) => ({
-  realizedPnl: copyBookOf(portfolio, followId).realizedPnl,
+  realizedPnl: bookOrEmpty(portfolio, followId).realizedPnl,
   holdings: copiedHoldings(portfolio, followId),
 });
 

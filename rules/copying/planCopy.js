@@ -6,6 +6,7 @@
 //   prices     {SYMBOL: last}
 //   unsettled  the portfolio's copy orders that have yet to fill
 
+import { availableCash, availableQty, positionOf } from '../desk/portfolio.js';
 import { qtyWithinBudget } from './protections/budget.js';
 import { reachedLossLimit } from './protections/lossLimit.js';
 import { priceMovedTooFar } from './protections/priceMove.js';
@@ -13,21 +14,21 @@ import { sizeBuy } from './sizeBuy.js';
 import { sharesAtStake, sizeSell } from './sizeSell.js';
 
 function buyPlan({ follow, portfolio, fill, unsettled }) {
-  const wanted = sizeBuy(follow, portfolio.cash - portfolio.heldCash, fill.price);
+  const wanted = sizeBuy(follow, availableCash(portfolio), fill.price);
   if (wanted === 0) return { note: 'tooSmall' };
   const qty = Math.min(wanted, qtyWithinBudget(follow, portfolio, unsettled, fill.price));
   return qty > 0 ? { qty } : { note: 'budgetUsed' };
 }
 
 function sellPlan({ follow, portfolio, fill, unsettled }) {
-  const position = portfolio.positions.find(({ symbol }) => symbol === fill.symbol);
+  const position = positionOf(portfolio, fill.symbol);
   if (!position) return { note: 'noHolding' };
   const sells = unsettled.filter(({ side, symbol }) => side === 'sell' && symbol === fill.symbol);
   const shares = sharesAtStake(follow, position, sells);
   if (shares === 0) return { note: 'noHolding' };
   const wanted = sizeSell(follow, shares, fill);
   if (wanted === 0) return { note: 'tooSmall' };
-  const qty = Math.min(wanted, position.qty - position.heldQty);
+  const qty = Math.min(wanted, availableQty(portfolio, fill.symbol));
   return qty > 0 ? { qty } : { note: 'sharesHeld' };
 }
 

@@ -1,3 +1,4 @@
+import { lotOf, ownQtyOf } from '../desk/copiedLots.js';
 import { BOARD_LOT, roundDownToLots } from '../fees.js';
 import { sumOf } from '../lists.js';
 import { mulDivRound } from '../money.js';
@@ -8,14 +9,13 @@ import { ownSharesAtStake } from './protections/keepOwnShares.js';
  * takes its follow's shares first and own shares next, so those not yet filled are counted as gone.
  */
 export function sharesAtStake(follow, position, unsettledSells) {
-  const copiedBy = (followId) => position.copied.find((lot) => lot.followId === followId)?.qty ?? 0;
+  const copiedBy = (followId) => lotOf(position, followId)?.qty ?? 0;
   const selling = new Map();
   for (const { copy, qty } of unsettledSells) {
     selling.set(copy.followId, (selling.get(copy.followId) ?? 0) + qty);
   }
   const own =
-    position.qty -
-    sumOf(position.copied, (lot) => lot.qty) -
+    ownQtyOf(position) -
     sumOf([...selling], ([followId, qty]) => Math.max(0, qty - copiedBy(followId)));
   const copied = copiedBy(follow._id) - (selling.get(follow._id) ?? 0);
   return Math.max(0, copied) + ownSharesAtStake(follow, Math.max(0, own));

@@ -6,6 +6,8 @@ import { BASIS_POINTS } from '../orders/conditions.js';
 import { positionOf } from './portfolio.js';
 import { removeShares } from './positions.js';
 
+export const EMPTY_BOOK = { fills: 0, fees: 0, realizedPnl: 0, gapBps: 0 };
+
 export const copyBookOf = (portfolio, followId) =>
   portfolio.copyBooks.find((book) => book.followId === followId);
 
@@ -17,7 +19,7 @@ export const ownQtyOf = (position) =>
 
 function openCopyBook(portfolio, { followId, masterId }) {
   if (!copyBookOf(portfolio, followId)) {
-    portfolio.copyBooks.push({ followId, masterId, fills: 0, fees: 0, realizedPnl: 0, gapBps: 0 });
+    portfolio.copyBooks.push({ followId, masterId, ...EMPTY_BOOK });
   }
   return copyBookOf(portfolio, followId);
 }

@@ -1,8 +1,8 @@
 import { followersByDay } from '../copying/followerHistory.js';
-import { copiedHoldings, copyBookOf, unrealizedPnlOf } from '../copying/holdings.js';
+import { copiedHoldings, bookOrEmpty, unrealizedPnlOf } from '../copying/holdings.js';
 import { sumOf } from '../lists.js';
 import { toBaht } from '../money.js';
-import { bahtOrNull } from './orders.js';
+import { avgCostView, bahtOrNull } from './orders.js';
 
 /** `master` is a Profile, or undefined once the account is deleted. */
 export const masterFields = (masterId, master, translate) => ({
@@ -17,7 +17,7 @@ export const noteFields = (code, translate) => ({
 });
 
 function resultsOf(follow, portfolio, prices) {
-  const book = copyBookOf(portfolio, follow._id);
+  const book = bookOrEmpty(portfolio, follow._id);
   const holdings = copiedHoldings(portfolio, follow._id);
   const unrealizedPnl = unrealizedPnlOf(holdings, prices);
   return {
@@ -32,7 +32,7 @@ function resultsOf(follow, portfolio, prices) {
     holdings: holdings.map(({ symbol, qty, cost }) => ({
       symbol,
       qty,
-      avgCost: Math.round((cost * 100) / qty) / 10_000,
+      avgCost: avgCostView(cost, qty),
       last: toBaht(prices[symbol]),
       value: toBaht(qty * prices[symbol]),
       unrealizedPnl: toBaht(qty * prices[symbol] - cost),

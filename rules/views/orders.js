@@ -85,6 +85,9 @@ export const tradeView = (trade) => ({
   at: trade.at,
 });
 
+/** Baht a share, to four decimals. */
+export const avgCostView = (cost, qty) => Math.round((cost * 100) / qty) / 10_000;
+
 const percentOf = (change, base) => (base ? toPercent(change / base) : 0);
 
 function positionView({ symbol, qty, heldQty, cost }, last) {
@@ -93,7 +96,7 @@ function positionView({ symbol, qty, heldQty, cost }, last) {
     symbol,
     qty,
     availableQty: qty - heldQty,
-    avgCost: Math.round((cost * 100) / qty) / 10_000,
+    avgCost: avgCostView(cost, qty),
     last: toBaht(last),
     value: toBaht(qty * last),
     unrealizedPnl: toBaht(unrealizedPnl),
