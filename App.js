@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import Root from './components/navigation/Root';
+import Root from './navigation/Root';
 import { createStore } from './store';
 
 export default function App() {

@@ -3,10 +3,19 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 
-const NODE_FOLDERS = ['backend', 'bench', 'e2e', 'fake', 'scripts'];
+const NODE_FOLDERS = ['backend', 'bench', 'e2e', 'fake', 'scripts', 'simulator'];
 const SHARED_FOLDERS = ['rules', 'locales'];
 // From the top down: each may import only those after it.
-const APP_LAYERS = ['screens', 'components', 'hooks', 'store', 'services', 'styles', 'constants'];
+const APP_LAYERS = [
+  'navigation',
+  'screens',
+  'components',
+  'hooks',
+  'store',
+  'services',
+  'styles',
+  'constants',
+];
 const BACKEND_LAYERS = ['routes', 'middleware', 'jobs', 'services', 'models'].map(
   (layer) => `backend/${layer}`,
 );
@@ -16,9 +25,7 @@ const downwards = (layers) =>
   layers.slice(1).map((target, index) => ({ target, from: layers.slice(0, index + 1) }));
 
 const IMPORT_DIRECTIONS = [
-  // The navigators are the one kind of component that names screens.
-  ...downwards(APP_LAYERS).filter(({ target }) => target !== 'components'),
-  { target: 'components/!(navigation)/**', from: 'screens' },
+  ...downwards(APP_LAYERS),
   ...downwards(BACKEND_LAYERS),
   { target: APP_LAYERS, from: [...NODE_FOLDERS, 'rules/requests'] },
   { target: SHARED_FOLDERS, from: [...APP_LAYERS, ...NODE_FOLDERS] },

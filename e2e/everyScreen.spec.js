@@ -1,4 +1,4 @@
-import { PUSHED, TABS } from '../components/navigation/screens.js';
+import { PUSHED, TABS } from '../navigation/screens.js';
 import { expect, expectAccessible, test } from './support/index.js';
 import { findLayoutProblems, followLink, settled } from './support/layout.js';
 import { playScene, SCENE_ENV } from './support/scene.js';

@@ -1,14 +1,14 @@
 import backendRoutes from '../backend/routes/index.js';
-import accounts from './handlers/accounts.js';
-import admin from './handlers/admin.js';
-import alerts from './handlers/alerts.js';
-import follows from './handlers/follows.js';
-import lifecycle from './handlers/lifecycle.js';
-import market from './handlers/market.js';
-import masters from './handlers/masters.js';
-import orders from './handlers/orders.js';
-import strategies from './handlers/strategies.js';
-import tournaments from './handlers/tournaments.js';
+import accounts from '../simulator/handlers/accounts.js';
+import admin from '../simulator/handlers/admin.js';
+import alerts from '../simulator/handlers/alerts.js';
+import follows from '../simulator/handlers/follows.js';
+import lifecycle from '../simulator/handlers/lifecycle.js';
+import market from '../simulator/handlers/market.js';
+import masters from '../simulator/handlers/masters.js';
+import orders from '../simulator/handlers/orders.js';
+import strategies from '../simulator/handlers/strategies.js';
+import tournaments from '../simulator/handlers/tournaments.js';
 
 export const keyOf = ({ method, path }) => `${method} ${path}`;
 

@@ -8,10 +8,10 @@ import { answerErrors } from '../backend/middleware/answerErrors.js';
 import { createHttpApp } from '../backend/middleware/httpApp.js';
 import { urlOf } from '../backend/server.js';
 import { controlRoutes, obeySwitches } from './controls.js';
-import { addDemo } from './demo.js';
-import { authenticate } from './people.js';
+import { addDemo } from '../simulator/demo.js';
+import { authenticate } from '../simulator/people.js';
 import routes from './routes.js';
-import { createWorld } from './world.js';
+import { createWorld } from '../simulator/world.js';
 
 const FOR_TESTS = { PORT: '0', DEMO_MASTERS: 'off' };
 

@@ -1,7 +1,7 @@
 import { probePort } from '../backend/config/ports.js';
 import { loadConfig } from '../backend/config/settings.js';
 import { runOrExplain } from '../backend/config/SetupError.js';
-import { step } from '../fake/clock.js';
+import { step } from '../simulator/clock.js';
 import { addUser } from '../fake/controls.js';
 import { startFake } from '../fake/server.js';
 import { buildWebIfStale } from './webBuild.js';

@@ -5,7 +5,7 @@ import { runOrExplain } from '../backend/config/SetupError.js';
 import { findMongod } from '../backend/database/findMongod.js';
 import { ROOT, runNode } from './run.js';
 
-const NODE_FOLDERS = ['backend', 'fake', 'locales', 'rules', 'scripts'];
+const NODE_FOLDERS = ['backend', 'fake', 'locales', 'rules', 'scripts', 'simulator'];
 
 const testsIn = (folder) =>
   readdirSync(path.join(ROOT, folder), { recursive: true })

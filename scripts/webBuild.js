@@ -16,7 +16,7 @@ import { ROOT, runExpo } from './run.js';
 const SOURCES = [
   ...['App.js', 'index.js', 'app.config.js', 'babel.config.cjs', 'metro.config.cjs'],
   ...['assets', 'components', 'constants', 'hooks', 'locales', 'public', 'rules', 'screens'],
-  ...['services', 'store', 'styles', 'package-lock.json'],
+  ...['navigation', 'services', 'simulator', 'store', 'styles', 'package-lock.json'],
 ];
 const STAMP = 'sources.sha256';
 

@@ -2,8 +2,8 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useDeferredWhileCovered from '../../hooks/useDeferredWhileCovered';
 import { colors, spacing } from '../../styles/theme';
-import BackHeader from '../navigation/BackHeader';
-import BrandHeader from '../navigation/BrandHeader';
+import BackHeader from '../header/BackHeader';
+import BrandHeader from '../header/BrandHeader';
 import Glow from './Glow';
 import OfflineBanner from './OfflineBanner';
 import Refresher from './Refresher';

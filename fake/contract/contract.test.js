@@ -6,7 +6,7 @@ import { after, before, test } from 'node:test';
 import backendRoutes from '../../backend/routes/index.js';
 import { startTestBackend } from '../../backend/tests/support/index.js';
 import { makeMaster } from '../../backend/tests/support/makeMaster.js';
-import { SEED } from '../market.js';
+import { SEED } from '../../simulator/market.js';
 import { HANDLERS, keyOf } from '../routes.js';
 import { spawnFake } from '../spawnFake.js';
 import accounts from './accounts.js';

@@ -3,6 +3,7 @@ import common from './common.js';
 import accounts from './accounts.js';
 import kit from './kit.js';
 import shell from './shell.js';
+import home from './home.js';
 import market from './market.js';
 import trading from './trading.js';
 import orders from './orders.js';
@@ -17,6 +18,7 @@ export default mergeTexts([
   accounts,
   kit,
   shell,
+  home,
   market,
   trading,
   orders,

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import useOffline from '../../hooks/useOffline';
-import { keepForOffline } from '../../services/webPage';
-import { motion } from '../ui/SlideIn';
+import useOffline from '../hooks/useOffline';
+import { keepForOffline } from '../services/webPage';
+import { motion } from '../components/ui/SlideIn';
 import { loadedScreens } from './loadedScreens';
 
 const AFTER_FIRST_SCREEN_MS = 1500;

@@ -1,4 +1,4 @@
-import onDemand from '../ui/onDemand';
+import onDemand from '../components/ui/onDemand';
 import { PUSHED, TABS } from './screens';
 
 /** {Component, preload} by screen name. */

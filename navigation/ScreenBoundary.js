@@ -1,9 +1,9 @@
 import { Component, Suspense } from 'react';
 import { StyleSheet, View } from 'react-native';
-import i18n from '../../services/i18n';
-import { restartApp } from '../../services/restartApp';
-import EmptyState from '../ui/EmptyState';
-import Loading from '../ui/Loading';
+import i18n from '../services/i18n';
+import { restartApp } from '../services/restartApp';
+import EmptyState from '../components/ui/EmptyState';
+import Loading from '../components/ui/Loading';
 
 /** Waits for a screen's code, and keeps one broken screen from blanking the whole app. */
 export default class ScreenBoundary extends Component {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, spacing } from '../../styles/theme';
-import AppText from '../ui/AppText';
-import Icon from '../ui/Icon';
-import Touchable from '../ui/Touchable';
+import { colors, spacing } from '../styles/theme';
+import AppText from '../components/ui/AppText';
+import Icon from '../components/ui/Icon';
+import Touchable from '../components/ui/Touchable';
 import { TABS } from './screens';
 
 export default function TabBar({ state, navigation, insets }) {
