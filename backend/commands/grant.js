@@ -14,7 +14,7 @@ async function makeAdmin(bus, username) {
     const profile = await Profile.findByIdAndUpdate(account.id, { role: 'admin' }, { session });
     if (!profile)
       throw new SetupError(`${username} has no profile yet. Choose a display name first.`);
-    publish('users', { ids: [account.id] });
+    publish('profileChanged', { ids: [account.id] });
   });
 }
 

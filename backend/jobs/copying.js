@@ -9,17 +9,17 @@ let lossLimits;
 
 export default {
   name: 'copying',
-  start(engine) {
-    lossLimits = watchLossLimits(engine);
+  start(ctx) {
+    lossLimits = watchLossLimits(ctx);
   },
   stop: () => lossLimits?.stop(),
   afterTick: () => lossLimits.check(),
 
   // Owed as a task, so that a large delete does not hold up the day's roll.
-  dayEnd: (engine, { at }) =>
-    engine.transaction((session, publish) =>
+  dayEnd: (ctx, { at }) =>
+    ctx.engine.transaction((session, publish) =>
       storeTasks([{ kind: 'pruneFeeds', queue: 'pruneFeeds', payload: { at } }], {
-        tickSeq: engine.market.seq,
+        tickSeq: ctx.market.seq,
         session,
         publish,
       }),

@@ -2,5 +2,5 @@ import { eraseHistory } from '../services/lifecycle/deletion.js';
 
 export default {
   name: 'Deleted accounts',
-  tasks: { eraseHistory: (_engine, { payload }) => eraseHistory(payload.id) },
+  tasks: { eraseHistory: (_ctx, { payload }) => eraseHistory(payload.id) },
 };

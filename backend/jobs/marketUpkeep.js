@@ -13,9 +13,9 @@ function warnOfUnknownHolidays({ market, log }, at) {
 
 export default {
   name: 'marketUpkeep',
-  start: (engine) => warnOfUnknownHolidays(engine, engine.market.now()),
-  async dayEnd(engine, { at }) {
-    warnOfUnknownHolidays(engine, at);
+  start: (ctx) => warnOfUnknownHolidays(ctx, ctx.market.now()),
+  async dayEnd(ctx, { at }) {
+    warnOfUnknownHolidays(ctx, at);
     await pruneCandles(at);
   },
 };

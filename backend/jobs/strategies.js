@@ -6,9 +6,9 @@ const nextRounds = new WeakMap();
 export default {
   name: 'Strategies',
 
-  async afterTick(engine, { at }) {
-    if (at < nextRounds.get(engine) || !engine.market.isOpen()) return;
-    await runDueStrategies(engine, at);
-    nextRounds.set(engine, nextRunAfter(at));
+  async afterTick(ctx, { at }) {
+    if (at < nextRounds.get(ctx) || !ctx.market.isOpen()) return;
+    await runDueStrategies(ctx, at);
+    nextRounds.set(ctx, nextRunAfter(at));
   },
 };

@@ -9,33 +9,33 @@ const REST_PER_WORK = 20;
 
 let dueAt;
 let restUntil;
-let listeners = [];
+let stopListening;
 
 export default {
   name: 'Tournaments',
 
-  async start(engine) {
+  async start(ctx) {
     dueAt = 0;
     restUntil = 0;
-    listeners = ['tournaments', 'resync'].map((topic) => engine.bus.on(topic, () => (dueAt = 0)));
-    await keepWeeklyTournament(engine, engine.market.now());
+    stopListening = ctx.bus.on(['tournamentSaved', 'factsMissed'], () => (dueAt = 0));
+    await keepWeeklyTournament(ctx, ctx.market.now());
   },
 
-  stop: () => listeners.forEach((stopListening) => stopListening()),
+  stop: () => stopListening?.(),
 
-  async beforeTick(engine, at) {
+  async beforeTick(ctx, at) {
     if (at < dueAt) return;
     // Cleared first, so that an admin's change made meanwhile is not forgotten.
     dueAt = Infinity;
-    await runDueStages(engine, at);
-    const nextAt = Math.min(await keepWeeklyTournament(engine, at), await nextStageAt());
+    await runDueStages(ctx, at);
+    const nextAt = Math.min(await keepWeeklyTournament(ctx, at), await nextStageAt());
     dueAt = Math.min(dueAt, nextAt);
   },
 
-  async afterTick(engine) {
+  async afterTick(ctx) {
     const began = performance.now();
-    if (engine.config.marketMode === 'live' && began < restUntil) return;
-    await rankAllTournaments(engine);
+    if (ctx.config.marketMode === 'live' && began < restUntil) return;
+    await rankAllTournaments(ctx);
     restUntil = began + Math.max(SHORTEST_REST_MS, REST_PER_WORK * (performance.now() - began));
   },
 };

@@ -21,7 +21,7 @@ import './PointRules.js';
 import './Portfolio.js';
 import './Profile.js';
 import './Session.js';
-import './Signal.js';
+import './Bulletin.js';
 import './SimulatedMaster.js';
 import './Strategy.js';
 import './Task.js';

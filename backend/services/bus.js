@@ -3,9 +3,15 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import mongoose from 'mongoose';
 import { isDatabaseUp } from '../database/connection.js';
 import { newId } from '../models/ids.js';
-import { Signal } from '../models/Signal.js';
+import { Bulletin } from '../models/Bulletin.js';
+import { FACTS } from './facts.js';
 
 const REOPEN_AFTER_MS = 250;
+
+function known(fact) {
+  if (!FACTS.has(fact)) throw new Error(`${fact} is not in the list of facts`);
+  return fact;
+}
 
 /** Stops the driver from retrying a transaction for minutes while the database is away. */
 function requireDatabase() {
@@ -16,7 +22,7 @@ function requireDatabase() {
 
 /**
  * Tells every process what a transaction has changed, so that each can answer from memory.
- * Listeners of 'resync' drop what they hold: it follows any gap in which news may have been lost.
+ * Listeners of 'factsMissed' drop what they hold: it follows any gap in which news may have been lost.
  */
 export async function createBus({ log }) {
   const origin = newId();
@@ -25,29 +31,29 @@ export async function createBus({ log }) {
   let stream;
   let closed = false;
 
-  function emit(topic, payload) {
-    for (const listener of events.listeners(topic)) {
+  function emit(fact, payload) {
+    for (const listener of events.listeners(fact)) {
       try {
         listener(payload);
       } catch (err) {
-        log.error({ err, topic }, 'A listener failed');
+        log.error({ err, fact }, 'A listener failed');
       }
     }
   }
 
-  // Our own signals come twice, from the commit and from the stream. Whichever is first counts.
-  function deliver(signal) {
-    if (signal.origin === origin) {
-      if (heardOnce.delete(signal._id)) return;
-      heardOnce.add(signal._id);
+  // Our own bulletins come twice, from the commit and from the stream. Whichever is first counts.
+  function deliver(bulletin) {
+    if (bulletin.origin === origin) {
+      if (heardOnce.delete(bulletin._id)) return;
+      heardOnce.add(bulletin._id);
     }
-    for (const { topic, payload } of signal.messages) emit(topic, payload);
+    for (const { fact, payload } of bulletin.facts) emit(fact, payload);
   }
 
   async function openStream() {
     const { operationTime } = await mongoose.connection.db.command({ ping: 1 });
     stream = mongoose.connection.db
-      .collection(Signal.collection.name)
+      .collection(Bulletin.collection.name)
       .watch([{ $match: { operationType: 'insert' } }], { startAtOperationTime: operationTime });
   }
 
@@ -56,7 +62,7 @@ export async function createBus({ log }) {
       try {
         if (stream.closed) {
           await openStream();
-          emit('resync');
+          emit('factsMissed');
         }
         for await (const change of stream) deliver(change.fullDocument);
       } catch (err) {
@@ -69,19 +75,19 @@ export async function createBus({ log }) {
     await stream.close();
   }
 
-  const signalOf = (messages) => ({ _id: newId(), origin, messages, createdAt: new Date() });
+  const bulletinOf = (facts) => ({ _id: newId(), origin, facts, createdAt: new Date() });
 
   async function transactionOn(session, work) {
-    let signal;
+    let bulletin;
     const result = await session.withTransaction(async () => {
       requireDatabase();
-      signal = signalOf([]);
-      const publish = (topic, payload = {}) => signal.messages.push({ topic, payload });
+      bulletin = bulletinOf([]);
+      const publish = (fact, payload = {}) => bulletin.facts.push({ fact: known(fact), payload });
       const value = await work(session, publish);
-      if (signal.messages.length) await Signal.collection.insertOne(signal, { session });
+      if (bulletin.facts.length) await Bulletin.collection.insertOne(bulletin, { session });
       return value;
     });
-    if (signal.messages.length) deliver(signal);
+    if (bulletin.facts.length) deliver(bulletin);
     return result;
   }
 
@@ -89,17 +95,18 @@ export async function createBus({ log }) {
   listen();
 
   return {
-    /** Returns a function that stops listening. */
-    on(topic, listener) {
-      events.on(topic, listener);
-      return () => events.off(topic, listener);
+    /** Listens to one fact or several. Returns a function that stops listening. */
+    on(facts, listener) {
+      const names = [facts].flat().map(known);
+      names.forEach((fact) => events.on(fact, listener));
+      return () => names.forEach((fact) => events.off(fact, listener));
     },
 
-    /** For news of something already stored, so this process need not wait for the signal to be. */
-    async publish(topic, payload = {}) {
-      const signal = signalOf([{ topic, payload }]);
-      const stored = Signal.collection.insertOne(signal);
-      deliver(signal);
+    /** For news of something already stored, so this process need not wait for the bulletin to be. */
+    async publish(fact, payload = {}) {
+      const bulletin = bulletinOf([{ fact: known(fact), payload }]);
+      const stored = Bulletin.collection.insertOne(bulletin);
+      deliver(bulletin);
       await stored;
     },
 

@@ -32,8 +32,10 @@ export async function createMarketView({ config, bus, log }) {
     accept(await MarketState.collection.findOne({ _id: MARKET_ID }, { projection: { hidden: 0 } }));
   }
 
-  bus.on('tick', accept);
-  bus.on('resync', () => reload().catch((err) => log.warn({ err }, 'The market did not reload')));
+  bus.on('marketMoved', accept);
+  bus.on('factsMissed', () =>
+    reload().catch((err) => log.warn({ err }, 'The market did not reload')),
+  );
   await reload();
   return market;
 }

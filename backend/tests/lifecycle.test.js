@@ -131,7 +131,7 @@ test('a deleted account leaves no name in any collection, and nothing of its own
   for (const name of Object.values(names)) assert.deepEqual(await collectionsHolding(name), []);
 
   // The Follower's own alerts and copies keep an id that now leads nowhere. Signals last a minute.
-  assert.deepEqual(await collectionsHolding(user.id), ['alerts', 'orders', 'signals']);
+  assert.deepEqual(await collectionsHolding(user.id), ['alerts', 'bulletins', 'orders']);
   assert.equal(await mongoose.models.Alert.countDocuments({ followerId: user.id }), 0);
   assert.equal(await mongoose.models.Order.countDocuments({ portfolioId: user.id }), 0);
 

@@ -38,8 +38,10 @@ export function createAuthenticator({ config, bus }) {
   const claimsByToken = new LRUCache({ max: REMEMBERED });
   const sessionsByAccount = new LRUCache({ max: REMEMBERED });
   const readSignIn = batchedReads(readSignIns, TOKENS_PER_READ);
-  bus.on('users', ({ ids }) => ids.forEach((id) => sessionsByAccount.delete(id)));
-  bus.on('resync', () => sessionsByAccount.clear());
+  bus.on(['profileChanged', 'sessionRevoked', 'suspensionChanged', 'accountDeleted'], ({ ids }) =>
+    ids.forEach((id) => sessionsByAccount.delete(id)),
+  );
+  bus.on('factsMissed', () => sessionsByAccount.clear());
 
   async function load({ accountId, sessionId }) {
     // Taken before the read: a signal that arrives meanwhile drops this map, and the result with it.

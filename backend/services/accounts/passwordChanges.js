@@ -31,7 +31,7 @@ async function replacePassword(ctx, match, newPassword, refusal) {
     const account = await Account.findOneAndUpdate(match, change, { session });
     if (!account) throw refusal;
     await Session.deleteMany({ accountId: account.id }, { session });
-    publish('users', { ids: [account.id] });
+    publish('sessionRevoked', { ids: [account.id] });
     return { id: account.id, token: await openSession(ctx.config.tokenKey, account.id, session) };
   });
   return { token, profile: await readProfile(ctx, id) };

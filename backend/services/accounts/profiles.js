@@ -45,7 +45,7 @@ export async function updateProfile(ctx, id, { displayName, locale, isMaster }) 
     await ctx.bus
       .transaction(async (session, publish) => {
         await Profile.updateOne({ _id: id }, { ...named(displayName), locale }, { session });
-        publish('users', { ids: [id] });
+        publish('profileChanged', { ids: [id] });
       })
       .catch(refuseClash);
   }

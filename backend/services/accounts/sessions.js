@@ -23,5 +23,5 @@ export function readToken(tokenKey, token) {
 export const closeSession = (ctx, accountId, sessionId) =>
   ctx.bus.transaction(async (session, publish) => {
     await Session.deleteOne({ _id: sessionId }, { session });
-    publish('users', { ids: [accountId] });
+    publish('sessionRevoked', { ids: [accountId] });
   });

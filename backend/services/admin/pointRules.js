@@ -8,6 +8,6 @@ export const setPointRules = (ctx, admin, rules) =>
       upsert: true,
     });
     await recordAction(ctx, admin, 'pointRulesSet', { details: rules }, session);
-    publish('pointRules', rules);
+    publish('pointRulesChanged', rules);
     return rules;
   });

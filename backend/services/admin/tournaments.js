@@ -16,7 +16,7 @@ const saveAndLog = (ctx, admin, action, save) =>
       { details: { tournamentId: tournament._id, name } },
       session,
     );
-    publish('tournaments');
+    publish('tournamentSaved');
     return tournament;
   });
 

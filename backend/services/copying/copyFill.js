@@ -14,40 +14,40 @@ async function writeNotes({ session, publish }, { tradeId }, skips) {
     },
   }));
   await Alert.collection.bulkWrite(updates, { session });
-  publish('feed', { ids: ownersOf(skips) });
+  publish('alertChanged', { ids: ownersOf(skips) });
 }
 
 /** Returns the Followers whose sell has to wait for an earlier buy. */
-const copyFor = (engine, signal, followerIds) =>
-  engine.ledger.change(followerIds, async (unit) => {
+const copyFor = (ctx, signal, followerIds) =>
+  ctx.ledger.change(followerIds, async (desk) => {
     // Read now, and not when the alert was written, so that a pause or an unfollow since counts.
     const follows = await Follow.collection
       .find(
         { followerId: { $in: followerIds }, masterId: signal.masterId },
-        { session: unit.session },
+        { session: desk.storage.session },
       )
       .project({ mirrored: 0, createdAt: 0, stopReason: 0, sellOnLossLimit: 0 })
       .hint({ followerId: 1, masterId: 1 })
       .batchSize(followerIds.length + 1)
       .toArray();
     const keyed = groupBy(
-      await unit.findByKeys(followerIds, copyKeysOf(signal)),
+      await desk.storage.findByKeys(followerIds, copyKeysOf(signal)),
       (order) => order.portfolioId,
     );
-    const withOrders = followerIds.filter((id) => unit.portfolio(id)?.unfilled > 0);
-    if (withOrders.length > 0) await unit.loadUnfilled(withOrders);
+    const withOrders = followerIds.filter((id) => desk.portfolio(id)?.unfilled > 0);
+    if (withOrders.length > 0) await desk.storage.loadUnfilled(withOrders);
 
-    const prices = engine.market.prices();
+    const prices = ctx.market.prices();
     const outcomes = follows
       .filter((follow) => isFollowing(follow, signal) && follow.mode === 'auto')
       .map((follow) => {
         const { followerId } = follow;
         const keyedOrders = keyed.get(followerId) ?? [];
-        return { followerId, ...autoCopy(unit, { follow, signal, keyedOrders, prices }) };
+        return { followerId, ...autoCopy(desk, { follow, signal, keyedOrders, prices }) };
       });
 
     await writeNotes(
-      unit,
+      desk.storage,
       signal,
       outcomes.filter(({ note }) => note),
     );
@@ -55,11 +55,11 @@ const copyFor = (engine, signal, followerIds) =>
   });
 
 /** The task that places one fill's automatic copies for a batch of one lane's Followers. */
-export async function copyFill(engine, { payload: { signal, followerIds } }) {
-  const waiting = await copyFor(engine, signal, followerIds);
+export async function copyFill(ctx, { payload: { signal, followerIds } }) {
+  const waiting = await copyFor(ctx, signal, followerIds);
   if (waiting.length === 0) return undefined;
 
   // Their buys may be settling on this very tick, which saves them waiting for the next.
-  await engine.settled();
-  return (await copyFor(engine, signal, waiting)).length > 0 ? 'wait' : undefined;
+  await ctx.engine.settled();
+  return (await copyFor(ctx, signal, waiting)).length > 0 ? 'wait' : undefined;
 }

@@ -33,17 +33,17 @@ async function alertBatch({ bus }, follows, signal) {
     const failures = error.writeErrors ?? [];
     if (failures.length === 0 || failures.some(({ code }) => code !== DUPLICATE_KEY)) throw error;
     // On a second run the stored alerts have other ids, so their feeds are read again.
-    return bus.publish('feed', { ids: followerIds });
+    return bus.publish('alertChanged', { ids: followerIds });
   }
-  return bus.publish('alerts', { signal, followerIds, ids: alerts.map(({ _id }) => _id) });
+  return bus.publish('alertsRaised', { signal, followerIds, ids: alerts.map(({ _id }) => _id) });
 }
 
-async function writeAlerts(engine, audience, fill) {
+async function writeAlerts(ctx, audience, fill) {
   const follows = audience.filter((follow) => hearsOf(follow, fill));
   let next = 0;
   async function writeBatches() {
     while (next < follows.length) {
-      await alertBatch(engine, follows.slice(next, (next += ALERTS_PER_WRITE)), signalOf(fill));
+      await alertBatch(ctx, follows.slice(next, (next += ALERTS_PER_WRITE)), signalOf(fill));
     }
   }
   await Promise.all(Array.from({ length: PARALLEL_WRITES }, writeBatches));
@@ -60,13 +60,13 @@ function copyTasks(audience, fill) {
     }));
 }
 
-export async function fanOut(engine, { _id, tickSeq, payload: { masterId, fills } }) {
+export async function fanOut(ctx, { _id, tickSeq, payload: { masterId, fills } }) {
   const audience = await readAudience(masterId);
-  for (const fill of fills) await writeAlerts(engine, audience, fill);
+  for (const fill of fills) await writeAlerts(ctx, audience, fill);
 
   const tasks = fills.flatMap((fill) => copyTasks(audience, fill));
   if (tasks.length === 0) return;
-  await engine.transaction(async (session, publish) => {
+  await ctx.engine.transaction(async (session, publish) => {
     // Owed twice, a sell that was skipped would be tried again after the buy that followed it.
     const { deletedCount } = await Task.collection.deleteOne({ _id }, { session });
     if (deletedCount === 1) await storeTasks(tasks, { tickSeq, session, publish });

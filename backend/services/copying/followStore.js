@@ -9,16 +9,16 @@ export async function requireFollow(followerId, id, session) {
   return follow;
 }
 
-/** Stores one follow's change in a ledger unit. `before` is null for a new one, `after` for none. */
-export async function storeFollow(unit, before, after) {
+/** Stores one follow's change in the desk's transaction. `before` is null for a new one, `after` for none. */
+export async function storeFollow(desk, before, after) {
   const { _id, followerId, masterId } = after ?? before;
-  const { session } = unit;
+  const { session } = desk.storage;
   if (after) await Follow.collection.replaceOne({ _id }, after, { session, upsert: true });
   else await Follow.collection.deleteOne({ _id }, { session });
 
-  await countFollowers(unit, masterId, (after?.active ? 1 : 0) - (before?.active ? 1 : 0));
+  await countFollowers(desk, masterId, (after?.active ? 1 : 0) - (before?.active ? 1 : 0));
   // A copy that another process is placing writes this portfolio too, so it starts over and
   // reads the new settings.
-  unit.touch(followerId).seq += 1;
-  unit.publish('follows', { ids: [followerId] });
+  desk.touch(followerId).seq += 1;
+  desk.storage.publish('followChanged', { ids: [followerId] });
 }

@@ -6,7 +6,7 @@ import { FollowerCount } from '../../models/FollowerCount.js';
 import { FollowerDay } from '../../models/FollowerDay.js';
 import { newId } from '../../models/ids.js';
 
-export async function countFollowers({ session, publish, now }, masterId, change) {
+export async function countFollowers({ storage: { session, publish }, now }, masterId, change) {
   if (change === 0) return;
   const { count } = await FollowerCount.collection.findOneAndUpdate(
     { _id: masterId },
@@ -18,7 +18,7 @@ export async function countFollowers({ session, publish, now }, masterId, change
     { $set: { count }, $setOnInsert: { _id: newId() } },
     { session, upsert: true },
   );
-  publish('followers', { ids: [masterId] });
+  publish('followerCountChanged', { ids: [masterId] });
 }
 
 export async function forgetFollowerCounts(masterId, session) {

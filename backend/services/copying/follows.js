@@ -16,18 +16,18 @@ import { stopFollowsOn } from './stopFollows.js';
 
 /** A ledger change on one Follower's portfolio, with their unfilled orders on the desk. */
 export const changeFollower = (ledger, followerId, work) =>
-  ledger.change(followerId, async (unit) => {
-    const portfolio = stillThere(unit.portfolio(followerId));
-    if (portfolio.unfilled > 0) await unit.loadUnfilled(followerId);
-    return work(unit);
+  ledger.change(followerId, async (desk) => {
+    const portfolio = stillThere(desk.portfolio(followerId));
+    if (portfolio.unfilled > 0) await desk.storage.loadUnfilled(followerId);
+    return work(desk);
   });
 
 /** Runs `begin(master)`, which starts a follow, with the Master's fills being passed on. */
 async function withMaster(ctx, masterId, begin) {
   const master = await requireMaster(ctx, masterId);
   if (!master.followed) {
-    await ctx.ledger.change(masterId, (unit) => {
-      if (unit.portfolio(masterId)) unit.touch(masterId).followed = true;
+    await ctx.ledger.change(masterId, (desk) => {
+      if (desk.portfolio(masterId)) desk.touch(masterId).followed = true;
     });
   }
   const follow = await begin(master);
@@ -36,7 +36,7 @@ async function withMaster(ctx, masterId, begin) {
   const latest = await Portfolio.collection.findOne({ _id: masterId });
   if (!latest || !isMaster(latest, ctx.market.now())) {
     const reason = latest ? 'optedOut' : 'deleted';
-    await ctx.ledger.change(masterId, (unit) => stopFollowsOn(unit, masterId, reason));
+    await ctx.ledger.change(masterId, (desk) => stopFollowsOn(desk, masterId, reason));
   }
   return follow;
 }
@@ -44,13 +44,13 @@ async function withMaster(ctx, masterId, begin) {
 export async function createFollow(ctx, followerId, { masterId, settings, mirror }) {
   requireOtherPerson(followerId, masterId);
   const created = await withMaster(ctx, masterId, (master) =>
-    changeFollower(ctx.ledger, followerId, async (unit) => {
+    changeFollower(ctx.ledger, followerId, async (desk) => {
       const prices = ctx.market.prices();
-      const { session } = unit;
+      const { session } = desk.storage;
       const earlier = await Follow.collection.findOne({ followerId, masterId }, { session });
-      const follow = startFollow(unit, { followerId, masterId, settings, earlier, prices });
-      if (mirror) follow.mirrored = mirrorHoldings(unit, follow, master, prices);
-      await storeFollow(unit, earlier, follow);
+      const follow = startFollow(desk, { followerId, masterId, settings, earlier, prices });
+      if (mirror) follow.mirrored = mirrorHoldings(desk, follow, master, prices);
+      await storeFollow(desk, earlier, follow);
       return follow;
     }),
   );
@@ -62,12 +62,12 @@ export async function updateFollow(ctx, followerId, id, changes) {
   const stored = await requireFollow(followerId, id);
   const restarts = changes.active && !stored.active;
   const revise = () =>
-    changeFollower(ctx.ledger, followerId, async (unit) => {
-      const follow = await requireFollow(followerId, id, unit.session);
+    changeFollower(ctx.ledger, followerId, async (desk) => {
+      const follow = await requireFollow(followerId, id, desk.storage.session);
       // Only a restart has checked that the Master is still one.
       const active = changes.active && !restarts ? undefined : changes.active;
-      const revised = reviseFollow(unit, follow, { ...changes, active }, ctx.market.prices());
-      await storeFollow(unit, follow, revised);
+      const revised = reviseFollow(desk, follow, { ...changes, active }, ctx.market.prices());
+      await storeFollow(desk, follow, revised);
       return revised;
     });
   return restarts ? withMaster(ctx, stored.masterId, revise) : revise();
@@ -75,9 +75,9 @@ export async function updateFollow(ctx, followerId, id, changes) {
 
 /** Returns the orders that sell the copied shares, if that was asked for. */
 export const removeFollow = (ctx, followerId, id, { sell }) =>
-  changeFollower(ctx.ledger, followerId, async (unit) => {
-    const follow = await requireFollow(followerId, id, unit.session);
-    const sells = endFollow(unit, follow, { sell });
-    await storeFollow(unit, follow, null);
+  changeFollower(ctx.ledger, followerId, async (desk) => {
+    const follow = await requireFollow(followerId, id, desk.storage.session);
+    const sells = endFollow(desk, follow, { sell });
+    await storeFollow(desk, follow, null);
     return sells;
   });

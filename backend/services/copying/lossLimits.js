@@ -8,39 +8,41 @@ import { changeInBatches } from '../ledger/batches.js';
 
 const GUARDED = { lossLimit: { $gt: 0 }, active: true, pausedBy: { $ne: 'lossLimit' } };
 
-async function haltBatch(unit, followIds, prices) {
-  const { session } = unit;
+async function haltBatch(desk, followIds, prices) {
+  const { session } = desk.storage;
   const guarded = await Follow.collection
     .find({ _id: { $in: followIds }, ...GUARDED }, { session })
     .toArray();
   const follows = guarded.filter((follow) =>
-    reachedLossLimit(follow, unit.portfolio(follow.followerId), prices),
+    reachedLossLimit(follow, desk.portfolio(follow.followerId), prices),
   );
   const ids = follows.map((follow) => follow.followerId);
-  await unit.loadUnfilled(ids);
-  for (const follow of follows) haltAtLossLimit(unit, follow);
+  await desk.storage.loadUnfilled(ids);
+  for (const follow of follows) haltAtLossLimit(desk, follow);
   await Follow.collection.updateMany(
     { _id: { $in: follows.map((follow) => follow._id) } },
     { $set: { pausedBy: 'lossLimit' } },
     { session },
   );
-  unit.publish('follows', { ids });
+  desk.storage.publish('followChanged', { ids });
 }
 
 /**
  * Checks every loss limit on every tick. What each follow holds is kept in memory and read again
  * only when its Follower's portfolio or follows change, so a quiet tick asks the database nothing.
  */
-export function watchLossLimits(engine) {
-  const { bus, market } = engine;
+export function watchLossLimits(ctx) {
+  const { bus, market } = ctx;
   const watched = new Map();
   // The Followers to read again, or null for everyone.
   let changed = null;
 
   const stops = [
-    bus.on('follows', ({ ids }) => ids.forEach((id) => changed?.add(id))),
-    bus.on('feed', ({ ids }) => ids.forEach((id) => watched.has(id) && changed?.add(id))),
-    bus.on('resync', () => (changed = null)),
+    bus.on('followChanged', ({ ids }) => ids.forEach((id) => changed?.add(id))),
+    bus.on(['orderFilled', 'portfolioReset'], ({ ids }) =>
+      ids.forEach((id) => watched.has(id) && changed?.add(id)),
+    ),
+    bus.on('factsMissed', () => (changed = null)),
   ];
 
   async function load(followerIds) {
@@ -82,12 +84,12 @@ export function watchLossLimits(engine) {
         .flat()
         .filter(({ lossLimit, exposure }) => losesTooMuch(lossLimit, exposure, prices));
       await changeInBatches(
-        engine.ledger,
+        ctx.ledger,
         reached,
         (follow) => follow.followerId,
-        (unit, batch) =>
+        (desk, batch) =>
           haltBatch(
-            unit,
+            desk,
             batch.map((follow) => follow._id),
             prices,
           ),

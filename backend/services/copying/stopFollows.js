@@ -7,23 +7,23 @@ import { countFollowers, forgetFollowerCounts } from './followerCounts.js';
 import { storeFollow } from './followStore.js';
 
 /**
- * Stops every follow on a Master, once this unit has committed: there may be tens of thousands.
+ * Stops every follow on a Master, once this desk has committed: there may be tens of thousands.
  * `reason` is 'reset', 'optedOut', 'suspended' or 'deleted'. The task shares the queue of the
  * Master's fills, so no alert comes after it.
  */
-export function stopFollowsOn(unit, masterId, reason) {
-  unit.owe('stopFollows', `master:${masterId}`, { masterId, reason });
+export function stopFollowsOn(desk, masterId, reason) {
+  desk.storage.owe('stopFollows', `master:${masterId}`, { masterId, reason });
 }
 
 /** Stops a suspended user's follows, or with `remove` erases them and the user's feed. */
-export async function stopFollowsBy(unit, followerId, { remove = false } = {}) {
-  const { session } = unit;
+export async function stopFollowsBy(desk, followerId, { remove = false } = {}) {
+  const { session } = desk.storage;
   for (const follow of await Follow.collection.find({ followerId }, { session }).toArray()) {
     if (remove) {
-      unit.releaseCopies(followerId, follow._id);
-      await storeFollow(unit, follow, null);
+      desk.releaseCopies(followerId, follow._id);
+      await storeFollow(desk, follow, null);
     } else if (follow.active) {
-      await storeFollow(unit, follow, {
+      await storeFollow(desk, follow, {
         ...follow,
         active: false,
         stopReason: 'followerSuspended',
@@ -36,41 +36,41 @@ export async function stopFollowsBy(unit, followerId, { remove = false } = {}) {
   }
 }
 
-async function stopBatch(unit, filter, { masterId, reason }) {
-  const { session } = unit;
+async function stopBatch(desk, filter, { masterId, reason }) {
+  const { session } = desk.storage;
   // Read again, which also makes a second run after a crash tell nobody twice.
   const follows = await Follow.collection.find(filter, { session }).toArray();
   const active = follows.filter((follow) => follow.active);
   const followerIds = follows.map((follow) => follow.followerId);
 
-  for (const follow of active) tellMasterGone(unit, follow, reason);
+  for (const follow of active) tellMasterGone(desk, follow, reason);
   if (reason === 'deleted') {
-    await unit.loadUnfilled(followerIds);
-    for (const follow of follows) endFollow(unit, follow, { sell: false });
+    await desk.storage.loadUnfilled(followerIds);
+    for (const follow of follows) endFollow(desk, follow, { sell: false });
     await Follow.collection.deleteMany(filter, { session });
   } else {
     const $set = { active: false, stopReason: reason };
     await Follow.collection.updateMany(filter, { $set }, { session });
-    await countFollowers(unit, masterId, -active.length);
+    await countFollowers(desk, masterId, -active.length);
   }
-  unit.publish('follows', { ids: followerIds });
+  desk.storage.publish('followChanged', { ids: followerIds });
 }
 
 /** The task that `stopFollowsOn` owes. */
-export async function stopMasterFollows(engine, { payload }) {
+export async function stopMasterFollows(ctx, { payload }) {
   const { masterId, reason } = payload;
   const affected = { masterId, active: { $in: reason === 'deleted' ? [true, false] : [true] } };
   const projection = { followerId: 1 };
   const follows = await Follow.collection.find(affected, { projection }).toArray();
 
   await changeInBatches(
-    engine.ledger,
+    ctx.ledger,
     follows,
     (follow) => follow.followerId,
-    (unit, batch) =>
-      stopBatch(unit, { _id: { $in: batch.map(({ _id }) => _id) }, ...affected }, payload),
+    (desk, batch) =>
+      stopBatch(desk, { _id: { $in: batch.map(({ _id }) => _id) }, ...affected }, payload),
   );
   if (reason === 'deleted') {
-    await engine.transaction((session) => forgetFollowerCounts(masterId, session));
+    await ctx.engine.transaction((session) => forgetFollowerCounts(masterId, session));
   }
 }

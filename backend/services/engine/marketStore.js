@@ -20,7 +20,7 @@ export async function openMarketStore({ config, market, lanes, log }, term) {
       await lanes.run('tick', term, async (session, publish) => {
         const options = { session, upsert: true };
         await MarketState.collection.replaceOne({ _id: MARKET_ID }, next, options);
-        publish('tick', published);
+        publish('marketMoved', published);
         await alongside?.(session, publish);
       });
       store.state = next;

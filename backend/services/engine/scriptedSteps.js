@@ -1,5 +1,5 @@
 // A step of the scripted market travels over the bus, since the engine may be another process.
-// The answer follows every signal that the step caused, so the asker's memory is current by then.
+// The answer follows every fact that the step caused, so the asker's memory is current by then.
 
 import { DAY } from '../../../rules/calendar.js';
 import { Refusal } from '../../../rules/refusal.js';
@@ -26,16 +26,16 @@ export function answerSteps({ bus, market }, term, fail) {
     try {
       const at = targetOf(move.at, market.now());
       await term.step({ at, publish: move.publish ?? true, quotes: move.quotes ?? [] });
-      await bus.publish('stepped', { id, at });
+      await bus.publish('stepTaken', { id, at });
     } catch (error) {
       const refused = error instanceof Refusal;
       if (!refused) fail(error);
       const refusal = refused ? { ...error } : { code: 'engineSilent', status: 503 };
-      await bus.publish('stepped', { id, refusal });
+      await bus.publish('stepTaken', { id, refusal });
     }
   }
 
-  const stopListening = bus.on('step', (step) => {
+  const stopListening = bus.on('stepAsked', (step) => {
     queue = queue.then(() => take(step)).catch(fail);
   });
   return () => {
@@ -50,12 +50,12 @@ export async function requestStep({ bus }, move) {
   let stopListening;
   let timer;
   const answered = new Promise((resolve) => {
-    stopListening = bus.on('stepped', (answer) => answer.id === id && resolve(answer));
+    stopListening = bus.on('stepTaken', (answer) => answer.id === id && resolve(answer));
     const refusal = { code: 'engineSilent', status: 503 };
     timer = setTimeout(resolve, ANSWER_WITHIN_MS, { refusal });
   });
   try {
-    await bus.publish('step', { id, move });
+    await bus.publish('stepAsked', { id, move });
     const { at, refusal } = await answered;
     if (refusal) throw new Refusal(refusal.code, refusal);
     return { at };

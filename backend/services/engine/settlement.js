@@ -20,35 +20,35 @@ export function settlementTasks(refs, { at, quotes }) {
     }));
 }
 
-export function settle(engine, { tickSeq, payload: { refs, at, prices } }) {
+export function settle(ctx, { tickSeq, payload: { refs, at, prices } }) {
   const due = refs.map(readRef);
   const owners = due.map(({ owner }) => owner);
 
-  return engine.ledger.change(owners, async (unit) => {
-    Object.assign(unit, { now: at, tickSeq, quoteOf: (symbol) => prices[symbol] });
+  return ctx.ledger.change(owners, async (desk) => {
+    Object.assign(desk, { now: at, tickSeq, quoteOf: (symbol) => prices[symbol] });
     // Not only the due orders: a fill may cancel others, as an exit does.
-    await unit.loadUnfilled([...new Set(owners)]);
-    unit.fillAll(
+    await desk.storage.loadUnfilled([...new Set(owners)]);
+    desk.fillAll(
       due
-        .filter(({ id, revision }) => unit.order(id)?.revision === revision)
-        .map(({ id }) => unit.order(id)),
+        .filter(({ id, revision }) => desk.order(id)?.revision === revision)
+        .map(({ id }) => desk.order(id)),
     );
   });
 }
 
-export async function expireOrders(engine, at) {
+export async function expireOrders(ctx, at) {
   const overdue = { ...UNFILLED_ORDERS, expiresAt: { $lte: at } };
   const orders = await Order.collection.find(overdue, { projection: { portfolioId: 1 } }).toArray();
 
   await changeInBatches(
-    engine.ledger,
+    ctx.ledger,
     orders,
     (order) => order.portfolioId,
-    async (unit, batch) => {
-      unit.now = at;
+    async (desk, batch) => {
+      desk.now = at;
       // Read again, since the owner may have cancelled or extended one in the meantime.
-      const stillOverdue = await unit.loadUnfilled(batch.map((order) => order.portfolioId));
-      for (const order of stillOverdue) if (order.expiresAt <= at) unit.expire(order);
+      const stillOverdue = await desk.storage.loadUnfilled(batch.map((order) => order.portfolioId));
+      for (const order of stillOverdue) if (order.expiresAt <= at) desk.expire(order);
     },
   );
 }

@@ -9,7 +9,7 @@ export async function storeTasks(tasks, { tickSeq, session, publish }) {
   if (tasks.length === 0) return;
   const stored = tasks.map((task) => ({ _id: newId(), tickSeq, ...task }));
   await Task.collection.insertMany(stored, { session });
-  publish('tasks', { queues: [...new Set(tasks.map((task) => task.queue))] });
+  publish('tasksOwed', { queues: [...new Set(tasks.map((task) => task.queue))] });
 }
 
 /** Gives the engine about a second to finish these tasks. A longer one goes on by itself. */

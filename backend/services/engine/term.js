@@ -9,7 +9,7 @@ import { createTicker } from './ticker.js';
  * One engine's time in charge. All that it holds in memory comes from the database, so the answer
  * to any failure is to end the term and begin another.
  */
-export function createTerm(ctx, { term, jobs }) {
+export function createTerm(processCtx, { term, jobs }) {
   const handlers = Object.assign(
     { settle, copyCredit: payCopyCredit },
     ...jobs.map((job) => job.tasks),
@@ -19,18 +19,21 @@ export function createTerm(ctx, { term, jobs }) {
       ctx.log.error({ err }, `${what} failed, and will be tried again`);
   };
   const tasks = createTaskRunner({
-    handle: (task) => handlers[task.kind](engine, task),
+    handle: (task) => handlers[task.kind](ctx, task),
     onError: report('A task'),
   });
-  const engine = {
-    ...ctx,
-    ledger: { ...ctx.ledger, ...ctx.ledger.fencedBy(term) },
-    transaction: (work) => ctx.lanes.run('jobs', term, work),
+  // The process's context with every write fenced by this term.
+  const ctx = {
+    ...processCtx,
+    ledger: { ...processCtx.ledger, ...processCtx.ledger.fencedBy(term) },
+    engine: {
+      transaction: (work) => ctx.lanes.run('jobs', term, work),
 
-    /** Waits until every order that a tick has triggered so far is settled. */
-    settled() {
-      tasks.resume(SETTLEMENT_QUEUES);
-      return tasks.drain(SETTLEMENT_QUEUES);
+      /** Waits until every order that a tick has triggered so far is settled. */
+      settled() {
+        tasks.resume(SETTLEMENT_QUEUES);
+        return tasks.drain(SETTLEMENT_QUEUES);
+      },
     },
   };
   const busyJobs = new Map();
@@ -40,7 +43,7 @@ export function createTerm(ctx, { term, jobs }) {
 
   function runAfterTick(job) {
     if (!job.afterTick || busyJobs.has(job) || ended) return null;
-    const run = (async () => job.afterTick(engine, ctx.market.state))();
+    const run = (async () => job.afterTick(ctx, ctx.market.state))();
     busyJobs.set(
       job,
       run.catch(report(job.name)).then(() => busyJobs.delete(job)),
@@ -50,7 +53,7 @@ export function createTerm(ctx, { term, jobs }) {
 
   /** What follows from a move of the clock. The live market does not wait for it. */
   async function followUp(ticked) {
-    await engine.settled();
+    await ctx.engine.settled();
     tasks.resume();
     if (ticked) await Promise.all(jobs.map(runAfterTick));
   }
@@ -59,13 +62,13 @@ export function createTerm(ctx, { term, jobs }) {
     async begin() {
       const store = await openMarketStore(ctx, term);
       listeners.push(
-        ctx.bus.on('tasks', ({ queues }) => queues.forEach(tasks.wake)),
-        ctx.bus.on('resync', () => tasks.wakeAll().catch(report('Finding tasks'))),
+        ctx.bus.on('tasksOwed', ({ queues }) => queues.forEach(tasks.wake)),
+        ctx.bus.on('factsMissed', () => tasks.wakeAll().catch(report('Finding tasks'))),
       );
       await tasks.wakeAll();
-      await engine.settled();
-      for (const job of jobs) await job.start?.(engine);
-      advance = await createTicker(engine, { store, jobs });
+      await ctx.engine.settled();
+      for (const job of jobs) await job.start?.(ctx);
+      advance = await createTicker(ctx, { store, jobs });
       if (!store.state.ready) await store.save({ ready: true });
     },
 
@@ -82,7 +85,7 @@ export function createTerm(ctx, { term, jobs }) {
     /** Returns once all that follows from the step is stored. */
     async step(move) {
       await advance(move);
-      await engine.settled();
+      await ctx.engine.settled();
       tasks.resume();
       await tasks.drain();
       await followUp(move.publish);

@@ -10,17 +10,17 @@ import { admitChanges, loadOrderBook } from './admission.js';
 import { expireOrders, settlementTasks } from './settlement.js';
 import { storeTasks } from './tasks.js';
 
-export async function createTicker(engine, { store, jobs }) {
-  const { config, market } = engine;
+export async function createTicker(ctx, { store, jobs }) {
+  const { config, market } = ctx;
   const { source } = store;
   let book = await loadOrderBook(market, store.state.marks);
 
   async function rollDay() {
     const at = store.state.dayEndsAt;
-    await engine.settled();
-    await expireOrders(engine, at);
+    await ctx.engine.settled();
+    await expireOrders(ctx, at);
     const day = { at, date: bangkokDate(at), prices: market.prices() };
-    for (const job of jobs) await job.dayEnd?.(engine, day);
+    for (const job of jobs) await job.dayEnd?.(ctx, day);
 
     const previous = store.state;
     const next = { ...source.roll(previous, at), now: at, dayEndsAt: market.calendar.dayEnd(at) };
@@ -56,7 +56,7 @@ export async function createTicker(engine, { store, jobs }) {
     // Worked out first, so that a scripted quote that is refused has changed nothing.
     const prices = publish && source.tick(store.state, at, quotes);
     if (config.marketMode === 'scripted') await store.save({ now: at });
-    for (const job of jobs) await job.beforeTick?.(engine, at);
+    for (const job of jobs) await job.beforeTick?.(ctx, at);
     if (prices) await publishTick(prices, at);
   };
 }

@@ -35,39 +35,43 @@ export async function listAlerts(ctx, userId, { followId, page, locale }) {
   return { items: await presentAlerts(ctx, userId, items, locale), next };
 }
 
-/** Runs `work(unit, alert, keyedOrders)` in turn with the automatic copy of the same alert. */
+/** Runs `work(desk, alert, keyedOrders)` in turn with the automatic copy of the same alert. */
 const changeAlert = (ctx, followerId, id, work) =>
-  changeFollower(ctx.ledger, followerId, async (unit) => {
+  changeFollower(ctx.ledger, followerId, async (desk) => {
     const alert = await Alert.collection.findOne(
       { _id: id, followerId },
-      { session: unit.session },
+      { session: desk.storage.session },
     );
     if (!alert) throw new Refusal('alertNotFound', { status: 404 });
-    return work(unit, alert, await unit.findByKeys(followerId, copyKeysOf(alert)));
+    return work(desk, alert, await desk.storage.findByKeys(followerId, copyKeysOf(alert)));
   });
 
-async function updateAlert({ session, publish, now }, { _id, followerId, readAt = now }, fields) {
+async function updateAlert(
+  { storage: { session, publish }, now },
+  { _id, followerId, readAt = now },
+  fields,
+) {
   await Alert.collection.updateOne({ _id }, { $set: { readAt, ...fields } }, { session });
-  publish('feed', { ids: [followerId] });
+  publish('alertChanged', { ids: [followerId] });
 }
 
 /** Returns the order. */
 export const copyAlert = (ctx, userId, id, { edits, requestKey }) =>
-  changeAlert(ctx, userId, id, async (unit, alert, keyedOrders) => {
+  changeAlert(ctx, userId, id, async (desk, alert, keyedOrders) => {
     const follow = await Follow.collection.findOne(
       { _id: alert.followId },
-      { session: unit.session },
+      { session: desk.storage.session },
     );
-    const order = copyByHand(unit, { follow, alert, keyedOrders, edits, requestKey });
-    await updateAlert(unit, alert);
+    const order = copyByHand(desk, { follow, alert, keyedOrders, edits, requestKey });
+    await updateAlert(desk, alert);
     return order;
   });
 
 export async function dismissAlert(ctx, userId, id, locale) {
-  const dismissed = await changeAlert(ctx, userId, id, async (unit, alert, keyedOrders) => {
+  const dismissed = await changeAlert(ctx, userId, id, async (desk, alert, keyedOrders) => {
     requireDismissable(alert, keyedOrders);
-    await updateAlert(unit, alert, { status: 'dismissed' });
-    return { readAt: unit.now, ...alert, status: 'dismissed' };
+    await updateAlert(desk, alert, { status: 'dismissed' });
+    return { readAt: desk.now, ...alert, status: 'dismissed' };
   });
   const [view] = await presentAlerts(ctx, userId, [dismissed], locale);
   return view;
@@ -81,5 +85,5 @@ export async function markRead({ bus, market }, userId, ids) {
     Alert.collection.updateMany({ ...unread, followerId: userId }, update),
     Notice.collection.updateMany({ ...unread, profileId: userId }, update),
   ]);
-  await bus.publish('feed', { ids: [userId] });
+  await bus.publish('alertChanged', { ids: [userId] });
 }

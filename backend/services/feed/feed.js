@@ -7,14 +7,6 @@ import { createWatches } from './watches.js';
 
 const FEEDS_PER_READ = 200;
 
-// Suggested sizes and the fate of copies come from the portfolio, so a Follower's feed moves with it.
-function announceFollowers({ journal, publish }) {
-  const ids = [...journal.portfolios]
-    .filter(({ following }) => following > 0)
-    .map(({ _id }) => _id);
-  if (ids.length > 0) publish('feed', { ids });
-}
-
 /**
  * Serves `GET /alerts`. A cursor is a digest of the feed's content, never a position in it, so it
  * cannot skip an alert that committed late, and it means the same to every process.
@@ -22,7 +14,6 @@ function announceFollowers({ journal, publish }) {
 export function createFeed(ctx) {
   const { market } = ctx;
   const watches = createWatches(ctx);
-  ctx.ledger.onWrite(announceFollowers);
 
   // One fill wakes all of a Master's waiting Followers at once, and they share one set of queries.
   const load = batchedReads(

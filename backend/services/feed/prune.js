@@ -11,7 +11,7 @@ async function deleteBefore({ collection }, cutoff) {
   });
 }
 
-export async function pruneFeeds(_engine, { payload: { at } }) {
+export async function pruneFeeds(_ctx, { payload: { at } }) {
   const cutoff = new Date(at - FEED_HISTORY);
   await deleteBefore(Alert, cutoff);
   await deleteBefore(Notice, cutoff);

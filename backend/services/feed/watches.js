@@ -57,15 +57,16 @@ export function createWatches({ bus, market }) {
   const dropMasters = ({ ids }) => ids.forEach((id) => byMaster.get(id)?.forEach(drop));
   const dropIfExpired = (watch, now) => watch?.expiresAt <= now && drop(watch);
 
-  bus.on('alerts', ({ signal, followerIds, ids }) =>
+  bus.on('alertsRaised', ({ signal, followerIds, ids }) =>
     followerIds.forEach((userId, index) => hearAlert(byUser.get(userId), ids[index], signal)),
   );
-  bus.on('feed', dropUsers);
-  bus.on('follows', dropUsers);
-  bus.on('masterOrders', dropMasters);
-  bus.on('users', dropMasters);
-  bus.on('resync', () => byUser.forEach(drop));
-  bus.on('tick', () => {
+  bus.on(['alertChanged', 'followChanged', 'noticeGiven', 'portfolioChanged'], dropUsers);
+  bus.on(
+    ['restingOrderChanged', 'profileChanged', 'suspensionChanged', 'accountDeleted'],
+    dropMasters,
+  );
+  bus.on('factsMissed', () => byUser.forEach(drop));
+  bus.on('marketMoved', () => {
     const now = +market.now();
     waitedOn.forEach((watch) => dropIfExpired(watch, now));
   });

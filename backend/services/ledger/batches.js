@@ -20,12 +20,12 @@ export function batchesByLane(items, ownerOf) {
   });
 }
 
-/** Runs `work(unit, batch)` over many portfolios: lanes in parallel, one batch at a time in each. */
+/** Runs `work(desk, batch)` over many portfolios: lanes in parallel, one batch at a time in each. */
 export function changeInBatches(ledger, items, ownerOf, work) {
   return Promise.all(
     batchesByLane(items, ownerOf).map(async (batches) => {
       for (const batch of batches)
-        await ledger.change(batch.map(ownerOf), (unit) => work(unit, batch));
+        await ledger.change(batch.map(ownerOf), (desk) => work(desk, batch));
     }),
   );
 }

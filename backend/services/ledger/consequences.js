@@ -1,49 +1,43 @@
-// What a change owes to others, and which processes must hear of it.
+// What a change owes to others, and the facts that it tells.
 
-function oweFillsToFollowers(unit) {
+function oweFillsToFollowers(desk) {
   const fillsByMaster = new Map();
-  for (const trade of unit.journal.trades) {
-    if (!unit.portfolio(trade.portfolioId).followed) continue;
+  for (const trade of desk.journal.trades) {
+    if (!desk.portfolio(trade.portfolioId).followed) continue;
     if (!fillsByMaster.has(trade.portfolioId)) fillsByMaster.set(trade.portfolioId, []);
-    const { copy = null } = unit.order(trade.orderId);
+    const { copy = null } = desk.order(trade.orderId);
     fillsByMaster.get(trade.portfolioId).push({ ...trade, copy });
   }
   for (const [masterId, fills] of fillsByMaster) {
-    unit.owe('masterFills', `master:${masterId}`, { masterId, fills });
+    desk.storage.owe('masterFills', `master:${masterId}`, { masterId, fills });
   }
 }
 
 // Paid afterwards: if every lane wrote to the Master's portfolio, they would all wait on it.
-function oweCreditsToMasters(unit) {
-  for (const [masterId, credit] of unit.journal.copyCredits) {
-    unit.owe('copyCredit', `credit:${masterId}`, { masterId, ...credit });
+function oweCreditsToMasters(desk) {
+  for (const [masterId, credit] of desk.journal.copyCredits) {
+    desk.storage.owe('copyCredit', `credit:${masterId}`, { masterId, ...credit });
   }
 }
 
-function announce(unit, topic, ids) {
-  if (ids.length > 0) unit.publish(topic, { ids: [...new Set(ids)] });
-}
-
-export function recordConsequences(unit) {
-  const { newOrders, changedOrders, trades, resets, notices } = unit.journal;
+function tellFacts({ journal, storage }) {
+  const { portfolios, newOrders, changedOrders, trades, resets, notices } = journal;
   const ownersOf = (items) => items.map((item) => item.portfolioId);
   const resting = [...newOrders, ...changedOrders.keys()].filter(({ type }) => type !== 'market');
+  const usersByFact = {
+    portfolioChanged: [...portfolios].map(({ _id }) => _id),
+    orderFilled: ownersOf(trades),
+    restingOrderChanged: ownersOf(resting),
+    portfolioReset: ownersOf(resets),
+    noticeGiven: notices.map((notice) => notice.profileId),
+  };
+  for (const [fact, ids] of Object.entries(usersByFact)) {
+    if (ids.length > 0) storage.publish(fact, { ids: [...new Set(ids)] });
+  }
+}
 
-  oweFillsToFollowers(unit);
-  oweCreditsToMasters(unit);
-  announce(
-    unit,
-    'feed',
-    notices.map((notice) => notice.profileId),
-  );
-  announce(
-    unit,
-    'masterOrders',
-    ownersOf(resting).filter((id) => unit.portfolio(id).followed),
-  );
-  announce(
-    unit,
-    'portfolios',
-    ownersOf([...trades, ...resets]).filter((id) => unit.portfolio(id).optedIn),
-  );
+export function recordConsequences(desk) {
+  oweFillsToFollowers(desk);
+  oweCreditsToMasters(desk);
+  tellFacts(desk);
 }

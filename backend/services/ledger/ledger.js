@@ -2,7 +2,7 @@ import { Portfolio } from '../../models/Portfolio.js';
 import { waitBrieflyFor } from '../engine/tasks.js';
 import { laneOf } from './lanes.js';
 import { keepPointRules } from './pointRules.js';
-import { createUnit } from './unit.js';
+import { openStoredDesk } from './storedDesk.js';
 import { writeJournal } from './writeJournal.js';
 
 /** The only way to change a portfolio, its orders or its points. */
@@ -19,11 +19,11 @@ export async function createLedger(ctx) {
       const portfolios = await Portfolio.collection
         .find({ _id: { $in: ids } }, { session, batchSize: ids.length + 1 })
         .toArray();
-      const unit = createUnit(ctx, { portfolios, session, publish, pointRules: pointRules() });
-      const value = await work(unit);
-      for (const write of extraWriters) await write(unit);
-      await writeJournal(unit);
-      return { result: value, owed: unit.owed };
+      const desk = openStoredDesk(ctx, { portfolios, session, publish, pointRules: pointRules() });
+      const value = await work(desk);
+      for (const write of extraWriters) await write(desk);
+      await writeJournal(desk);
+      return { result: value, owed: desk.storage.owed };
     });
     // So that a request's next read finds, say, the follows on a reset Master already stopped.
     if (!term && owed.length > 0) await waitBrieflyFor(owed);
@@ -32,15 +32,15 @@ export async function createLedger(ctx) {
 
   return {
     /**
-     * Runs `work(unit)` on one portfolio, or several of one lane, and stores what it changed in
-     * the same transaction. `work` may be retried. A deleted portfolio is simply not in the unit.
+     * Runs `work(desk)` on one portfolio, or several of one lane, and stores what it changed in
+     * the same transaction. `work` may be retried. A deleted portfolio is simply not on the desk.
      */
     change: changeDuring(null),
 
     /** The same for an engine, whose changes commit only while its term lasts. */
     fencedBy: (term) => ({ change: changeDuring(term) }),
 
-    /** Lets a feature add its own writes to every change, from `unit.journal`. */
+    /** Lets a feature add its own writes to every change, from `desk.journal`. */
     onWrite: (write) => extraWriters.push(write),
 
     pointRules,

@@ -11,10 +11,12 @@ export async function keepPointRules({ bus, log }) {
     rules = { ...DEFAULT_POINT_RULES, ...stored };
   }
 
-  bus.on('pointRules', (changed) => {
+  bus.on('pointRulesChanged', (changed) => {
     rules = { ...rules, ...changed };
   });
-  bus.on('resync', () => load().catch((err) => log.warn({ err }, 'Point rules did not reload')));
+  bus.on('factsMissed', () =>
+    load().catch((err) => log.warn({ err }, 'Point rules did not reload')),
+  );
   await load();
   return () => rules;
 }

@@ -31,10 +31,10 @@ function bookChanges({ newOrders, changedOrders, withdrawn }) {
   return added.length + removed.length > 0 ? [{ _id: newId(), added, removed }] : [];
 }
 
-/** Stores all that a unit's desk has changed, in the unit's transaction. */
-export async function writeJournal(unit) {
-  const { journal, session } = unit;
-  const options = { session, ordered: false };
+/** Stores all that a desk has changed, in its transaction. */
+export async function writeJournal(desk) {
+  const { journal, storage, tickSeq } = desk;
+  const options = { session: storage.session, ordered: false };
   const insert = (model, docs) => docs.length && model.collection.insertMany(docs, options);
   const update = (model, changes) => changes.length && model.collection.bulkWrite(changes, options);
 
@@ -51,6 +51,6 @@ export async function writeJournal(unit) {
   await insert(Notice, journal.notices);
   await insert(BookChange, bookChanges(journal));
 
-  recordConsequences(unit);
-  await storeTasks(unit.owed, unit);
+  recordConsequences(desk);
+  await storeTasks(storage.owed, { ...storage, tickSeq });
 }

@@ -23,32 +23,31 @@ export const eraseHistory = (id) =>
     deleteNavHistory(id),
   ]);
 
-async function closePortfolio(unit, id) {
-  const { session } = unit;
-  await unit.loadUnfilled(id);
-  unit.cancelAll(id, 'accountDeleted');
-  await removeStrategiesOf(unit, id);
-  await stopFollowsBy(unit, id, { remove: true });
-  stopFollowsOn(unit, id, 'deleted');
+async function closePortfolio(desk, id) {
+  const { session } = desk.storage;
+  await desk.storage.loadUnfilled(id);
+  desk.cancelAll(id, 'accountDeleted');
+  await removeStrategiesOf(desk, id);
+  await stopFollowsBy(desk, id, { remove: true });
+  stopFollowsOn(desk, id, 'deleted');
   await anonymiseEntries(id, session);
   await anonymiseActions(id, session);
   await deleteWatchlist(id, session);
   await CopyTotals.collection.deleteOne({ _id: id }, { session });
   await Portfolio.collection.deleteOne({ _id: id }, { session });
-  unit.publish('portfolios', { ids: [id] });
   // The request erases it too. This covers a crash in between.
-  unit.owe('eraseHistory', `erase:${id}`, { id });
+  desk.storage.owe('eraseHistory', `erase:${id}`, { id });
 }
 
 /** An account that never made its profile has no portfolio, and loses only its sign-in. */
 export async function deleteAccount(ctx, id) {
-  const tournamentIds = await ctx.ledger.change(id, async (unit) => {
-    const { session } = unit;
+  const tournamentIds = await ctx.ledger.change(id, async (desk) => {
+    const { session } = desk.storage;
     await requireAnotherAdmin(await Profile.collection.findOne({ _id: id }, { session }), session);
-    if (unit.portfolio(id)) await closePortfolio(unit, id);
+    if (desk.portfolio(id)) await closePortfolio(desk, id);
     await removeAccount(id, session);
-    unit.publish('users', { ids: [id] });
-    return activeTournamentsOf(unit.portfolio(id));
+    desk.storage.publish('accountDeleted', { ids: [id] });
+    return activeTournamentsOf(desk.portfolio(id));
   });
   await eraseHistory(id);
   await rankSmallTournaments(ctx, tournamentIds);

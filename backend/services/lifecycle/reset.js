@@ -3,11 +3,11 @@ import { stillThere } from '../ledger/portfolios.js';
 import { readPortfolio } from '../orders/portfolio.js';
 
 export async function resetPortfolio(ctx, id) {
-  await ctx.ledger.change(id, async (unit) => {
-    stillThere(unit.portfolio(id));
-    await unit.loadUnfilled(id);
-    unit.reset(id);
-    stopFollowsOn(unit, id, 'reset');
+  await ctx.ledger.change(id, async (desk) => {
+    stillThere(desk.portfolio(id));
+    await desk.storage.loadUnfilled(id);
+    desk.reset(id);
+    stopFollowsOn(desk, id, 'reset');
   });
   return readPortfolio(ctx, id);
 }

@@ -7,27 +7,27 @@ import { disableStrategiesOf } from '../strategies/strategies.js';
 import { activeTournamentsOf, rankSmallTournaments } from '../tournaments/standings.js';
 import { requireAnotherAdmin } from './lastAdmin.js';
 
-async function stopActivity(unit, id) {
-  await unit.loadUnfilled(id);
-  unit.cancelAll(id, 'suspended');
-  await disableStrategiesOf(unit, id);
-  await stopFollowsBy(unit, id);
-  stopFollowsOn(unit, id, 'suspended');
+async function stopActivity(desk, id) {
+  await desk.storage.loadUnfilled(id);
+  desk.cancelAll(id, 'suspended');
+  await disableStrategiesOf(desk, id);
+  await stopFollowsBy(desk, id);
+  stopFollowsOn(desk, id, 'suspended');
 }
 
 /** Suspends or restores a user. Asking for the state they are already in changes nothing. */
 export async function setSuspension(ctx, admin, id, suspended) {
-  const { profile, tournamentIds } = await ctx.ledger.change(id, async (unit) => {
-    const { session } = unit;
+  const { profile, tournamentIds } = await ctx.ledger.change(id, async (desk) => {
+    const { session } = desk.storage;
     const before = await Profile.collection.findOne({ _id: id }, { session });
     if (!before) throw new Refusal('userNotFound', { status: 404 });
     if (before.suspended === suspended) return { profile: before, tournamentIds: [] };
 
     if (suspended) {
       await requireAnotherAdmin(before, session);
-      await stopActivity(unit, id);
+      await stopActivity(desk, id);
     }
-    unit.touch(id).suspended = suspended;
+    desk.touch(id).suspended = suspended;
     await Profile.collection.updateOne({ _id: id }, { $set: { suspended } }, { session });
     await recordAction(
       ctx,
@@ -36,11 +36,11 @@ export async function setSuspension(ctx, admin, id, suspended) {
       { userId: id },
       session,
     );
-    unit.notify(id, suspended ? 'accountSuspended' : 'accountRestored');
-    for (const topic of ['users', 'portfolios']) unit.publish(topic, { ids: [id] });
+    desk.notify(id, suspended ? 'accountSuspended' : 'accountRestored');
+    desk.storage.publish('suspensionChanged', { ids: [id] });
     return {
       profile: { ...before, suspended },
-      tournamentIds: activeTournamentsOf(unit.portfolio(id)),
+      tournamentIds: activeTournamentsOf(desk.portfolio(id)),
     };
   });
   await rankSmallTournaments(ctx, tournamentIds);

@@ -38,7 +38,7 @@ async function extendSeries(candidates, now) {
 }
 
 /**
- * Everyone who has opted in, eligible or not, with all that ranks them. A signal only marks what
+ * Everyone who has opted in, eligible or not, with all that ranks them. A fact only marks what
  * is out of date; the next reader loads it, so an answer never lags behind a finished change.
  */
 export function createCandidates({ bus, market }) {
@@ -49,12 +49,22 @@ export function createCandidates({ bus, market }) {
 
   const mark = (ids) => ids.forEach((id) => stale.ids.add(id));
   const markAll = () => (stale.all = true);
-  bus.on('portfolios', ({ ids }) => mark(ids));
-  bus.on('followers', ({ ids }) => mark(ids));
+  bus.on('optInChanged', ({ ids }) => mark(ids));
   // One who is being loaded is not known yet, so during a load every change counts.
-  bus.on('users', ({ ids }) => mark(ids.filter((id) => loading || byId.has(id))));
+  bus.on(
+    [
+      'orderFilled',
+      'portfolioReset',
+      'masterPaid',
+      'followerCountChanged',
+      'profileChanged',
+      'suspensionChanged',
+      'accountDeleted',
+    ],
+    ({ ids }) => mark(ids.filter((id) => loading || byId.has(id))),
+  );
   bus.on('dayRolled', markAll);
-  bus.on('resync', markAll);
+  bus.on('factsMissed', markAll);
 
   async function load({ all, ids: marked }) {
     const filter = { optedIn: true, ...(!all && { _id: { $in: [...marked] } }) };

@@ -24,7 +24,7 @@ export function createDailyCloses({ bus }) {
   let closes = null;
   const forget = () => (closes = null);
   bus.on('dayRolled', forget);
-  bus.on('resync', forget);
+  bus.on('factsMissed', forget);
 
   return () =>
     (closes ??= load().catch((error) => {

@@ -14,12 +14,12 @@ export async function requireMaster({ market }, id) {
 }
 
 /** Opts in or out as part of a ledger change. Opting out stops every follow on the user. */
-export function changeOptIn(unit, id, optedIn) {
-  if (!unit.portfolio(id) || unit.portfolio(id).optedIn === optedIn) return;
-  Object.assign(unit.touch(id), { optedIn, optedInAt: optedIn ? unit.now : null });
-  unit.publish('portfolios', { ids: [id] });
-  if (!optedIn) stopFollowsOn(unit, id, 'optedOut');
+export function changeOptIn(desk, id, optedIn) {
+  if (!desk.portfolio(id) || desk.portfolio(id).optedIn === optedIn) return;
+  Object.assign(desk.touch(id), { optedIn, optedInAt: optedIn ? desk.now : null });
+  desk.storage.publish('optInChanged', { ids: [id] });
+  if (!optedIn) stopFollowsOn(desk, id, 'optedOut');
 }
 
 export const setOptIn = ({ ledger }, id, optedIn) =>
-  ledger.change(id, (unit) => changeOptIn(unit, id, optedIn));
+  ledger.change(id, (desk) => changeOptIn(desk, id, optedIn));

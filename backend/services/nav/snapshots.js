@@ -34,8 +34,8 @@ async function snapshotBatch(session, afterId, { at, date, prices }) {
 }
 
 /** Stores every portfolio's closing NAV. Run again after a crash, it adds only what is missing. */
-export async function snapshotNavs(engine, day) {
+export async function snapshotNavs(ctx, day) {
   for (let afterId = ''; afterId !== null;) {
-    afterId = await engine.transaction((session) => snapshotBatch(session, afterId, day));
+    afterId = await ctx.engine.transaction((session) => snapshotBatch(session, afterId, day));
   }
 }

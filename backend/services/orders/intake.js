@@ -5,12 +5,12 @@ import { stillThere } from '../ledger/portfolios.js';
 const ORDERS_PER_BATCH = 200;
 
 /** Returns the order that already has the draft's key, the new order, or the Refusal. */
-function placeOnce(unit, placed, { ownerId, draft }) {
+function placeOnce(desk, placed, { ownerId, draft }) {
   const key = `${ownerId} ${draft.key}`;
   if (draft.key && placed.has(key)) return placed.get(key);
   try {
-    stillThere(unit.portfolio(ownerId));
-    const order = unit.place(ownerId, draft);
+    stillThere(desk.portfolio(ownerId));
+    const order = desk.place(ownerId, draft);
     placed.set(key, order);
     return order;
   } catch (error) {
@@ -19,16 +19,16 @@ function placeOnce(unit, placed, { ownerId, draft }) {
   }
 }
 
-async function placeAll(unit, requests) {
+async function placeAll(desk, requests) {
   const keyed = requests.filter(({ draft }) => draft.key);
   const earlier = keyed.length
-    ? await unit.findByKeys(
+    ? await desk.storage.findByKeys(
         keyed.map(({ ownerId }) => ownerId),
         keyed.map(({ draft }) => draft.key),
       )
     : [];
   const placed = new Map(earlier.map((order) => [`${order.portfolioId} ${order.key}`, order]));
-  return requests.map((request) => placeOnce(unit, placed, request));
+  return requests.map((request) => placeOnce(desk, placed, request));
 }
 
 /**
@@ -44,7 +44,7 @@ export function createOrderIntake({ ledger }) {
       const batch = lane.waiting.splice(0, ORDERS_PER_BATCH);
       const owners = batch.map(({ ownerId }) => ownerId);
       const outcomes = await ledger
-        .change(owners, (unit) => placeAll(unit, batch))
+        .change(owners, (desk) => placeAll(desk, batch))
         .catch((error) => batch.map(() => error));
       batch.forEach(({ resolve, reject }, index) => {
         const outcome = outcomes[index];

@@ -21,16 +21,16 @@ export const findOrder = async (portfolioId, _id) =>
 
 // In the owner's lane and one transaction, so it happens wholly before a fill or not at all.
 const changeOrder = (ctx, portfolioId, _id, change) =>
-  ctx.ledger.change(portfolioId, async (unit) => {
-    const [order] = await unit.loadOrders({ _id, portfolioId });
-    return change(unit, found(order));
+  ctx.ledger.change(portfolioId, async (desk) => {
+    const [order] = await desk.storage.loadOrders({ _id, portfolioId });
+    return change(desk, found(order));
   });
 
 export const cancelOrder = (ctx, ownerId, id) =>
-  changeOrder(ctx, ownerId, id, (unit, order) => unit.cancel(order));
+  changeOrder(ctx, ownerId, id, (desk, order) => desk.cancel(order));
 
 export const editOrder = (ctx, ownerId, id, changes) =>
-  changeOrder(ctx, ownerId, id, (unit, order) => unit.edit(order, changes));
+  changeOrder(ctx, ownerId, id, (desk, order) => desk.edit(order, changes));
 
 export function listOrders(ctx, portfolioId, query, locale) {
   // Naming every status lets one index serve any choice of them, already in order.

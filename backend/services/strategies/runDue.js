@@ -9,8 +9,8 @@ const STRATEGIES_PER_PAGE = 1000;
 const dueBy = (at) => ({ enabled: true, nextRunAt: { $lte: at } });
 
 /** Orders and the record of the run commit together, so a crash never repeats a run. */
-async function runBatch(unit, batch, at) {
-  const { session } = unit;
+async function runBatch(desk, batch, at) {
+  const { session } = desk.storage;
   const ids = batch.map(({ strategy }) => strategy._id);
   const stillDue = await Strategy.collection
     .find({ _id: { $in: ids }, ...dueBy(at) }, { session, projection: { revision: 1 } })
@@ -20,20 +20,20 @@ async function runBatch(unit, batch, at) {
   if (runs.length === 0) return;
 
   // A clock that is behind the tick must not leave a strategy due again at once.
-  if (unit.now < at) unit.now = at;
+  if (desk.now < at) desk.now = at;
   const owners = runs.map(({ strategy }) => strategy.ownerId);
-  await unit.loadUnfilled(owners.filter((id) => unit.portfolio(id).unfilled > 0));
+  await desk.storage.loadUnfilled(owners.filter((id) => desk.portfolio(id).unfilled > 0));
   const updates = runs.map(({ strategy, reading }) => ({
     updateOne: {
       filter: { _id: strategy._id },
-      update: { $set: runStrategy(unit, strategy, reading) },
+      update: { $set: runStrategy(desk, strategy, reading) },
     },
   }));
   await Strategy.collection.bulkWrite(updates, { session, ordered: false });
 }
 
 /** Runs every strategy that is due by `at`, once, however many runs it has missed. */
-export async function runDueStrategies(engine, at) {
+export async function runDueStrategies(ctx, at) {
   let read;
   for (;;) {
     const due = await Strategy.collection
@@ -41,7 +41,7 @@ export async function runDueStrategies(engine, at) {
       .toArray();
     if (due.length === 0) return;
 
-    read ??= await openSignalReader(engine);
+    read ??= await openSignalReader(ctx);
     const runs = [];
     for (const strategy of due) {
       runs.push({ strategy, reading: await read(strategy) });
@@ -49,10 +49,10 @@ export async function runDueStrategies(engine, at) {
       await nextTurn();
     }
     await changeInBatches(
-      engine.ledger,
+      ctx.ledger,
       runs,
       ({ strategy }) => strategy.ownerId,
-      (unit, batch) => runBatch(unit, batch, at),
+      (desk, batch) => runBatch(desk, batch, at),
     );
   }
 }

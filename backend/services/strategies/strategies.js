@@ -8,38 +8,38 @@ import { Strategy } from '../../models/Strategy.js';
 import { stillThere } from '../ledger/portfolios.js';
 
 function changeStrategies(ctx, ownerId, work) {
-  return ctx.ledger.change(ownerId, (unit) => {
-    stillThere(unit.portfolio(ownerId));
+  return ctx.ledger.change(ownerId, (desk) => {
+    stillThere(desk.portfolio(ownerId));
     // Writing the portfolio makes a suspension or a save in another process wait its turn too.
-    const portfolio = unit.touch(ownerId);
+    const portfolio = desk.touch(ownerId);
     portfolio.strategyEdits = (portfolio.strategyEdits ?? 0) + 1;
-    return work(unit);
+    return work(desk);
   });
 }
 
 /** Finds the owner's strategy, and cancels the buys that it placed on its present terms. */
-async function stopStrategy(unit, ownerId, id) {
+async function stopStrategy(desk, ownerId, id) {
   const strategy = await Strategy.collection.findOne(
     { _id: id, ownerId },
-    { session: unit.session },
+    { session: desk.storage.session },
   );
   if (!strategy) throw new Refusal('strategyNotFound', { status: 404 });
-  await unit.loadUnfilled(ownerId, strategy.symbols);
-  withdrawBuys(unit, strategy, 'strategyStopped');
+  await desk.storage.loadUnfilled(ownerId, strategy.symbols);
+  withdrawBuys(desk, strategy, 'strategyStopped');
   return strategy;
 }
 
-async function blankStrategy({ session, now }, ownerId) {
+async function blankStrategy({ storage: { session }, now }, ownerId) {
   const owned = await Strategy.collection.countDocuments({ ownerId }, { session });
   return openStrategy({ id: newId(), ownerId, owned, now });
 }
 
 export async function saveStrategy(ctx, ownerId, { id, ...request }) {
-  const saved = await changeStrategies(ctx, ownerId, async (unit) => {
-    const before = await (id ? stopStrategy(unit, ownerId, id) : blankStrategy(unit, ownerId));
-    const strategy = reviseStrategy(before, request, unit.now);
+  const saved = await changeStrategies(ctx, ownerId, async (desk) => {
+    const before = await (id ? stopStrategy(desk, ownerId, id) : blankStrategy(desk, ownerId));
+    const strategy = reviseStrategy(before, request, desk.now);
     await Strategy.collection.replaceOne({ _id: strategy._id }, strategy, {
-      session: unit.session,
+      session: desk.storage.session,
       upsert: true,
     });
     return strategy;
@@ -49,17 +49,17 @@ export async function saveStrategy(ctx, ownerId, { id, ...request }) {
 }
 
 export const deleteStrategy = (ctx, ownerId, id) =>
-  changeStrategies(ctx, ownerId, async (unit) => {
-    await stopStrategy(unit, ownerId, id);
-    await Strategy.collection.deleteOne({ _id: id }, { session: unit.session });
+  changeStrategies(ctx, ownerId, async (desk) => {
+    await stopStrategy(desk, ownerId, id);
+    await Strategy.collection.deleteOne({ _id: id }, { session: desk.storage.session });
   });
 
-export const disableStrategiesOf = ({ session }, ownerId) =>
+export const disableStrategiesOf = ({ storage: { session } }, ownerId) =>
   Strategy.collection.updateMany(
     { ownerId },
     { $set: { enabled: false }, $inc: { revision: 1 } },
     { session },
   );
 
-export const removeStrategiesOf = ({ session }, ownerId) =>
+export const removeStrategiesOf = ({ storage: { session } }, ownerId) =>
   Strategy.collection.deleteMany({ ownerId }, { session });

@@ -13,9 +13,10 @@ import { startTally, tallyOf, tradesSince } from './tallies.js';
 import { requireTournament } from './tournaments.js';
 
 /** Returns whether the newcomer has fills to be ranked by. */
-async function enter(unit, profileId, tournamentId, prices) {
-  const { session, now } = unit;
-  const portfolio = stillThere(unit.portfolio(profileId));
+async function enter(desk, profileId, tournamentId, prices) {
+  const { now } = desk;
+  const { session } = desk.storage;
+  const portfolio = stillThere(desk.portfolio(profileId));
   const tournament = await requireTournament(tournamentId, session);
   checkJoinable(tournament, now);
   if (await Entry.collection.findOne({ profileId, tournamentId }, { session })) {
@@ -31,7 +32,7 @@ async function enter(unit, profileId, tournamentId, prices) {
   const joinOrder = tournament.entrants + 1;
   if (tournament.status === 'active') {
     const earlierTrades = await tradesSince(profileId, tournament.startAt, session);
-    startTally(unit, profileId, tournamentId, { prices, earlierTrades });
+    startTally(desk, profileId, tournamentId, { prices, earlierTrades });
   }
 
   const nav = navOf(portfolio, prices);
@@ -49,8 +50,8 @@ async function enter(unit, profileId, tournamentId, prices) {
 }
 
 export async function joinTournament(ctx, profileId, tournamentId) {
-  const hasFills = await ctx.ledger.change(profileId, (unit) =>
-    enter(unit, profileId, tournamentId, ctx.market.prices()),
+  const hasFills = await ctx.ledger.change(profileId, (desk) =>
+    enter(desk, profileId, tournamentId, ctx.market.prices()),
   );
   if (hasFills) await rankSmallTournaments(ctx, [tournamentId]);
   return entryView(await Entry.collection.findOne({ profileId, tournamentId }));

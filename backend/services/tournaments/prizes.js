@@ -7,17 +7,17 @@ export function awardPrize(desk, { _id: tournamentId, name }, { profileId, rank 
   else desk.notify(profileId, 'weeklyPrize', { tournamentId, rank, points });
 }
 
-async function payPrize(unit, tournament, entry) {
+async function payPrize(desk, tournament, entry) {
   const { _id, profileId, rank } = entry;
-  const portfolio = unit.portfolio(profileId);
+  const portfolio = desk.portfolio(profileId);
   const points = portfolio && !portfolio.suspended ? tournament.prizes[rank - 1] : 0;
   // Marking the entry in the payment's own transaction is what makes it exactly once.
   const { matchedCount } = await Entry.collection.updateOne(
     { _id, prize: { $exists: false } },
     { $set: { prize: points } },
-    { session: unit.session },
+    { session: desk.storage.session },
   );
-  if (matchedCount > 0) awardPrize(unit, tournament, entry, points);
+  if (matchedCount > 0) awardPrize(desk, tournament, entry, points);
 }
 
 /** The entries in the places that carry a prize, less those of deleted accounts. */
@@ -29,8 +29,8 @@ export const findWinners = ({ _id: tournamentId, prizes }, session) =>
     )
     .toArray();
 
-export async function payPrizes(engine, tournament) {
+export async function payPrizes(ctx, tournament) {
   for (const entry of await findWinners(tournament)) {
-    await engine.ledger.change(entry.profileId, (unit) => payPrize(unit, tournament, entry));
+    await ctx.ledger.change(entry.profileId, (desk) => payPrize(desk, tournament, entry));
   }
 }

@@ -12,61 +12,63 @@ import { endTally, startTally } from './tallies.js';
 
 const STAGE_DONE = { $unset: { stage: 1 } };
 
-const update = (engine, filter, change) =>
-  engine.transaction((session) => Tournament.collection.updateMany(filter, change, { session }));
+const update = (ctx, filter, change) =>
+  ctx.engine.transaction((session) =>
+    Tournament.collection.updateMany(filter, change, { session }),
+  );
 
-async function forEachEntrant(engine, { _id: tournamentId }, change) {
+async function forEachEntrant(ctx, { _id: tournamentId }, change) {
   const entries = await Entry.collection
     .find({ tournamentId }, { projection: { profileId: 1 } })
     .toArray();
   await changeInBatches(
-    engine.ledger,
+    ctx.ledger,
     entries.map((entry) => entry.profileId).filter(Boolean),
     (id) => id,
-    (unit, ids) => ids.forEach((id) => change(unit, id, tournamentId)),
+    (desk, ids) => ids.forEach((id) => change(desk, id, tournamentId)),
   );
 }
 
 /** Does `work` for each tournament in this stage, and applies the change that it returns. */
-async function runStage(engine, stage, work) {
+async function runStage(ctx, stage, work) {
   const found = await Tournament.collection.find({ stage }, { sort: { endAt: 1 } }).toArray();
   for (const tournament of found) {
-    await update(engine, { _id: tournament._id }, await work(engine, tournament));
+    await update(ctx, { _id: tournament._id }, await work(ctx, tournament));
   }
 }
 
-async function open(engine, tournament) {
-  const prices = engine.market.prices();
-  await forEachEntrant(engine, tournament, (...entrant) => startTally(...entrant, { prices }));
+async function open(ctx, tournament) {
+  const prices = ctx.market.prices();
+  await forEachEntrant(ctx, tournament, (...entrant) => startTally(...entrant, { prices }));
   return STAGE_DONE;
 }
 
-async function close(engine, tournament) {
-  await rankTournament(engine, tournament);
+async function close(ctx, tournament) {
+  await rankTournament(ctx, tournament);
   return {
-    $set: { status: 'finished', stage: 'paying', prizes: engine.ledger.pointRules().ranks },
+    $set: { status: 'finished', stage: 'paying', prizes: ctx.ledger.pointRules().ranks },
   };
 }
 
-async function pay(engine, tournament) {
-  await payPrizes(engine, tournament);
-  await forEachEntrant(engine, tournament, endTally);
+async function pay(ctx, tournament) {
+  await payPrizes(ctx, tournament);
+  await forEachEntrant(ctx, tournament, endTally);
   return STAGE_DONE;
 }
 
 /** Starts and finishes what is due by `at`. After downtime, one tournament may do both. */
-export async function runDueStages(engine, at) {
-  await engine.settled();
+export async function runDueStages(ctx, at) {
+  await ctx.engine.settled();
   const due = { $lte: at };
   await update(
-    engine,
+    ctx,
     { status: 'upcoming', startAt: due },
     { $set: { status: 'active', stage: 'opening' } },
   );
-  await runStage(engine, 'opening', open);
-  await update(engine, { status: 'active', endAt: due }, { $set: { stage: 'closing' } });
-  await runStage(engine, 'closing', close);
-  await runStage(engine, 'paying', pay);
+  await runStage(ctx, 'opening', open);
+  await update(ctx, { status: 'active', endAt: due }, { $set: { stage: 'closing' } });
+  await runStage(ctx, 'closing', close);
+  await runStage(ctx, 'paying', pay);
 }
 
 /** When the next tournament starts or ends, in milliseconds. */

@@ -52,7 +52,7 @@ async function scoreBatch(tournament, entries, prices) {
  * is stored once the tournament has left the stage it was read in, so a slow run cannot undo
  * final results.
  */
-export async function rankTournament({ market, transaction }, tournament) {
+export async function rankTournament({ market, engine: { transaction } }, tournament) {
   const { _id: tournamentId, stage = RUNNING.stage } = tournament;
   const prices = market.prices();
   const scored = [];
@@ -83,12 +83,12 @@ async function rankRunning(ranker, filter) {
   }
 }
 
-export const rankAllTournaments = (engine) => rankRunning(engine, {});
+export const rankAllTournaments = (ctx) => rankRunning(ctx, {});
 
 /** For a join, a suspension or a deletion. A large tournament waits for the engine's next round. */
 export const rankSmallTournaments = ({ market, bus }, ids) =>
   rankRunning(
-    { market, transaction: bus.transaction },
+    { market, engine: { transaction: bus.transaction } },
     { _id: { $in: ids }, entrants: { $lte: SMALL_TOURNAMENT } },
   );
 

@@ -9,17 +9,17 @@ export const tallyOf = (portfolio, tournamentId) =>
   portfolio?.tallies?.find((tally) => tally.tournamentId === tournamentId);
 
 /** Starts counting at these prices, unless the portfolio is gone or is being counted already. */
-export function startTally(unit, profileId, tournamentId, { prices, earlierTrades = [] }) {
-  const portfolio = unit.portfolio(profileId);
+export function startTally(desk, profileId, tournamentId, { prices, earlierTrades = [] }) {
+  const portfolio = desk.portfolio(profileId);
   if (!portfolio || tallyOf(portfolio, tournamentId)) return;
   const tally = earlierTrades.reduce(tallyTrade, openTally(navOf(portfolio, prices)));
-  unit.touch(profileId).tallies = [...(portfolio.tallies ?? []), { ...tally, tournamentId }];
+  desk.touch(profileId).tallies = [...(portfolio.tallies ?? []), { ...tally, tournamentId }];
 }
 
-export function endTally(unit, profileId, tournamentId) {
-  const portfolio = unit.portfolio(profileId);
+export function endTally(desk, profileId, tournamentId) {
+  const portfolio = desk.portfolio(profileId);
   const ended = tallyOf(portfolio, tournamentId);
-  if (ended) unit.touch(profileId).tallies = portfolio.tallies.filter((tally) => tally !== ended);
+  if (ended) desk.touch(profileId).tallies = portfolio.tallies.filter((tally) => tally !== ended);
 }
 
 /** Reads back from the newest trade, so that a long history before `since` costs nothing. */
@@ -38,15 +38,15 @@ export async function tradesSince(portfolioId, since, session) {
 }
 
 /** Runs in every ledger change. The fill or reset has already marked its portfolio as changed. */
-export function keepTallies(unit) {
+export function keepTallies(desk) {
   function update(portfolioId, change) {
-    const portfolio = unit.portfolio(portfolioId);
+    const portfolio = desk.portfolio(portfolioId);
     portfolio.tallies &&= portfolio.tallies.map((tally) => change(tally, portfolio));
   }
-  for (const trade of unit.journal.trades) {
+  for (const trade of desk.journal.trades) {
     update(trade.portfolioId, (tally) => tallyTrade(tally, trade));
   }
-  for (const { portfolioId, navBefore } of unit.journal.resets) {
+  for (const { portfolioId, navBefore } of desk.journal.resets) {
     update(portfolioId, (tally, { startCash }) => tallyReset(tally, navBefore, startCash));
   }
 }

@@ -7,11 +7,11 @@ import { Tournament } from '../../models/Tournament.js';
  * An installation with simulated Masters always has this week's NAV tournament to join.
  * Returns when the next one is due, in milliseconds.
  */
-export async function keepWeeklyTournament(engine, at) {
-  if (!engine.config.demoMasters) return Infinity;
+export async function keepWeeklyTournament(ctx, at) {
+  if (!ctx.config.demoMasters) return Infinity;
   const week = periodAround('weekly', at);
   const fields = { _id: newId(), metric: 'nav', period: 'weekly', status: 'active', entrants: 0 };
-  await engine.transaction((session) =>
+  await ctx.engine.transaction((session) =>
     Tournament.collection.updateOne(
       { weekOf: bangkokDate(week.startAt) },
       { $setOnInsert: { ...fields, ...week } },

@@ -13,8 +13,8 @@ const market = useCopying();
 /** Owes a Master's last fill once more, as a crash before its task was deleted would. */
 async function oweAgain(master) {
   const trade = await Trade.findOne({ portfolioId: master.id }).sort({ seq: -1 }).lean();
-  await market.api.ctx.ledger.change(master.id, (unit) =>
-    unit.owe('masterFills', `master:${master.id}`, { masterId: master.id, fills: [trade] }),
+  await market.api.ctx.ledger.change(master.id, (desk) =>
+    desk.storage.owe('masterFills', `master:${master.id}`, { masterId: master.id, fills: [trade] }),
   );
 }
 

@@ -30,13 +30,13 @@ test('an order triggered before a crash keeps that tick’s price, and fills onc
   assert.equal((await ann.get('/trades')).body.items.length, 1);
 });
 
-test('an engine whose term is over cannot commit', async () => {
+test('an ctx whose term is over cannot commit', async () => {
   const ann = await market.trader();
   const { term } = await Lease.findById('engine');
   await market.api.restart();
   const stale = market.api.ctx.ledger.fencedBy(term);
   await assert.rejects(
-    stale.change(ann.id, (unit) => unit.awardPoints(ann.id, 'streak', 5)),
+    stale.change(ann.id, (desk) => desk.awardPoints(ann.id, 'streak', 5)),
     Deposed,
   );
   assertHas((await ann.get('/points')).body, { balance: 0 });

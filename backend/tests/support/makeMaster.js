@@ -19,7 +19,7 @@ export async function makeMaster({ ctx }, { id }, options) {
   const stored = await Portfolio.collection.findOne({ _id: id });
   await ctx.bus.transaction(async (session, publish) => {
     await storeRecord(masterRecordOf(stored, ctx.market, options), session);
-    publish('portfolios', { ids: [id] });
+    publish('optInChanged', { ids: [id] });
   });
 }
 

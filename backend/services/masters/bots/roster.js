@@ -27,8 +27,8 @@ export async function listBots() {
 
 /** For good: the bot stops trading and leaves the ranking, and its Followers are told. */
 export function retireBot(ctx, admin, id) {
-  return ctx.ledger.change(id, async (unit) => {
-    const { session } = unit;
+  return ctx.ledger.change(id, async (desk) => {
+    const { session } = desk.storage;
     const $set = { retired: true };
     const bot = await SimulatedMaster.collection.findOneAndUpdate(
       { _id: id },
@@ -38,9 +38,9 @@ export function retireBot(ctx, admin, id) {
     if (!bot) throw new Refusal('simulatedMasterNotFound', { status: 404 });
     if (bot.retired) return;
 
-    changeOptIn(unit, id, false);
+    changeOptIn(desk, id, false);
     const details = { name: STYLES[bot.style].name };
     await recordAction(ctx, admin, 'masterRetired', { userId: id, details }, session);
-    unit.publish('simulatedMasters');
+    desk.storage.publish('botChanged');
   });
 }

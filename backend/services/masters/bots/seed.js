@@ -21,35 +21,35 @@ async function freeName(wanted, session) {
   }
 }
 
-function createBot(engine, styleKey, days) {
-  const { calendar } = engine.market;
+function createBot(ctx, styleKey, days) {
+  const { calendar } = ctx.market;
   const style = STYLES[styleKey];
   const id = newId();
   const record = replayBot({ id, style, days, calendar, newId });
   const createdAt = record.portfolio.resetAt;
   Object.assign(record.portfolio, { optedIn: true, optedInAt: createdAt });
-  const lastTurnAt = firstTurnMark(styleKey, engine.market.now(), calendar);
+  const lastTurnAt = firstTurnMark(styleKey, ctx.market.now(), calendar);
 
-  return engine.transaction(async (session, publish) => {
+  return ctx.engine.transaction(async (session, publish) => {
     const displayName = await freeName(style.name, session);
     const profile = { _id: id, displayName, nameKey: nameKeyOf(displayName), createdAt };
     await Profile.create([{ ...profile, simulated: true }], { session });
     const bot = { _id: id, style: styleKey, lastTurnAt, retired: false };
     await SimulatedMaster.collection.insertOne(bot, { session });
     await storeRecord(record, session);
-    publish('portfolios', { ids: [id] });
+    publish('optInChanged', { ids: [id] });
   });
 }
 
 /** Creates each bot that never existed, with its whole record in one transaction. */
-export async function seedBots(engine) {
+export async function seedBots(ctx) {
   const existing = (await findBots()).map(({ style }) => style);
   const missing = Object.keys(STYLES).filter((style) => !existing.includes(style));
   if (missing.length === 0) return;
 
-  const { market } = engine;
+  const { market } = ctx;
   const candles = await readCandles({ symbols: SYMBOLS, interval: '1d', limit: CANDLES_READ });
   const from = candles[SYMBOLS[0]].at(-1).at - RECORD_DAYS * DAY;
   const days = replayDays(candles, from, market.calendar);
-  for (const style of missing) await createBot(engine, style, days);
+  for (const style of missing) await createBot(ctx, style, days);
 }

@@ -8,8 +8,8 @@ import { SimulatedMaster } from '../../../models/SimulatedMaster.js';
 export const isDue = (bot, { now, calendar }) =>
   !bot.retired && (isWelcomeDue(bot, now()) || isTurnDue(bot, now(), calendar));
 
-async function recentCloses(engine) {
-  const days = (await engine.dailyCloses()).slice(-LOOKBACK_DAYS);
+async function recentCloses(ctx) {
+  const days = (await ctx.dailyCloses()).slice(-LOOKBACK_DAYS);
   return Object.fromEntries(
     SYMBOLS.map((symbol) => [symbol, days.map(({ prices }) => prices[symbol])]),
   );
@@ -28,24 +28,25 @@ function decide(bot, view) {
 }
 
 /** Places a bot's orders on the same desk as anyone's, and marks its turn in that transaction. */
-export async function takeTurn(engine, id) {
-  const { market } = engine;
-  const closes = await recentCloses(engine);
+export async function takeTurn(ctx, id) {
+  const { market } = ctx;
+  const closes = await recentCloses(ctx);
 
-  await engine.ledger.change(id, async (unit) => {
-    const { session, now } = unit;
+  await ctx.ledger.change(id, async (desk) => {
+    const { now } = desk;
+    const { session } = desk.storage;
     const bot = await SimulatedMaster.collection.findOne({ _id: id }, { session });
-    const portfolio = unit.portfolio(id);
+    const portfolio = desk.portfolio(id);
     // Its last orders settle first, so that it never decides on cash or shares that are held.
     if (!isDue(bot, market) || portfolio.unfilled > 0) return;
 
     const view = { style: STYLES[bot.style], portfolio, now, prices: market.prices(), closes };
     const { drafts, done } = decide(bot, view);
     for (const draft of drafts) {
-      const { note } = placeOrNote(unit, id, draft);
-      if (note) engine.log.warn({ style: bot.style, draft, note }, 'A bot’s order was refused');
+      const { note } = placeOrNote(desk, id, draft);
+      if (note) ctx.log.warn({ style: bot.style, draft, note }, 'A bot’s order was refused');
     }
     await SimulatedMaster.collection.updateOne({ _id: id }, { $set: done }, { session });
-    unit.publish('simulatedMasters');
+    desk.storage.publish('botChanged');
   });
 }

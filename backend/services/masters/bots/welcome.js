@@ -8,5 +8,5 @@ export async function welcomeFollower({ market, bus }, masterId) {
     { _id: masterId, retired: false, welcomedAt: { $not: { $gt: new Date(now - WELCOME_EVERY) } } },
     { $set: { welcomedAt: now, welcomeAt: new Date(+now + WELCOME_DELAY) } },
   );
-  if (modifiedCount > 0) await bus.publish('simulatedMasters');
+  if (modifiedCount > 0) await bus.publish('botChanged');
 }

@@ -1,0 +1,38 @@
+// Everything that one part of the backend tells the others. A fact says what happened, never who
+// should care. Unless noted, its payload is { ids }: the users to whom it happened.
+
+export const FACTS = new Set([
+  // The ledger
+  'portfolioChanged', // in any way: cash, shares, orders or points
+  'orderFilled',
+  'restingOrderChanged', // a limit or conditional order was placed, edited or finished
+  'portfolioReset',
+  'noticeGiven',
+  'tasksOwed', // { queues }
+
+  // The market
+  'marketMoved', // the market's public state
+  'dayRolled',
+  'stepAsked', // { id, move }
+  'stepTaken', // { id, at } or { id, refusal }
+
+  // Copying
+  'followChanged',
+  'followerCountChanged',
+  'alertsRaised', // { signal, followerIds, ids }
+  'alertChanged', // copied, skipped, dismissed or read
+  'masterPaid',
+  'optInChanged',
+  'botChanged',
+
+  // Accounts and administration
+  'profileChanged',
+  'sessionRevoked',
+  'suspensionChanged',
+  'accountDeleted',
+  'tournamentSaved',
+  'pointRulesChanged', // the rules
+
+  // Told by the bus itself, after any gap in which facts may have been lost.
+  'factsMissed',
+]);
