@@ -1,14 +1,8 @@
 import backendRoutes from '../backend/routes/index.js';
-import accounts from '../simulator/handlers/accounts.js';
-import admin from '../simulator/handlers/admin.js';
-import alerts from '../simulator/handlers/alerts.js';
-import follows from '../simulator/handlers/follows.js';
-import lifecycle from '../simulator/handlers/lifecycle.js';
-import market from '../simulator/handlers/market.js';
-import masters from '../simulator/handlers/masters.js';
-import orders from '../simulator/handlers/orders.js';
-import strategies from '../simulator/handlers/strategies.js';
-import tournaments from '../simulator/handlers/tournaments.js';
+import community from '../simulator/parts/community.js';
+import roomParts from '../simulator/parts/index.js';
+
+export const PARTS = [...roomParts, community];
 
 export const keyOf = ({ method, path }) => `${method} ${path}`;
 
@@ -28,17 +22,16 @@ export const HANDLERS = {
       .filter((route) => WITHOUT_DATABASE.includes(keyOf(route)))
       .map((route) => [keyOf(route), route.handle]),
   ),
-  ...accounts,
-  ...admin,
-  ...alerts,
-  ...follows,
-  ...lifecycle,
-  ...market,
-  ...masters,
-  ...orders,
-  ...strategies,
-  ...tournaments,
+  ...Object.assign({}, ...PARTS.map((part) => part.handlers)),
+};
+
+const translating = (handle) => (world, call) => {
+  call.translate = (key, params) => world.translate(call.locale, key, params);
+  return handle(world, call);
 };
 
 /** The backend's table, with its paths, access levels, schemas and statuses, and other handlers. */
-export default backendRoutes.map((route) => ({ ...route, handle: HANDLERS[keyOf(route)] }));
+export default backendRoutes.map((route) => ({
+  ...route,
+  handle: translating(HANDLERS[keyOf(route)]),
+}));

@@ -7,10 +7,11 @@ import { parseConfig } from '../backend/config/settings.js';
 import { answerErrors } from '../backend/middleware/answerErrors.js';
 import { createHttpApp } from '../backend/middleware/httpApp.js';
 import { urlOf } from '../backend/server.js';
+import { translate } from '../backend/services/translate.js';
 import { controlRoutes, obeySwitches } from './controls.js';
 import { addDemo } from '../simulator/demo.js';
 import { authenticate } from '../simulator/people.js';
-import routes from './routes.js';
+import routes, { PARTS } from './routes.js';
 import { createWorld } from '../simulator/world.js';
 
 const FOR_TESTS = { PORT: '0', DEMO_MASTERS: 'off' };
@@ -18,7 +19,8 @@ const FOR_TESTS = { PORT: '0', DEMO_MASTERS: 'off' };
 /** Serves the API from memory. `settings` are the backend's, and `startAt` for the market's clock. */
 export async function startFake(settings) {
   const config = { ...parseConfig(FOR_TESTS), ...settings, rateLimit: false };
-  const world = createWorld(config, createLog(config));
+  const world = createWorld({ parts: PARTS, config, translate });
+  world.log = createLog(config);
   if (config.demoMasters) addDemo(world);
 
   const api = createHttpApp(world, [...routes, ...controlRoutes], {

@@ -1,29 +1,24 @@
 // The engine's work in the engine's order, by a plain scan and all at once.
 
-import { targetOf } from '../backend/services/engine/scriptedSteps.js';
-import { snapshotOf } from '../backend/services/nav/snapshots.js';
-import { bangkokDate } from '../rules/calendar.js';
-import { navOf } from '../rules/desk/portfolio.js';
-import { isMetBy, isTrailing, isUnfilled, markGroupOf } from '../rules/orders/conditions.js';
-import { copyFills, haltLosingFollows } from './copying.js';
-import { runTournaments } from './tournaments.js';
-import { change } from './world.js';
+import { isMetBy, isTrailing, markGroupOf } from '../rules/orders/conditions.js';
+import { closeOf, endingDay, rolledState } from '../rules/roll.js';
+import { stepTarget } from '../rules/scriptedClock.js';
+import { change, keepClose, tellParts } from './world.js';
 
 function rollDay(world) {
   const { market } = world;
-  const at = market.state.dayEndsAt;
+  const day = endingDay(market.state);
   change(world, (desk) => {
-    const overdue = world.orders.filter((order) => isUnfilled(order) && order.expiresAt <= at);
-    desk.now = at;
+    const overdue = world.unfilled.filter(({ expiresAt }) => expiresAt && expiresAt <= day.at);
+    desk.now = day.at;
     overdue.forEach((order) => desk.expire(order));
   });
-  const prices = market.prices();
+  tellParts(world, 'dayEnd', day);
   for (const portfolio of world.portfolios.values()) {
-    const close = { date: bangkokDate(at), nav: navOf(portfolio, prices) };
-    world.snapshots.push(snapshotOf(portfolio, close));
+    const close = closeOf(portfolio, day);
+    if (close) keepClose(world, portfolio, close);
   }
-  const rolled = market.source.roll(market.state, at);
-  market.publish({ ...rolled, now: at, dayEndsAt: market.calendar.dayEnd(at) });
+  market.publish(rolledState(market.state, market));
 }
 
 const highWaterOf = (market, { symbol, markFrom }) =>
@@ -39,9 +34,16 @@ function marksAfter({ market }, unfilled, quotes) {
   return Object.fromEntries(quotes.map((quote) => [quote.symbol, marksOf(quote)]));
 }
 
+function settle(world, due) {
+  if (due.length === 0) return [];
+  return change(world, (desk) => {
+    desk.fillAll(due);
+    return desk.journal.trades.map((trade) => ({ ...trade, copy: desk.order(trade.orderId).copy }));
+  });
+}
+
 function publishTick(world, next, at) {
-  const { market } = world;
-  const unfilled = world.orders.filter(isUnfilled);
+  const { market, unfilled } = world;
   const marks = marksAfter(world, unfilled, next.quotes);
   market.publish({ ...next, seq: next.seq + 1, now: at, marks });
   if (!market.calendar.isOpen(at)) return;
@@ -49,23 +51,18 @@ function publishTick(world, next, at) {
   const due = unfilled.filter((order) =>
     isMetBy(order, market.quote(order.symbol), highWaterOf(market, order)),
   );
-  const fills = change(world, (desk) => {
-    desk.fillAll(due);
-    return desk.journal.trades.map((trade) => ({ ...trade, copy: desk.order(trade.orderId).copy }));
-  });
-  copyFills(world, fills);
-  haltLosingFollows(world);
+  tellParts(world, 'afterTick', { at, fills: settle(world, due) });
 }
 
 /** One step of the market, with the body of `POST /admin/market/step`. */
 export function step(world, { at: asked, publish = true, quotes = [] } = {}) {
   const { market } = world;
-  const at = targetOf(asked, market.now());
+  const at = stepTarget(asked, market.now());
   while (market.state.dayEndsAt <= at) rollDay(world);
 
   const next = publish && market.source.tick(market.state, at, quotes);
   market.state = { ...market.state, now: at };
-  runTournaments(world);
+  tellParts(world, 'beforeTick', at);
   if (next) publishTick(world, next, at);
   return { at };
 }

@@ -1,97 +1,77 @@
-// Everything that the stand-in knows, in plain collections. Lists are kept oldest first.
+// A whole TamTrade in plain collections. Lists are kept oldest first. Nothing here reads a clock or
+// draws a random number, so the same settings and the same requests always give the same world.
 
-import { newId } from '../backend/models/ids.js';
-import { createCharts } from '../backend/services/market/charts.js';
-import { createQuoteBoard } from '../backend/services/market/quoteBoard.js';
-import { createRanking } from '../backend/services/masters/ranking.js';
-import { slicePage } from '../backend/services/paging.js';
-import { keepTallies } from '../backend/services/tournaments/tallies.js';
 import { createDesk } from '../rules/desk/desk.js';
 import { DEFAULT_POINT_RULES } from '../rules/desk/points.js';
 import { isUnfilled } from '../rules/orders/conditions.js';
+import { slicePage } from '../rules/paging.js';
 import { Refusal } from '../rules/refusal.js';
 import { createMarket } from './market.js';
-import { masterCandidates } from './navs.js';
 
-/** It takes the place of the backend's `ctx`, so the backend's parts that need no database run on it. */
-export function createWorld(config, log) {
+/** Ids in the shape of the backend's, each sorting after the one before. */
+function countingIds() {
+  let made = 0;
+  return () => `00000000-0000-7000-8000-${String((made += 1)).padStart(12, '0')}`;
+}
+
+/** `config` is the market's settings, and `translate(locale, key, params)` gives the texts. */
+export function createWorld({ parts, config, translate }) {
   const world = {
+    parts,
     config,
-    log,
+    translate,
+    newId: countingIds(),
     market: createMarket(config),
     pointRules: DEFAULT_POINT_RULES,
 
-    accounts: new Map(),
-    tokens: new Map(),
-    profiles: new Map(),
     portfolios: new Map(),
-    watchlists: new Map(),
-    copyTotals: new Map(),
-
     orders: [],
+    /** Those of `orders` that still wait, so that a tick never walks the past. */
+    unfilled: [],
     trades: [],
     pointEntries: [],
     notices: [],
     snapshots: [],
-    follows: [],
-    followerDays: [],
-    alerts: [],
-    copiesOwed: [],
-    tournaments: [],
-    entries: [],
-    strategies: [],
-    bots: [],
-    actions: [],
   };
-  world.quoteBoard = createQuoteBoard(world);
-  world.charts = createCharts(world, world.market.readCandles);
-  world.ranking = createRanking(world, () => masterCandidates(world));
+  for (const part of parts) Object.assign(world, part.open?.(world));
   return world;
+}
+
+/** Calls one of the hooks that `parts/index.js` lists. */
+export function tellParts(world, hook, detail) {
+  for (const part of world.parts) part[hook]?.(world, detail);
 }
 
 export function keepJournal(world, { newOrders, trades, pointEntries, notices }) {
   world.orders.push(...newOrders);
+  world.unfilled = [...world.unfilled, ...newOrders].filter(isUnfilled);
   world.trades.push(...trades);
   world.pointEntries.push(...pointEntries);
   world.notices.push(...notices);
 }
 
-function payMasters(world, desk) {
-  for (const [masterId, { copies, cash, shares }] of desk.journal.copyCredits) {
-    const master = desk.portfolio(masterId);
-    if (!master) continue;
-    const totals = world.copyTotals.get(masterId) ?? { copies: 0, cash: 0, points: 0, shares: {} };
-    const pointsBefore = master.points;
-    desk.awardCopyPoints(masterId, copies);
-    totals.copies += copies;
-    totals.cash += cash;
-    totals.points += master.points - pointsBefore;
-    for (const [symbol, qty] of Object.entries(shares)) {
-      totals.shares[symbol] = (totals.shares[symbol] ?? 0) + qty;
-    }
-    world.copyTotals.set(masterId, totals);
-  }
-}
+/** Keeps a portfolio's NAV at a day's close, given as `{date, nav}`. */
+export const keepClose = (world, { _id, epoch }, close) =>
+  world.snapshots.push({ portfolioId: _id, epoch, ...close });
 
-/** The stand-in's ledger: `work` gets the real desk, with every portfolio and unfilled order on it. */
+/** The simulator's ledger: `work` gets the real desk, with every portfolio and unfilled order on it. */
 export function change(world, work) {
   const { market } = world;
   const desk = createDesk({
     portfolios: [...world.portfolios.values()],
-    orders: world.orders.filter(isUnfilled),
+    orders: world.unfilled,
     now: market.now(),
     tickSeq: market.state.seq,
     stale: market.isStale(),
     quoteOf: market.quote,
     calendar: market.calendar,
     pointRules: world.pointRules,
-    newId,
+    newId: world.newId,
   });
   try {
     return work(desk);
   } finally {
-    payMasters(world, desk);
-    keepTallies(desk);
+    tellParts(world, 'afterChange', desk);
     keepJournal(world, desk.journal);
   }
 }

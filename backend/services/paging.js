@@ -1,8 +1,6 @@
 import { z } from 'zod';
-import { Refusal } from '../../rules/refusal.js';
+import { badCursor } from '../../rules/paging.js';
 import { PAGE_SIZE } from '../../rules/requests/fields.js';
-
-const badCursor = () => new Refusal('cursorInvalid', { field: 'cursor' });
 
 // Plain values only, so that a cursor cannot smuggle an operator into the query.
 const cursorValues = z.array(z.union([z.string(), z.number(), z.boolean()]));
@@ -44,12 +42,4 @@ export async function findPage(Model, filter, { cursor, limit = PAGE_SIZE }, opt
     items: documents.map((document) => view(document)),
     next: found.length > limit ? encode(fields.map(([field]) => documents.at(-1)[field])) : null,
   };
-}
-
-/** One page of a list that is already in memory and in order, such as a ranking. */
-export function slicePage(list, { cursor, limit = PAGE_SIZE }) {
-  const [start] = cursor ? decode(cursor, 1) : [0];
-  if (!Number.isInteger(start) || start < 0) throw badCursor();
-  const end = start + limit;
-  return { items: list.slice(start, end), next: end < list.length ? encode([end]) : null };
 }

@@ -1,0 +1,3 @@
+import handlers from '../handlers/orders.js';
+
+export default { handlers };
