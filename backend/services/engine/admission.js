@@ -1,6 +1,6 @@
 import { BookChange } from '../../models/BookChange.js';
 import { Order, UNFILLED_ORDERS } from '../../models/Order.js';
-import { bookEntryOf } from './bookEntry.js';
+import { bookEntryOf } from '../ledger/bookEntry.js';
 import { createOrderBook } from './orderBook.js';
 
 export async function loadOrderBook(market, marks) {

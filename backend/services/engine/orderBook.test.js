@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { isMetBy, markGroupOf } from '../../../rules/orders/conditions.js';
 import { anyPrice, anyTerms, scanFor } from '../../tests/support/orderScan.js';
-import { bookEntryOf, readRef } from './bookEntry.js';
+import { bookEntryOf, readRef } from '../ledger/bookEntry.js';
 import { createOrderBook } from './orderBook.js';
 
 const event = (kind, fields) => fc.record({ kind: fc.constant(kind), ...fields });

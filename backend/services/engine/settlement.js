@@ -1,7 +1,7 @@
 import { Order, UNFILLED_ORDERS } from '../../models/Order.js';
 import { batchesByLane, changeInBatches } from '../ledger/batches.js';
 import { laneOf } from '../ledger/lanes.js';
-import { ownerOfRef, readRef } from './bookEntry.js';
+import { ownerOfRef, readRef } from '../ledger/bookEntry.js';
 
 export const SETTLEMENT_QUEUES = 'settle:';
 

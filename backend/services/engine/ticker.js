@@ -8,7 +8,7 @@ import { bangkokDate } from '../../../rules/calendar.js';
 import { BookChange } from '../../models/BookChange.js';
 import { admitChanges, loadOrderBook } from './admission.js';
 import { expireOrders, settlementTasks } from './settlement.js';
-import { storeTasks } from './tasks.js';
+import { storeTasks } from '../ledger/tasks.js';
 
 export async function createTicker(ctx, { store, jobs }) {
   const { config, market } = ctx;

@@ -1,5 +1,5 @@
 import { Portfolio } from '../../models/Portfolio.js';
-import { waitBrieflyFor } from '../engine/tasks.js';
+import { waitBrieflyFor } from './tasks.js';
 import { laneOf } from './lanes.js';
 import { keepPointRules } from './pointRules.js';
 import { openStoredDesk } from './storedDesk.js';

@@ -6,7 +6,7 @@ import { Portfolio } from '../../models/Portfolio.js';
 import { Task } from '../../models/Task.js';
 import { Trade } from '../../models/Trade.js';
 import { audit } from '../../services/audit/audit.js';
-import { bookEntryOf } from '../../services/engine/bookEntry.js';
+import { bookEntryOf } from '../../services/ledger/bookEntry.js';
 import { settlementTasks } from '../../services/engine/settlement.js';
 import { Deposed } from '../../services/ledger/lanes.js';
 import { assertHas, limit, useMarket } from './support.js';
