@@ -9,7 +9,6 @@ import { isMaster } from '../../../rules/masters/eligibility.js';
 import { Follow } from '../../models/Follow.js';
 import { Portfolio } from '../../models/Portfolio.js';
 import { stillThere } from '../ledger/portfolios.js';
-import { welcomeFollower } from '../masters/bots/welcome.js';
 import { requireMaster } from '../masters/membership.js';
 import { requireFollow, storeFollow } from './followStore.js';
 import { stopFollowsOn } from './stopFollows.js';
@@ -41,9 +40,9 @@ async function withMaster(ctx, masterId, begin) {
   return follow;
 }
 
-export async function createFollow(ctx, followerId, { masterId, settings, mirror }) {
+export function createFollow(ctx, followerId, { masterId, settings, mirror }) {
   requireOtherPerson(followerId, masterId);
-  const created = await withMaster(ctx, masterId, (master) =>
+  return withMaster(ctx, masterId, (master) =>
     changeFollower(ctx.ledger, followerId, async (desk) => {
       const prices = ctx.market.prices();
       const { session } = desk.storage;
@@ -54,8 +53,6 @@ export async function createFollow(ctx, followerId, { masterId, settings, mirror
       return follow;
     }),
   );
-  await welcomeFollower(ctx, masterId);
-  return created;
 }
 
 export async function updateFollow(ctx, followerId, id, changes) {
