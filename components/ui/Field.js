@@ -20,6 +20,7 @@ function Affix({ content }) {
 export default function Field({
   label,
   hideLabel,
+  beside,
   error,
   help,
   prefix,
@@ -43,9 +44,9 @@ export default function Field({
   };
   return (
     <FieldFrame
-      label={hideLabel ? null : label}
+      label={hideLabel || beside ? null : label}
       disabled={input.editable === false}
-      {...{ error, help, focused, style }}
+      {...{ beside, error, help, focused, style }}
     >
       {icon ? <Icon name={icon} size={20} tone="dim" /> : null}
       <Affix content={prefix} />

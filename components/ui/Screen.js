@@ -9,7 +9,16 @@ import OfflineBanner from './OfflineBanner';
 import Refresher from './Refresher';
 
 /** With a title it is a pushed screen; without one it is a tab, whose bar covers the home bar. */
-export default function Screen({ title, right, footer, onRefresh, scroll = true, glow, children }) {
+export default function Screen({
+  title,
+  right,
+  footer,
+  onRefresh,
+  scroll = true,
+  scrollRef,
+  glow,
+  children,
+}) {
   const insets = useSafeAreaInsets();
   const content = useDeferredWhileCovered(children);
   const pushed = title !== undefined;
@@ -21,6 +30,7 @@ export default function Screen({ title, right, footer, onRefresh, scroll = true,
         <OfflineBanner />
         {scroll ? (
           <ScrollView
+            ref={scrollRef}
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
             refreshControl={onRefresh ? <Refresher onRefresh={onRefresh} /> : undefined}
