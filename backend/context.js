@@ -11,7 +11,7 @@ import { createDailyCloses } from './services/masters/dailyCloses.js';
 import { createRanking } from './services/masters/ranking.js';
 import { createOrderIntake } from './services/orders/intake.js';
 import { createModels } from './services/strategies/models.js';
-import { keepTallies } from './services/tournaments/tallies.js';
+import { keepTallies } from '../rules/tournaments/tallies.js';
 
 /** The parts that one process keeps. Services take this as their first argument. */
 export async function createContext(config, log) {

@@ -1,6 +1,5 @@
-import { awardPrize } from '../backend/services/tournaments/prizes.js';
-import { standingOfEntry } from '../backend/services/tournaments/standings.js';
-import { endTally, startTally } from '../backend/services/tournaments/tallies.js';
+import { awardPrize, prizesOf, standingOfEntry } from '../rules/tournaments/entries.js';
+import { endTally, startTally } from '../rules/tournaments/tallies.js';
 import { rankEntrants } from '../rules/tournaments/ranking.js';
 import { change, where } from './world.js';
 
@@ -28,12 +27,9 @@ function start(world, desk, tournament) {
 
 function finish(world, desk, tournament) {
   const entries = rankedEntries(world, tournament);
-  Object.assign(tournament, { status: 'finished', prizes: world.pointRules.ranks });
+  Object.assign(tournament, { status: 'finished', prizes: prizesOf(tournament, world.pointRules) });
   for (const entry of entries.filter(({ profileId }) => profileId)) {
-    if (entry.place <= tournament.prizes.length) {
-      entry.prize = tournament.prizes[entry.rank - 1];
-      awardPrize(desk, tournament, entry, entry.prize);
-    }
+    if (entry.place <= tournament.prizes.length) entry.prize = awardPrize(desk, tournament, entry);
     endTally(desk, entry.profileId, tournament._id);
   }
 }

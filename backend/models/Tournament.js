@@ -17,7 +17,7 @@ const schema = new mongoose.Schema(
     entrants: { type: Number, default: 0 },
     // Counts the writes to its leaderboard, which thereby conflict with a change of stage.
     rankings: Number,
-    // The points for each rank, as the rules stood when it finished.
+    // The points for each rank, once they no longer follow the point rules.
     prizes: { type: [Number], default: undefined },
     // The Monday of a weekly tournament that the engine set up.
     weekOf: String,

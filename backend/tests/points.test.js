@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { bangkokMidnight, DAY } from '../../rules/calendar.js';
+import { bangkokMidnight, DAY, HOUR } from '../../rules/calendar.js';
 import { DEFAULT_POINT_RULES } from '../../rules/desk/points.js';
 import { bodyOf, startTestBackend } from './support/index.js';
 import { makeMaster } from './support/makeMaster.js';
@@ -42,6 +42,15 @@ test('the fifth trading day in a row earns the streak', async () => {
   }
   assert.deepEqual(await earned(ann, 'streak'), [5]);
   assert.equal((await pointsOf(ann)).balance, 10);
+});
+
+test('five dates in a row earn the streak, whichever side of 16:30 each fill falls', async () => {
+  const ann = await api.newUser();
+  for (const hour of [10, 20, 10, 20, 20]) {
+    await api.step({ at: new Date(+bangkokMidnight(later(DAY)) + hour * HOUR).toISOString() });
+    await trade(ann, 'buy', 30);
+  }
+  assert.deepEqual(await earned(ann, 'streak'), [5]);
 });
 
 test('a Master earns 2 points when a copy fills', async () => {

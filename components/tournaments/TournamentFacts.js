@@ -38,7 +38,7 @@ export default function TournamentFacts({ tournament }) {
         <StatTile label={t('tournaments.period')} value={t(`tournaments.periods.${period}`)} />
       </Row>
       <AppText variant="caption" tone="muted">
-        {`${t(`tournaments.scoring.${metric}`)} ${t('tournaments.rankingRule')}`}
+        {`${t(`tournaments.scoring.${metric}`)} ${t(`tournaments.rankingRule.${metric}`)} ${t('tournaments.tieRule')}`}
       </AppText>
     </Stack>
   );

@@ -19,7 +19,8 @@ export default {
     windowHelp: 'Times are Bangkok time. Fills count from the start up to, not including, the end.',
 
     pointRules: 'Point rules',
-    rulesHelp: 'Changes apply from now on. Points already earned stay as they are.',
+    rulesHelp:
+      'Changes apply from now on. Points already earned, and the prizes of running tournaments, stay as they are.',
     rulesSaved: 'Point rules saved',
     rules: {
       trade: 'Per filled order',
@@ -34,6 +35,15 @@ export default {
     noUsers: 'Nobody found',
     noUsersText: 'Type the beginning of a display name or a username.',
     suspended: 'Suspended',
+    suspendSelf: {
+      title: 'Suspend your own account?',
+      message:
+        'This is you. Your unfilled orders are cancelled, your strategies and follows stop, and you lose the admin screens until another admin restores you.',
+      confirm: 'Suspend myself',
+    },
+    discardTournament: 'This tournament has not been saved.',
+    discardRules: 'These point rules have not been saved.',
+    narrowSearch: 'Only the first {{count}} matches are shown. Type more to narrow them.',
     suspend: {
       button: 'Suspend',
       title: 'Suspend {{name}}?',

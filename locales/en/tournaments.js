@@ -49,7 +49,13 @@ export default {
       stocksPerMonth:
         'The different stocks you traded in the period, divided by its length in 30-day months. Trades made before you join count too.',
     },
-    rankingRule: 'You need one filled order to be ranked. A tie goes to whoever joined first.',
+    rankingRule: {
+      nav: 'You need one filled order after joining to be ranked.',
+      winRate: 'You need one sale to be ranked.',
+      tradesPerMonth: 'You need one filled order to be ranked.',
+      stocksPerMonth: 'You need one filled order to be ranked.',
+    },
+    tieRule: 'A tie goes to whoever joined first.',
     period: 'Period',
     periods: {
       daily: 'Daily',
@@ -69,6 +75,7 @@ export default {
     prizes: 'Prizes',
     place: 'Rank {{rank}}',
     join: 'Join',
+    joinNamed: 'Join {{name}}',
     joined: 'Joined',
     joinedToast: 'You joined {{name}}',
     yourRank: 'Your rank: #{{rank}}',
@@ -78,6 +85,8 @@ export default {
     unranked: {
       upcoming: 'You are in. Scoring begins at the start.',
       active: 'Fill one order to get a rank',
+      noSale: 'Sell some shares to get a rank',
+      suspended: 'No rank while your account is suspended',
       finished: 'No rank in this tournament',
     },
     notRanked: 'Not ranked',
@@ -106,7 +115,7 @@ export default {
       trade: 'Up to {{cap}} points a day, from midnight in Bangkok',
       copied_by: 'For each copy of your trade that fills',
       tournament_rank: 'For ranks 1, 2 and 3',
-      streak: 'Every {{days}} trading days in a row with a fill',
+      streak: 'Every {{days}} days in a row with a fill. A closed day breaks nothing',
     },
   },
 };

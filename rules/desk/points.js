@@ -43,7 +43,8 @@ export const awardCopyPoints = (desk, masterId, copies) =>
 
 function extendStreak(desk, portfolio) {
   const { calendar, now, pointRules } = desk;
-  const day = calendar.tradingDay(now);
+  // By the date on the calendar: an evening's fill belongs to the next trading day, but counts today.
+  const day = dayNumber(now);
   if (day <= portfolio.streak.day) return;
   const unbroken = portfolio.streak.day === calendar.previousTradingDay(day);
   portfolio.streak = { day, length: unbroken ? portfolio.streak.length + 1 : 1 };

@@ -42,6 +42,10 @@ const SCORES = {
 
 export const METRICS = Object.keys(SCORES);
 
+/** Only an entrant who has done something that the metric counts gets a rank. */
+export const hasScored = ({ metric }, tally) =>
+  (metric === 'winRate' ? tally.closingTrades : tally.fills) > 0;
+
 /** In the metric's own unit: baht, percent, or a count per month. `nav` is in satang. */
 export const scoreOf = (tournament, tally, nav) =>
   SCORES[tournament.metric](tally, nav, monthsIn(tournament));

@@ -1,11 +1,13 @@
+import { prizesOf } from '../tournaments/entries.js';
+
 const twoDecimals = (score) => Math.round(score * 100) / 100;
 
 /** The weekly tournament that the engine sets up has no stored name, and reads in either language. */
 export const tournamentName = (tournament, translate) =>
   tournament.name ?? translate('tournaments.weeklyName');
 
-/** `entry` is the reader's own, if they joined. `prizes` are the points for ranks 1 to 3 today. */
-export const tournamentView = (tournament, { entry, prizes, now, translate }) => ({
+/** `entry` is the reader's own, if they joined. */
+export const tournamentView = (tournament, { entry, pointRules, now, translate }) => ({
   id: tournament._id,
   name: tournamentName(tournament, translate),
   metric: tournament.metric,
@@ -14,7 +16,7 @@ export const tournamentView = (tournament, { entry, prizes, now, translate }) =>
   endAt: tournament.endAt,
   status: tournament.status,
   entrants: tournament.entrants,
-  prizes: tournament.prizes ?? prizes,
+  prizes: prizesOf(tournament, pointRules),
   asOf: now,
   joined: Boolean(entry),
   me: entry ? entryView(entry) : null,

@@ -7,6 +7,7 @@ import EmptyState from '../../components/ui/EmptyState';
 import Field from '../../components/ui/Field';
 import PagedList from '../../components/ui/PagedList';
 import Screen from '../../components/ui/Screen';
+import useProfile from '../../hooks/useProfile';
 import useToast from '../../hooks/useToast';
 import {
   useFindUsersInfiniteQuery,
@@ -17,6 +18,7 @@ import {
 export default function AdminUsersScreen() {
   const { t } = useTranslation();
   const toast = useToast();
+  const me = useProfile();
   const [search, setSearch] = useState('');
   const [asked, setAsked] = useState(null);
   const [resetCode, setResetCode] = useState(null);
@@ -62,7 +64,9 @@ export default function AdminUsersScreen() {
       />
       {asked && (
         <ConfirmAction
-          action={asked.action}
+          action={
+            asked.action === 'suspend' && asked.user.id === me.id ? 'suspendSelf' : asked.action
+          }
           name={asked.user.displayName}
           danger={asked.action === 'suspend'}
           run={run}

@@ -2,12 +2,13 @@ import { newId } from '../../backend/models/ids.js';
 import { newResetCode } from '../../backend/services/accounts/passwordChanges.js';
 import { translatorFor } from '../../backend/services/translate.js';
 import { nameKeyOf } from '../../rules/displayName.js';
+import { prizesOf } from '../../rules/tournaments/entries.js';
 import { planTournament, reviseTournament } from '../../rules/tournaments/schedule.js';
 import { adminActionView, adminUserView } from '../../rules/views/admin.js';
 import { tournamentName } from '../../rules/views/tournaments.js';
 import { setOptIn } from '../copying.js';
 import { followerCount } from '../navs.js';
-import { newestFirst, requireOne } from '../world.js';
+import { newestFirst, requireOne, where } from '../world.js';
 import { setSuspension } from './lifecycle.js';
 import { presentTournament, tournamentOf } from './tournaments.js';
 
@@ -53,6 +54,9 @@ export default {
   'get /admin/point-rules': (world) => world.pointRules,
 
   'put /admin/point-rules'(world, call) {
+    for (const running of where(world.tournaments, { status: 'active' })) {
+      running.prizes = prizesOf(running, world.pointRules);
+    }
     world.pointRules = call.body;
     record(world, call, 'pointRulesSet', { details: call.body });
     return world.pointRules;

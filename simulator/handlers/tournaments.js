@@ -1,11 +1,5 @@
-import { newId } from '../../backend/models/ids.js';
-import { startTally, tallyOf } from '../../backend/services/tournaments/tallies.js';
 import { translatorFor } from '../../backend/services/translate.js';
-import { navOf } from '../../rules/desk/portfolio.js';
-import { Refusal } from '../../rules/refusal.js';
-import { unrankedPlace } from '../../rules/tournaments/ranking.js';
-import { checkJoinable } from '../../rules/tournaments/schedule.js';
-import { openTally, scoreOf } from '../../rules/tournaments/scoring.js';
+import { enter } from '../../rules/tournaments/entries.js';
 import { pointEntryView, pointsView } from '../../rules/views/points.js';
 import { entryView, leaderboardRowView, tournamentView } from '../../rules/views/tournaments.js';
 import { rankedEntries } from '../tournaments.js';
@@ -26,7 +20,7 @@ const entryOf = (world, tournament, profileId) =>
 export const presentTournament = (world, tournament, { user, locale }) =>
   tournamentView(tournament, {
     entry: entryOf(world, tournament, user.id),
-    prizes: world.pointRules.ranks,
+    pointRules: world.pointRules,
     now: world.market.now(),
     translate: translatorFor(locale),
   });
@@ -38,28 +32,6 @@ const leaderboardOf = (world, call) =>
       translate: translatorFor(call.locale),
     }),
   );
-
-function enter(world, desk, tournament, profileId) {
-  const { _id: tournamentId, status, startAt } = tournament;
-  const prices = world.market.prices();
-  const portfolio = desk.portfolio(profileId);
-  if (status === 'active') {
-    const own = where(world.trades, { portfolioId: profileId });
-    const earlierTrades = own.filter(({ at }) => at >= startAt);
-    startTally(desk, profileId, tournamentId, { prices, earlierTrades });
-  }
-  const nav = navOf(portfolio, prices);
-  const joinOrder = (tournament.entrants += 1);
-  world.entries.push({
-    _id: newId(),
-    tournamentId,
-    profileId,
-    joinOrder,
-    joinedAt: desk.now,
-    place: unrankedPlace(joinOrder),
-    score: scoreOf(tournament, tallyOf(portfolio, tournamentId) ?? openTally(nav), nav),
-  });
-}
 
 export default {
   'get /tournaments'(world, call) {
@@ -80,9 +52,15 @@ export default {
   'post /tournaments/:id/join'(world, call) {
     const tournament = tournamentOf(world, call);
     const { id } = call.user;
-    checkJoinable(tournament, world.market.now());
-    if (entryOf(world, tournament, id)) throw new Refusal('tournamentJoined', { status: 409 });
-    change(world, (desk) => enter(world, desk, tournament, id));
+    const situation = {
+      prices: world.market.prices(),
+      joined: entryOf(world, tournament, id),
+      tradesInWindow: where(world.trades, { portfolioId: id }).filter(
+        ({ at }) => at >= tournament.startAt,
+      ),
+    };
+    world.entries.push(change(world, (desk) => enter(desk, tournament, id, situation)));
+    tournament.entrants += 1;
     return entryView(entryOf(world, tournament, id));
   },
 

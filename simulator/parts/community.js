@@ -1,6 +1,6 @@
 // Tournaments, strategies and the admin's tools: the stand-in has them, and a practice room does not.
 
-import { keepTallies } from '../../backend/services/tournaments/tallies.js';
+import { keepTallies } from '../../rules/tournaments/tallies.js';
 import admin from '../handlers/admin.js';
 import strategies from '../handlers/strategies.js';
 import tournaments from '../handlers/tournaments.js';

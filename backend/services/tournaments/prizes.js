@@ -1,23 +1,13 @@
+import { awardPrize } from '../../../rules/tournaments/entries.js';
 import { Entry } from '../../models/Entry.js';
 
-export function awardPrize(desk, { _id: tournamentId, name }, { profileId, rank }, points) {
-  if (points === 0) return;
-  desk.awardPoints(profileId, 'tournament_rank', points, { tournamentId, rank });
-  if (name) desk.notify(profileId, 'tournamentPrize', { tournamentId, rank, points, name });
-  else desk.notify(profileId, 'weeklyPrize', { tournamentId, rank, points });
-}
-
+// Marking the entry in the payment's own transaction is what makes it exactly once.
 async function payPrize(desk, tournament, entry) {
-  const { _id, profileId, rank } = entry;
-  const portfolio = desk.portfolio(profileId);
-  const points = portfolio && !portfolio.suspended ? tournament.prizes[rank - 1] : 0;
-  // Marking the entry in the payment's own transaction is what makes it exactly once.
-  const { matchedCount } = await Entry.collection.updateOne(
-    { _id, prize: { $exists: false } },
-    { $set: { prize: points } },
-    { session: desk.storage.session },
-  );
-  if (matchedCount > 0) awardPrize(desk, tournament, entry, points);
+  const { session } = desk.storage;
+  const unpaid = { _id: entry._id, prize: { $exists: false } };
+  if (!(await Entry.collection.findOne(unpaid, { session }))) return;
+  const prize = awardPrize(desk, tournament, entry);
+  await Entry.collection.updateOne(unpaid, { $set: { prize } }, { session });
 }
 
 /** The entries in the places that carry a prize, less those of deleted accounts. */

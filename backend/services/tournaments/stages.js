@@ -3,12 +3,13 @@
 // All of it happens before a tick, so no price moves and no order fills meanwhile. Each stage is
 // stored before its work, and the work can be repeated, so a crash resumes with the same result.
 
+import { prizesOf } from '../../../rules/tournaments/entries.js';
+import { endTally, startTally } from '../../../rules/tournaments/tallies.js';
 import { Entry } from '../../models/Entry.js';
 import { Tournament } from '../../models/Tournament.js';
 import { changeInBatches } from '../ledger/batches.js';
 import { payPrizes } from './prizes.js';
 import { rankTournament } from './standings.js';
-import { endTally, startTally } from './tallies.js';
 
 const STAGE_DONE = { $unset: { stage: 1 } };
 
@@ -46,7 +47,11 @@ async function open(ctx, tournament) {
 async function close(ctx, tournament) {
   await rankTournament(ctx, tournament);
   return {
-    $set: { status: 'finished', stage: 'paying', prizes: ctx.ledger.pointRules().ranks },
+    $set: {
+      status: 'finished',
+      stage: 'paying',
+      prizes: prizesOf(tournament, ctx.ledger.pointRules()),
+    },
   };
 }
 

@@ -1,10 +1,8 @@
-import { navOf } from '../../../rules/desk/portfolio.js';
+import { standingOfEntry } from '../../../rules/tournaments/entries.js';
 import { rankEntrants } from '../../../rules/tournaments/ranking.js';
-import { scoreOf } from '../../../rules/tournaments/scoring.js';
 import { Entry } from '../../models/Entry.js';
 import { Portfolio } from '../../models/Portfolio.js';
 import { Tournament } from '../../models/Tournament.js';
-import { tallyOf } from './tallies.js';
 
 const BATCH_SIZE = 1000;
 // Up to this size, a request that changes the order puts it right before it answers.
@@ -22,17 +20,6 @@ function* batchesOf(items) {
   for (let start = 0; start < items.length; start += BATCH_SIZE) {
     yield items.slice(start, start + BATCH_SIZE);
   }
-}
-
-export function standingOfEntry(tournament, entry, portfolio, prices) {
-  const tally = tallyOf(portfolio, tournament._id);
-  return {
-    entry,
-    joinOrder: entry.joinOrder,
-    // A deleted account keeps the score that it left with.
-    score: tally ? scoreOf(tournament, tally, navOf(portfolio, prices)) : entry.score,
-    qualifies: tally?.fills > 0 && !portfolio.suspended,
-  };
 }
 
 async function scoreBatch(tournament, entries, prices) {

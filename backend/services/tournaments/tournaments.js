@@ -27,7 +27,7 @@ export async function presentTournaments({ ledger, market }, tournaments, { user
   return tournaments.map((tournament) =>
     tournamentView(tournament, {
       entry: entries.find((entry) => entry.tournamentId === tournament._id),
-      prizes: ledger.pointRules().ranks,
+      pointRules: ledger.pointRules(),
       now: market.now(),
       translate: translatorFor(locale),
     }),

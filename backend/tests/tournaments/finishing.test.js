@@ -114,7 +114,7 @@ test('the audit notices a prize that was paid twice, and one that was never paid
 test('there is one weekly tournament a week, only while simulated Masters are on', async () => {
   const engine = (demoMasters) => ({
     config: { demoMasters },
-    transaction: api.ctx.bus.transaction,
+    engine: { transaction: api.ctx.bus.transaction },
   });
   const now = api.ctx.market.now();
   const weeks = () => Tournament.countDocuments({ weekOf: { $exists: true } });

@@ -49,11 +49,11 @@ test('the NAV score is growth since joining, whatever the entrant had before', a
   await trade([rich, late], 'buy', 20, { qty: 1000 });
   await setPrice(45);
   await join(cup, late);
-  await setPrice(50);
+  await trade(late, 'sell', 50);
 
-  // 125,000 became 130,000; 2,000,000 became 2,029,950.
+  // 125,000 became 129,950; 2,000,000 became 2,029,950.
   assert.deepEqual(await board(cup), [
-    [late.id, 1, 1_040_000],
+    [late.id, 1, 1_039_600],
     [rich.id, 2, 1_014_975],
   ]);
 });
@@ -158,4 +158,33 @@ test('the list filters by status and pages, with the soonest end first', async (
     ends.sort(),
   );
   assert.deepEqual(await audit(), []);
+});
+
+test('an entrant with nothing that the metric counts has no rank and no prize', async () => {
+  const [buyer, early] = await newUsers(2);
+  const hour = { period: 'custom', endAt: later(HOUR) };
+  const [winRate, nav] = [await create({ metric: 'winRate', ...hour }), await create(hour)];
+  await join(winRate, buyer);
+  await trade([buyer, early], 'buy', 30);
+  await join(nav, early);
+  await api.step({ at: later(HOUR) });
+
+  assert.deepEqual(await board(winRate), [[buyer.id, null, 0]]);
+  assert.deepEqual(await board(nav), [[early.id, null, 1_000_000]]);
+  assert.deepEqual([await prizesOf(buyer), await prizesOf(early)], [[], []]);
+});
+
+test('new point rules leave a running tournament its prizes, and reach an upcoming one', async () => {
+  const ann = await api.newUser();
+  const running = await create({ period: 'custom', endAt: later(HOUR) });
+  const upcoming = await create({ startAt: later(DAY) });
+  await join(running, ann);
+  await trade(ann, 'buy', 30);
+  const rules = bodyOf(await api.admin.get('/admin/point-rules'));
+  bodyOf(await api.admin.put('/admin/point-rules', { ...rules, ranks: [3, 2, 1] }));
+  assert.deepEqual((await read(running.id)).prizes, [100, 50, 25]);
+  assert.deepEqual((await read(upcoming.id)).prizes, [3, 2, 1]);
+
+  await api.step({ at: later(HOUR) });
+  assert.deepEqual(await prizesOf(ann), [100]);
 });

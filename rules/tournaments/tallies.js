@@ -1,9 +1,8 @@
 // Tallies live on the portfolio, which a fill writes anyway, so competing adds no write to a fill.
 // One exists only from its tournament's start to its end, and so sees just the window's fills.
 
-import { navOf } from '../../../rules/desk/portfolio.js';
-import { openTally, tallyReset, tallyTrade } from '../../../rules/tournaments/scoring.js';
-import { Trade } from '../../models/Trade.js';
+import { navOf } from '../desk/portfolio.js';
+import { openTally, tallyReset, tallyTrade } from './scoring.js';
 
 export const tallyOf = (portfolio, tournamentId) =>
   portfolio?.tallies?.find((tally) => tally.tournamentId === tournamentId);
@@ -20,21 +19,6 @@ export function endTally(desk, profileId, tournamentId) {
   const portfolio = desk.portfolio(profileId);
   const ended = tallyOf(portfolio, tournamentId);
   if (ended) desk.touch(profileId).tallies = portfolio.tallies.filter((tally) => tally !== ended);
-}
-
-/** Reads back from the newest trade, so that a long history before `since` costs nothing. */
-export async function tradesSince(portfolioId, since, session) {
-  const trades = [];
-  const projection = { symbol: 1, side: 1, realizedPnl: 1, at: 1 };
-  const newestFirst = Trade.collection.find(
-    { portfolioId },
-    { session, projection, sort: { seq: -1 } },
-  );
-  for await (const trade of newestFirst) {
-    if (trade.at < since) break;
-    trades.push(trade);
-  }
-  return trades;
 }
 
 /** Runs in every ledger change. The fill or reset has already marked its portfolio as changed. */
