@@ -2,7 +2,7 @@ import { copyFill } from '../services/copying/copyFill.js';
 import { fanOut } from '../services/copying/fanOut.js';
 import { watchLossLimits } from '../services/copying/lossLimits.js';
 import { stopMasterFollows } from '../services/copying/stopFollows.js';
-import { storeTasks } from '../services/engine/tasks.js';
+import { storeTasks } from '../services/ledger/tasks.js';
 import { pruneFeeds } from '../services/feed/prune.js';
 
 let lossLimits;

@@ -9,7 +9,7 @@ import { Alert } from '../../models/Alert.js';
 import { Follow } from '../../models/Follow.js';
 import { newId } from '../../models/ids.js';
 import { Task } from '../../models/Task.js';
-import { storeTasks } from '../engine/tasks.js';
+import { storeTasks } from '../ledger/tasks.js';
 import { batchesByLane } from '../ledger/batches.js';
 import { laneOf } from '../ledger/lanes.js';
 
