@@ -25,13 +25,15 @@ export const HANDLERS = {
   ...Object.assign({}, ...PARTS.map((part) => part.handlers)),
 };
 
-const translating = (handle) => (world, call) => {
+const handlerOf = (route) => async (world, call) => {
   call.translate = (key, params) => world.translate(call.locale, key, params);
-  return handle(world, call);
+  const answer = await HANDLERS[keyOf(route)](world, call);
+  if (route.method !== 'get') world.changed();
+  return answer;
 };
 
 /** The backend's table, with its paths, access levels, schemas and statuses, and other handlers. */
 export default backendRoutes.map((route) => ({
   ...route,
-  handle: translating(HANDLERS[keyOf(route)]),
+  handle: handlerOf(route),
 }));

@@ -64,5 +64,6 @@ export function step(world, { at: asked, publish = true, quotes = [] } = {}) {
   market.state = { ...market.state, now: at };
   tellParts(world, 'beforeTick', at);
   if (next) publishTick(world, next, at);
+  world.changed();
   return { at };
 }

@@ -16,6 +16,7 @@ function countingIds() {
 
 /** `config` is the market's settings, and `translate(locale, key, params)` gives the texts. */
 export function createWorld({ parts, config, translate }) {
+  const listeners = new Set();
   const world = {
     parts,
     config,
@@ -32,6 +33,13 @@ export function createWorld({ parts, config, translate }) {
     pointEntries: [],
     notices: [],
     snapshots: [],
+
+    /** Hears of every step and every request that may have changed something. Returns a stop. */
+    onChange(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    changed: () => listeners.forEach((listener) => listener()),
   };
   for (const part of parts) Object.assign(world, part.open?.(world));
   return world;

@@ -2,6 +2,7 @@
 // both, and the two must give the same answer to every request, field for field.
 
 import assert from 'node:assert/strict';
+import { readdirSync } from 'node:fs';
 import { after, before, test } from 'node:test';
 import backendRoutes from '../../backend/routes/index.js';
 import { startTestBackend } from '../../backend/tests/support/index.js';
@@ -9,13 +10,16 @@ import { makeMaster } from '../../backend/tests/support/makeMaster.js';
 import { SEED } from '../../simulator/market.js';
 import { HANDLERS, keyOf } from '../routes.js';
 import { spawnFake } from '../spawnFake.js';
-import accounts from './accounts.js';
-import copying from './copying.js';
-import trading from './trading.js';
 import { transcribing } from './transcript.js';
 
-// Accounts come last, since asking for the AI models starts their training.
-const SCENARIOS = { ...trading, ...copying, ...accounts };
+// Trading comes first, since it counts on the opening prices. Accounts come last, since asking for
+// the AI models starts their training.
+const turnOf = (file) => ({ 'trading.js': -1, 'accounts.js': 1 })[file] ?? 0;
+const files = readdirSync(import.meta.dirname)
+  .filter((file) => !file.endsWith('.test.js'))
+  .sort((a, b) => turnOf(a) - turnOf(b));
+const modules = await Promise.all(files.map((file) => import(`./${file}`)));
+const SCENARIOS = Object.assign({}, ...modules.map((module) => module.default));
 
 let servers;
 let [real, fake] = [];

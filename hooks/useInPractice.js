@@ -1,0 +1,8 @@
+import { createContext, useContext } from 'react';
+
+/** Inside the practice room, the names of the controls that a lesson points at. Null outside it. */
+export const SpotsContext = createContext(null);
+
+export default function useInPractice() {
+  return useContext(SpotsContext) !== null;
+}
