@@ -4,7 +4,10 @@ import Screen from '../components/ui/Screen';
 export default function TournamentsScreen({ navigation }) {
   return (
     <Screen scroll={false}>
-      <TournamentList onOpen={({ id }) => navigation.navigate('TournamentDetail', { id })} />
+      <TournamentList
+        joinable
+        onOpen={({ id }) => navigation.navigate('TournamentDetail', { id })}
+      />
     </Screen>
   );
 }

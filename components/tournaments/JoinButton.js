@@ -5,7 +5,7 @@ import Banner from '../ui/Banner';
 import Button from '../ui/Button';
 import Stack from '../ui/Stack';
 
-export default function JoinButton({ tournament: { id, name } }) {
+export default function JoinButton({ tournament: { id, name }, small }) {
   const { t } = useTranslation();
   const toast = useToast();
   const [join, { isLoading, error }] = useJoinTournamentMutation();
@@ -18,7 +18,14 @@ export default function JoinButton({ tournament: { id, name } }) {
   return (
     <Stack gap={8}>
       <Banner tone="down" text={error?.message} />
-      <Button title={t('tournaments.join')} onPress={onPress} loading={isLoading} needsNetwork />
+      <Button
+        small={small}
+        label={small ? t('tournaments.joinNamed', { name }) : undefined}
+        title={t('tournaments.join')}
+        onPress={onPress}
+        loading={isLoading}
+        needsNetwork
+      />
     </Stack>
   );
 }

@@ -8,6 +8,7 @@ import KeyValue from '../ui/KeyValue';
 import Row from '../ui/Row';
 import Stack from '../ui/Stack';
 import StatTile from '../ui/StatTile';
+import TournamentBanner from './TournamentBanner';
 import TournamentClock from './TournamentClock';
 
 export default function TournamentFacts({ tournament }) {
@@ -18,9 +19,7 @@ export default function TournamentFacts({ tournament }) {
   return (
     <Stack gap={8}>
       <Card lead>
-        <AppText variant="title" role="heading">
-          {name}
-        </AppText>
+        <TournamentBanner tournament={tournament} role="heading" />
         <TournamentClock tournament={tournament} />
         <KeyValue label={t('tournaments.starts')} value={format.dateTime(startAt)} />
         <KeyValue label={t('tournaments.ends')} value={format.dateTime(endAt)} />

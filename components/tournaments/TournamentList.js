@@ -9,10 +9,10 @@ import Segmented from '../ui/Segmented';
 import TournamentCard from './TournamentCard';
 
 /** Active, upcoming and finished tournaments, for users and for admins. */
-export default function TournamentList({ onOpen }) {
+export default function TournamentList({ joinable, onOpen }) {
   const { t } = useTranslation();
   const [status, setStatus] = useState('active');
-  const query = useLiveQuery(useGetTournamentsInfiniteQuery, status, 15_000);
+  const query = useLiveQuery(useGetTournamentsInfiniteQuery, status);
   const options = STATUSES.map((value) => ({ value, label: t(`tournaments.status.${value}`) }));
 
   return (
@@ -36,7 +36,9 @@ export default function TournamentList({ onOpen }) {
           onAction={() => setStatus('upcoming')}
         />
       }
-      renderItem={({ item }) => <TournamentCard tournament={item} onPress={() => onOpen(item)} />}
+      renderItem={({ item }) => (
+        <TournamentCard tournament={item} joinable={joinable} onPress={() => onOpen(item)} />
+      )}
     />
   );
 }

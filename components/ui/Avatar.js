@@ -1,38 +1,37 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import { colorOf, colors } from '../../styles/theme';
-import AppText from './AppText';
+import { ANIMALS, ROBOTS } from './avatarArt';
 
 const FILLS = ['#5B39A8', '#0F766E', '#1D4ED8', '#B45309', '#BE185D', '#4338CA', '#0E7490'];
-// Thai writes these vowels before the consonant that a name is known by.
-const LEADING_VOWEL = /^[เแโใไ]/;
+const INKS = { light: colors.text, shade: colors.silver, dark: colors.ground };
+const RING = 2;
 
-function initialsOf(name) {
-  const words = name.trim().split(/[\s._-]+/);
-  const initials = words.slice(0, 2).map((word) => [...word.replace(LEADING_VOWEL, '')][0] ?? '');
-  return initials.join('').toUpperCase() || '?';
-}
+const hashOf = (name) =>
+  [...name].reduce((hash, letter) => (hash * 31 + letter.codePointAt(0)) % 1_000_003, 0);
 
-const fillOf = (name) =>
-  FILLS[[...name].reduce((sum, letter) => sum + letter.codePointAt(0), 0) % FILLS.length];
-
-export default function Avatar({ name, size = 40, ring }) {
+/** A face and a colour that follow from the name: an animal, or a robot for a simulated Master. */
+export default memo(function Avatar({ name, simulated, size = 40, ring }) {
+  const pick = (choices) => choices[hashOf(name) % choices.length];
   const look = {
-    backgroundColor: name ? fillOf(name) : colors.raised,
+    backgroundColor: name ? pick(FILLS) : colors.raised,
     borderColor: colorOf(ring ?? 'outline'),
     borderRadius: size / 2,
     height: size,
     width: size,
   };
-  const letters = { fontSize: size * 0.38, lineHeight: size * 0.6 };
   return (
     <View aria-hidden style={[styles.circle, look]}>
-      <AppText variant="strong" allowFontScaling={false} style={letters}>
-        {initialsOf(name ?? '')}
-      </AppText>
+      {name ? (
+        <Svg viewBox="0 0 40 40" width={size - 2 * RING} height={size - 2 * RING}>
+          {pick(simulated ? ROBOTS : ANIMALS).map(([ink, path]) => (
+            <Path key={path} d={path} fill={INKS[ink] ?? colors[ink]} />
+          ))}
+        </Svg>
+      ) : null}
     </View>
   );
-}
-
-const styles = StyleSheet.create({
-  circle: { alignItems: 'center', borderWidth: 2, justifyContent: 'center' },
 });
+
+const styles = StyleSheet.create({ circle: { borderWidth: RING } });
