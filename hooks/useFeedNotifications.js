@@ -41,15 +41,15 @@ export default function useFeedNotifications() {
   const [notifyAlerts] = usePreference('notifyAlerts');
   const [notifyOrders] = usePreference('notifyOrders');
 
-  function announce(wanted, body, tone = 'up') {
-    if (!wanted) return;
-    const message = { title: t('shell.brand'), body };
+  function announce(body, { own = false, tone = 'up' } = {}) {
+    if (!(own ? notifyOrders : notifyAlerts)) return;
+    const message = { title: t('shell.brand'), body, own };
     AlertNotifier.announce(message, () => toast(body, tone)).catch(report);
   }
 
   const onAlert = useEffectEvent((alert) => {
     dispatch(addLocalAlert(alert));
-    announce(notifyAlerts, alertHeadline(alert, t, format));
+    announce(alertHeadline(alert, t, format));
   });
 
   useEffect(() => {
@@ -59,12 +59,8 @@ export default function useFeedNotifications() {
   useEffect(() => AlertNotifier.onOpen(() => navigation.navigate('Alerts')), [navigation]);
 
   useArrivals(loaded, items, AlertNotifier.raise);
-  useArrivals(loaded, pending, (order) => announce(notifyAlerts, pendingHeadline(order, t)));
+  useArrivals(loaded, pending, (order) => announce(pendingHeadline(order, t)));
   useArrivals(loaded, notices, ({ kind, message, params }) =>
-    announce(
-      params.masterId ? notifyAlerts : notifyOrders,
-      message,
-      GOOD_NEWS.includes(kind) ? 'up' : 'down',
-    ),
+    announce(message, { own: !params.masterId, tone: GOOD_NEWS.includes(kind) ? 'up' : 'down' }),
   );
 }

@@ -10,7 +10,13 @@ await runOrExplain(async () => {
   console.error(`The backend is listening on port ${port} of every network this computer is on.`);
   try {
     await runExpo('The development server', ['start', ...process.argv.slice(2)], {
-      env: { PORT: port },
+      env: {
+        PORT: port,
+        // Expo Go on an iPhone opens a project only if the command line is signed in.
+        EXPO_OFFLINE: process.env.EXPO_OFFLINE,
+        // One bundle. Split, each part would carry its own copy of the libraries.
+        EXPO_NO_METRO_LAZY: '1',
+      },
       stdio: 'inherit',
     });
   } finally {

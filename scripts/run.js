@@ -29,7 +29,7 @@ export async function runNode(what, args, { env, stdio = ['ignore', 2, 2] } = {}
   if (code !== 0) throw new SetupError(`${what} failed; the reason is above.`);
 }
 
-/** Runs Expo's command line, which would otherwise call home. */
+/** Runs Expo's command line, which would otherwise call home. `env` may undo that. */
 export const runExpo = (what, args, { env, stdio } = {}) =>
   runNode(what, ['node_modules/expo/bin/cli', ...args], {
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },

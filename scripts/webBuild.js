@@ -15,7 +15,17 @@ import { ROOT, runExpo } from './run.js';
 
 const SOURCES = [
   ...['App.js', 'index.js', 'app.config.js', 'babel.config.cjs', 'metro.config.cjs'],
-  ...['assets', 'components', 'constants', 'hooks', 'locales', 'public', 'rules', 'screens'],
+  ...[
+    'assets',
+    'components',
+    'constants',
+    'hooks',
+    'locales',
+    'plugins',
+    'public',
+    'rules',
+    'screens',
+  ],
   ...['navigation', 'services', 'simulator', 'store', 'styles', 'package-lock.json'],
 ];
 const STAMP = 'sources.sha256';

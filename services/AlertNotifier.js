@@ -40,10 +40,13 @@ export function createLocalNotifier(device) {
       return () => clearInterval(timer);
     },
 
-    /** Shows {title, body} as a notification or else `inApp`. With permission denied, not at all. */
-    async announce(message, inApp) {
+    /**
+     * Shows {title, body} as a notification or else `inApp`. With permission denied, an alert stays
+     * in the feed, while `own` news, such as the user's order filling, still shows in the app.
+     */
+    async announce({ own, ...message }, inApp) {
       const permission = await device.permission();
-      if (permission === 'denied') return;
+      if (permission === 'denied' && !own) return;
       if (permission !== 'granted' || !(await device.show(message))) inApp(message);
     },
 

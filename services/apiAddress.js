@@ -2,7 +2,10 @@ import Constants from 'expo-constants';
 
 const { extra, hostUri } = Constants.expoConfig;
 
-// Under `npm run phone` the backend runs on the computer that serves the app's code.
-const developmentHost = hostUri?.replace(/:\d+$/, '') ?? 'localhost';
+function developmentOrigin() {
+  if (!hostUri) throw new Error('This app was built without API_URL, the address of its backend.');
+  // Under `npm run phone` the backend runs on the computer that serves the app's code.
+  return `http://${hostUri.replace(/:\d+$/, '')}:${extra.apiPort}`;
+}
 
-export const API_ADDRESS = `${extra.apiUrl || `http://${developmentHost}:${extra.apiPort}`}/api`;
+export const API_ADDRESS = `${extra.apiUrl || developmentOrigin()}/api`;

@@ -1,8 +1,9 @@
 const openListeners = new Set();
 
-// Safari on an iPhone has no `Notification` until the app is added to the home screen.
+// Safari on an iPhone has no `Notification` until the app is added to the home screen, and
+// over plain HTTP a browser reports `denied` though nobody was asked.
 const statusOf = (permission = 'default') =>
-  permission === 'default' ? 'undetermined' : permission;
+  permission === 'default' || !window.isSecureContext ? 'undetermined' : permission;
 
 export const deviceNotifications = {
   permission: async () => statusOf(window.Notification?.permission),

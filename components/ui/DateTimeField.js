@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import useFormat from '../../hooks/useFormat';
@@ -8,42 +8,51 @@ import FieldFrame from './FieldFrame';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-// Android has no joint picker, so it asks for the date and then the time.
-const FIRST_MODE = Platform.select({ android: 'date', default: 'datetime' });
+const IN_BANGKOK = { is24Hour: true, timeZoneName: 'Asia/Bangkok' };
+
+// Android has no joint picker, so it asks for the date and then the time. Its dialog is opened by a
+// call, because as a component it goes back to `value` on every render.
+function askOnAndroid(value, onChange) {
+  const ask = (mode, from, then) =>
+    DateTimePickerAndroid.open({
+      ...IN_BANGKOK,
+      mode,
+      value: from,
+      onValueChange: (_event, date) => then(date),
+    });
+  ask('date', value, (date) => {
+    onChange(date);
+    ask('time', date, onChange);
+  });
+}
 
 export default function DateTimeField({ label, value, onChange, error, help, disabled }) {
   const format = useFormat();
-  const [mode, setMode] = useState(null);
-
-  function pick(_event, date) {
-    if (mode !== 'datetime') setMode(mode === 'date' ? 'time' : null);
-    onChange(date);
-  }
+  const [wheelShown, setWheelShown] = useState(false);
+  const open = () =>
+    Platform.OS === 'android' ? askOnAndroid(value, onChange) : setWheelShown(!wheelShown);
 
   return (
     <>
-      <FieldFrame focused={Boolean(mode)} {...{ label, error, help, disabled }}>
+      <FieldFrame focused={wheelShown} {...{ label, error, help, disabled }}>
         <Icon name="calendar-clock" size={20} tone="dim" />
         <Touchable
           label={`${label}, ${format.dateTime(value)}`}
           disabled={disabled}
           style={styles.value}
-          onPress={() => setMode(mode ? null : FIRST_MODE)}
+          onPress={open}
         >
           <AppText variant="strong">{format.dateTime(value)}</AppText>
         </Touchable>
       </FieldFrame>
-      {mode && (
+      {wheelShown && (
         <DateTimePicker
-          key={mode}
-          mode={mode}
-          value={value ?? new Date()}
-          display={mode === 'datetime' ? 'spinner' : 'default'}
-          is24Hour
+          {...IN_BANGKOK}
+          mode="datetime"
+          display="spinner"
           themeVariant="dark"
-          timeZoneName="Asia/Bangkok"
-          onValueChange={pick}
-          onDismiss={() => setMode(null)}
+          value={value}
+          onValueChange={(_event, date) => onChange(date)}
         />
       )}
     </>

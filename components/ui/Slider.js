@@ -20,10 +20,11 @@ export default function Slider({ label, min, max, step = 1, value, onChange, for
   const travel = Math.max(1, width - THUMB);
   const offsetOf = (at) => Math.min(1, Math.max(0, (at - min) / (max - min))) * travel;
   const valueAt = (x) => min + ((x - THUMB / 2) / travel) * (max - min);
+  const stepsTo = (at) => Math.round((at - min) / step);
   const names = isRange ? [t('common.lowest', { label }), t('common.highest', { label })] : [label];
 
   function move(thumb, wanted) {
-    const snapped = Number((min + Math.round((wanted - min) / step) * step).toFixed(6));
+    const snapped = Number((min + stepsTo(wanted) * step).toFixed(6));
     const next = Math.min(values[thumb + 1] ?? max, Math.max(values[thumb - 1] ?? min, snapped));
     if (next === values[thumb]) return;
     onChange(isRange ? values.map((old, index) => (index === thumb ? next : old)) : next);
@@ -71,9 +72,10 @@ export default function Slider({ label, min, max, step = 1, value, onChange, for
             tabIndex={0}
             role="slider"
             aria-label={names[thumb]}
-            aria-valuemin={min}
-            aria-valuemax={max}
-            aria-valuenow={at}
+            // In steps, since a phone's screen reader takes whole numbers only.
+            aria-valuemin={0}
+            aria-valuemax={stepsTo(max)}
+            aria-valuenow={stepsTo(at)}
             aria-valuetext={format(at)}
             accessibilityActions={ACTIONS}
             onAccessibilityAction={({ nativeEvent }) =>

@@ -1,6 +1,4 @@
-import { newId } from '../../backend/models/ids.js';
 import { newResetCode } from '../../backend/services/accounts/passwordChanges.js';
-import { translatorFor } from '../../backend/services/translate.js';
 import { nameKeyOf } from '../../rules/displayName.js';
 import { prizesOf } from '../../rules/tournaments/entries.js';
 import { planTournament, reviseTournament } from '../../rules/tournaments/schedule.js';
@@ -13,10 +11,16 @@ import { setSuspension } from './lifecycle.js';
 import { presentTournament, tournamentOf } from './tournaments.js';
 
 const record = (world, { user }, action, about) =>
-  world.actions.push({ _id: newId(), adminId: user.id, action, at: world.market.now(), ...about });
+  world.actions.push({
+    _id: world.newId(),
+    adminId: user.id,
+    action,
+    at: world.market.now(),
+    ...about,
+  });
 
 function savedTournament(world, call, action, tournament) {
-  const name = tournamentName(tournament, translatorFor(call.user.locale));
+  const name = tournamentName(tournament, (key) => world.translate(call.user.locale, key));
   record(world, call, action, { details: { tournamentId: tournament._id, name } });
   return presentTournament(world, tournament, call);
 }
@@ -37,7 +41,7 @@ const suspending = (suspended) => (world, call) => {
 export default {
   'post /admin/tournaments'(world, call) {
     const tournament = {
-      _id: newId(),
+      _id: world.newId(),
       entrants: 0,
       ...planTournament(call.body, world.market.now()),
     };

@@ -1,4 +1,3 @@
-import { translatorFor } from '../../backend/services/translate.js';
 import { enter } from '../../rules/tournaments/entries.js';
 import { pointEntryView, pointsView } from '../../rules/views/points.js';
 import { entryView, leaderboardRowView, tournamentView } from '../../rules/views/tournaments.js';
@@ -17,19 +16,19 @@ export const tournamentOf = (world, { params }) =>
 const entryOf = (world, tournament, profileId) =>
   findOne(rankedEntries(world, tournament), { profileId });
 
-export const presentTournament = (world, tournament, { user, locale }) =>
+export const presentTournament = (world, tournament, { user, translate }) =>
   tournamentView(tournament, {
     entry: entryOf(world, tournament, user.id),
     pointRules: world.pointRules,
     now: world.market.now(),
-    translate: translatorFor(locale),
+    translate,
   });
 
 const leaderboardOf = (world, call) =>
   pageOf(rankedEntries(world, tournamentOf(world, call)), call.query, (entry) =>
     leaderboardRowView(entry, {
       displayName: world.profiles.get(entry.profileId)?.displayName,
-      translate: translatorFor(call.locale),
+      translate: call.translate,
     }),
   );
 
