@@ -1,11 +1,13 @@
 import { navOf } from '../rules/desk/portfolio.js';
+import { DAILY_CANDLES, closesOfCandles } from '../rules/masters/closes.js';
 import { lastDays, navSeries } from '../rules/masters/record.js';
 
-const closesOf = ({ snapshots }, { _id, epoch }) =>
+export const closesOf = ({ snapshots }, { _id, epoch }) =>
   snapshots.filter((snapshot) => snapshot.portfolioId === _id && snapshot.epoch === epoch);
 
-export const previousNav = (world, portfolio) =>
-  closesOf(world, portfolio).at(-1)?.nav ?? portfolio.startCash;
+export const previousNav = ({ snapshots }, { _id, epoch, startCash }) =>
+  snapshots.findLast((close) => close.portfolioId === _id && close.epoch === epoch)?.nav ??
+  startCash;
 
 /** The last `days` of closes, and then the NAV now. */
 export function navHistory(world, portfolio, days) {
@@ -19,18 +21,14 @@ export function navHistory(world, portfolio, days) {
 export const followerCount = ({ follows }, id) =>
   follows.filter(({ masterId, active }) => active && masterId === id).length;
 
-/** What the backend's ranking is built from. The version never repeats, so nothing is cached. */
-export function masterCandidates(world) {
-  const candidateOf = (portfolio) => ({
-    portfolio,
-    profile: world.profiles.get(portfolio._id),
-    followers: followerCount(world, portfolio._id),
-    copyTotals: world.copyTotals.get(portfolio._id),
-    series: navSeries(portfolio, closesOf(world, portfolio)),
-  });
-  const optedIn = [...world.portfolios].filter(([, portfolio]) => portfolio.optedIn);
-  return {
-    version: Symbol('version'),
-    byId: new Map(optedIn.map(([id, portfolio]) => [id, candidateOf(portfolio)])),
-  };
+/** What `work` gives, kept under `key` until the market next rolls. */
+export function untilTheRoll({ keptToday }, key, work) {
+  if (!keptToday.has(key)) keptToday.set(key, work());
+  return keptToday.get(key);
 }
+
+/** The market's last year of closes. */
+export const dailyCloses = (world) =>
+  untilTheRoll(world, `closes ${+world.market.state.dayEndsAt}`, () =>
+    closesOfCandles(world.market.readCandles(DAILY_CANDLES)),
+  );

@@ -7,7 +7,8 @@ import {
   standingQuery,
 } from '../../rules/requests/masters.js';
 import { listBots, retireBot } from '../services/masters/bots/roster.js';
-import { previewFollow, readMaster, readOwnStanding } from '../services/masters/profiles.js';
+import { previewFollow } from '../services/masters/previews.js';
+import { readMaster, readOwnStanding } from '../services/masters/profiles.js';
 import { readNavHistory } from '../services/nav/history.js';
 
 export default [
@@ -17,7 +18,7 @@ export default [
     access: 'user',
     summary: 'The Masters ranking, best first',
     query: rankingQuery,
-    handle: (ctx, { query }) => ctx.ranking.page(query),
+    handle: (ctx, { query, locale }) => ctx.ranking.page(query, locale),
   },
   {
     method: 'get',
@@ -25,7 +26,7 @@ export default [
     access: 'user',
     summary: 'Your progress toward Master, and your row once you are ranked',
     query: standingQuery,
-    handle: (ctx, { user, query }) => readOwnStanding(ctx, user.id, query.sort),
+    handle: (ctx, { user, query, locale }) => readOwnStanding(ctx, user.id, query, locale),
   },
   {
     method: 'get',
@@ -33,7 +34,7 @@ export default [
     access: 'user',
     summary: "A Master's statistics, NAV history, holdings and last 20 trades",
     params: idParams,
-    handle: (ctx, { params }) => readMaster(ctx, params.id),
+    handle: (ctx, { params, locale }) => readMaster(ctx, params.id, locale),
   },
   {
     method: 'get',

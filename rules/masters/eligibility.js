@@ -1,4 +1,5 @@
 import { DAY } from '../calendar.js';
+import { Refusal } from '../refusal.js';
 
 export const REQUIRED_DAYS = 30;
 export const REQUIRED_CLOSING_TRADES = 20;
@@ -17,6 +18,9 @@ const isEligible = (portfolio, now) =>
 /** A Master has opted in and is eligible. Nothing is stored for it, since time alone changes it. */
 export const isMaster = (portfolio, now) =>
   Boolean(portfolio.optedIn) && isEligible(portfolio, now);
+
+export const masterNotFound = () =>
+  new Refusal('masterNotFound', { status: 404, field: 'masterId' });
 
 /** When the last of the three conditions was met, or null for someone who is no Master. */
 export function masterSince(portfolio, now) {

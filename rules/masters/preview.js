@@ -1,6 +1,9 @@
+import { DAY } from '../calendar.js';
 import { placeOrNote } from '../copying/placeCopy.js';
 import { sizeCopy } from '../copying/planCopy.js';
 import { navOf, openPortfolio } from '../desk/portfolio.js';
+import { previewView } from '../views/masters.js';
+import { WINDOW_DAYS } from './record.js';
 import { createReplayDesk } from './replayDesk.js';
 
 /**
@@ -53,4 +56,23 @@ export function previewCopying({ settings, startCash, startAt, trades, days, cal
     copied: copies.length,
     ...skipped,
   };
+}
+
+export const TRADES_REPLAYED = 2000;
+
+/** Replays the Master's last 90 days for a Follower who began with the viewer's NAV in cash. */
+export function previewOf(market, { master, viewer, trades, closes, settings }) {
+  const now = market.now();
+  const recordStart = trades.length === TRADES_REPLAYED ? trades.at(-1).at : master.resetAt;
+  const startAt = new Date(Math.max(now - WINDOW_DAYS * DAY, recordStart));
+
+  const result = previewCopying({
+    settings,
+    startAt,
+    startCash: navOf(viewer, market.prices()),
+    trades: trades.filter(({ at }) => at >= startAt).reverse(),
+    days: [...closes.filter(({ at }) => at > startAt), { at: now, prices: market.prices() }],
+    calendar: market.calendar,
+  });
+  return previewView(result, Math.max(1, Math.floor((now - startAt) / DAY)));
 }

@@ -1,11 +1,18 @@
 import { DAY, bangkokDate, calendarFor } from '../calendar.js';
 import { drawdownOf, extendDrawdown } from '../statistics/drawdown.js';
-import { growth, returnsOf } from '../statistics/returns.js';
+import { deviation, growth, returnsOf } from '../statistics/returns.js';
 import { riskScore } from '../statistics/risk.js';
+import { skillOf } from '../statistics/skill.js';
 
 // A NAV series is `[{date, nav}]`, oldest first, of one epoch: a day's value is its 16:30 close.
 
 export const WINDOW_DAYS = 90;
+export const YEAR_DAYS = 365;
+export const PERIOD_DAYS = { '1M': 30, '3M': WINDOW_DAYS, '1Y': YEAR_DAYS };
+export const PERIODS = Object.keys(PERIOD_DAYS);
+export const USUAL_PERIOD = '3M';
+
+const OUTLINE_POINTS = 23;
 
 /** The date of the last 16:30 that is at least `days` before `now`. */
 export const closeDateBefore = (now, days) =>
@@ -24,16 +31,53 @@ export function lastDays(series, now, days) {
   return series.slice(Math.max(0, start));
 }
 
-/** What the closed days of the 3-month window settle. It changes only at 16:30. */
-export function closedRecord(series, now) {
-  const navs = lastDays(series, now, WINDOW_DAYS).map(({ nav }) => nav);
-  return { navs, drawdown: drawdownOf(navs), riskScore: riskScore(returnsOf(navs)) };
+/**
+ * The index's level on each date of a series, from `closes` (`[{date, level}]`, oldest first).
+ * A day on which the market never ticked takes the close before it.
+ */
+export function indexLevelsFor(series, closes) {
+  let day = 0;
+  return series.map(({ date }) => {
+    while (closes[day + 1]?.date <= date) day += 1;
+    return closes[day].level;
+  });
 }
 
-/** The window's return and deepest fall, as fractions, with today's NAV as its last value. */
-export const liveRecord = (closed, nav) => ({
-  change: growth(closed.navs[0], nav),
-  maxDrawdown: extendDrawdown(closed.drawdown, nav).worst,
+/** The skill of a series' last year. */
+export function skillOfSeries(series, closes, now) {
+  const year = lastDays(series, now, YEAR_DAYS);
+  return skillOf(returnsOf(year.map(({ nav }) => nav)), returnsOf(indexLevelsFor(year, closes)));
+}
+
+function closedPeriod(series, closes) {
+  const navs = series.map(({ nav }) => nav);
+  return {
+    outline: outlineOf(navs),
+    drawdown: drawdownOf(navs),
+    swing: deviation(returnsOf(navs)) ?? 0,
+    indexStart: indexLevelsFor(series.slice(0, 1), closes)[0],
+  };
+}
+
+/** What the closed days settle, for each period. It changes only at 16:30. */
+export function closedRecord(series, closes, now) {
+  const periods = Object.fromEntries(
+    PERIODS.map((period) => [
+      period,
+      closedPeriod(lastDays(series, now, PERIOD_DAYS[period]), closes),
+    ]),
+  );
+  return {
+    periods,
+    riskScore: riskScore(periods[USUAL_PERIOD].swing),
+    skill: skillOfSeries(series, closes, now),
+  };
+}
+
+/** A closed period's return and deepest fall, as fractions, with today's NAV as its last value. */
+export const liveRecord = ({ outline, drawdown }, nav) => ({
+  change: growth(outline[0], nav),
+  maxDrawdown: extendDrawdown(drawdown, nav).worst,
 });
 
 /** At most `count` evenly spaced values, with the first and the last. */
@@ -42,3 +86,6 @@ export function thinOut(values, count) {
   const step = (values.length - 1) / (count - 1);
   return Array.from({ length: count }, (_, index) => values[Math.round(index * step)]);
 }
+
+/** Enough of a period's closes for a sparkline. */
+export const outlineOf = (values) => thinOut(values, OUTLINE_POINTS);

@@ -12,16 +12,18 @@ const seriesOf = (navs) =>
     portfolio,
     navs.map((nav, day) => ({ date: bangkokDate(after(day)), nav })),
   );
+const quarterOf = (series, now) =>
+  closedRecord(series, [{ date: '2027-01-01', level: 1000_00 }], now).periods['3M'];
 
 test('a short record is measured from the starting cash, and is not extrapolated', () => {
-  const closed = closedRecord(seriesOf(Array(40).fill(1050)), after(40));
+  const closed = quarterOf(seriesOf(Array(40).fill(1050)), after(40));
   assert.equal(liveRecord(closed, 1100).change, 0.1);
 });
 
 test('a long record is measured from the NAV of 90 days ago', () => {
   const navs = Array.from({ length: 120 }, (_, day) => (day < 29 ? 100 : day === 29 ? 2000 : 3000));
   // At 10:00 on day 30, the last close was day 29's.
-  assert.equal(liveRecord(closedRecord(seriesOf(navs), after(120)), 3000).change, 0.5);
+  assert.equal(liveRecord(quarterOf(seriesOf(navs), after(120)), 3000).change, 0.5);
 });
 
 test('the window moves at 16:30 and not before', () => {
@@ -37,7 +39,7 @@ test('a window that begins on a closed day starts from the close before it', () 
 });
 
 test('the NAV now counts toward the drawdown', () => {
-  const closed = closedRecord(seriesOf([2000, 1800]), after(2));
+  const closed = quarterOf(seriesOf([2000, 1800]), after(2));
   assert.equal(liveRecord(closed, 1900).maxDrawdown, -0.1);
   assert.equal(liveRecord(closed, 1000).maxDrawdown, -0.5);
 });

@@ -2,6 +2,10 @@
 
 export const winRate = ({ wins, closingTrades }) => (closingTrades ? wins / closingTrades : null);
 
+/** Whole positions closed at a profit. Unlike the win rate, selling in parts does not raise it. */
+export const positionsWon = ({ positionsWon: won, positionsClosed }) =>
+  positionsClosed ? won / positionsClosed : null;
+
 /** Baht won for each baht lost, over closing trades. */
 export const profitFactor = ({ grossProfit, grossLoss }) =>
   grossLoss ? grossProfit / Math.abs(grossLoss) : null;

@@ -1,11 +1,17 @@
-import { closesOfCandles, DAILY_CANDLES } from '../../backend/services/masters/dailyCloses.js';
-import { masterNotFound } from '../../backend/services/masters/membership.js';
-import { ownStandingOf, previewOf, TRADES_SHOWN } from '../../backend/services/masters/profiles.js';
-import { isMaster } from '../../rules/masters/eligibility.js';
+import { createBoard } from '../../rules/masters/board.js';
+import { isMaster, masterNotFound } from '../../rules/masters/eligibility.js';
+import { TRADES_REPLAYED, previewOf } from '../../rules/masters/preview.js';
+import { candidateOf } from '../../rules/masters/ranking.js';
+import { YEAR_DAYS, closeDateBefore, closedRecord, navSeries } from '../../rules/masters/record.js';
 import { HISTORY_DAYS } from '../../rules/requests/masters.js';
-import { masterDetailView, navPointView } from '../../rules/views/masters.js';
-import { navHistory } from '../navs.js';
-import { findOne, where } from '../world.js';
+import {
+  TRADES_SHOWN,
+  masterDetailView,
+  navPointView,
+  ownStandingView,
+} from '../../rules/views/masters.js';
+import { closesOf, dailyCloses, followerCount, navHistory, untilTheRoll } from '../navs.js';
+import { findOne } from '../world.js';
 
 export function requireMaster({ portfolios, market }, id) {
   const portfolio = portfolios.get(id);
@@ -13,27 +19,54 @@ export function requireMaster({ portfolios, market }, id) {
   return portfolio;
 }
 
-const latestTrades = (world, { _id, epoch }) =>
-  where(world.trades, { portfolioId: _id, epoch }).reverse();
+const latestTrades = ({ trades }, { _id, epoch }, limit) =>
+  trades
+    .filter((trade) => trade.portfolioId === _id && trade.epoch === epoch)
+    .slice(-limit)
+    .reverse();
 
-const dailyCloses = ({ market }) => closesOfCandles(market.readCandles(DAILY_CANDLES));
+function boardOf(world) {
+  const { market } = world;
+  const closes = dailyCloses(world);
+  const today = closeDateBefore(market.now(), 0);
+
+  function candidateFor(portfolio) {
+    const { _id: id, epoch, resetAt } = portfolio;
+    return candidateOf({
+      portfolio,
+      profile: world.profiles.get(id),
+      style: findOne(world.bots, { id })?.style,
+      followers: followerCount(world, id),
+      copyTotals: world.copyTotals.get(id),
+      closed: untilTheRoll(world, [id, epoch, +resetAt, today].join(), () =>
+        closedRecord(navSeries(portfolio, closesOf(world, portfolio)), closes, market.now()),
+      ),
+    });
+  }
+
+  const optedIn = [...world.portfolios.values()].filter((portfolio) => portfolio.optedIn);
+  return createBoard({ candidates: optedIn.map(candidateFor), closes, market });
+}
 
 export default {
-  'get /masters/me': (world, { user, query }) =>
-    ownStandingOf(world, world.portfolios.get(user.id), query.sort),
+  'get /masters': (world, { query, locale }) => boardOf(world).page(query, locale),
 
-  async 'get /masters/:id'(world, { params: { id } }) {
-    const { market } = world;
+  'get /masters/me': (world, { user, query, locale }) =>
+    ownStandingView(boardOf(world).placeOf(user.id, query), {
+      portfolio: world.portfolios.get(user.id),
+      now: world.market.now(),
+      locale,
+    }),
+
+  'get /masters/:id'(world, { params: { id }, locale, translate }) {
     const portfolio = requireMaster(world, id);
-    const { standing, rank } = await world.ranking.placeOf(id);
-    const series = navHistory(world, portfolio, HISTORY_DAYS['1Y']);
-    const indexNow = { date: series.at(-1).date, level: market.state.index.last };
-    return masterDetailView(standing, rank, {
-      series,
-      indexCloses: [...dailyCloses(world), indexNow],
-      trades: latestTrades(world, portfolio).slice(0, TRADES_SHOWN),
-      style: findOne(world.bots, { id })?.style ?? null,
-      market,
+    return masterDetailView(boardOf(world).placeOf(id), {
+      series: navHistory(world, portfolio, YEAR_DAYS),
+      closes: dailyCloses(world),
+      trades: latestTrades(world, portfolio, TRADES_SHOWN),
+      market: world.market,
+      locale,
+      t: translate,
     });
   },
 
@@ -42,7 +75,7 @@ export default {
     return previewOf(world.market, {
       master,
       viewer: world.portfolios.get(user.id),
-      trades: latestTrades(world, master),
+      trades: latestTrades(world, master, TRADES_REPLAYED),
       closes: dailyCloses(world),
       settings: { allocationPct: query.allocationPct, perTradeCap: query.perTradeCapThb },
     });

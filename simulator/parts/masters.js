@@ -1,8 +1,7 @@
-import { createRanking } from '../../backend/services/masters/ranking.js';
 import handlers from '../handlers/masters.js';
-import { masterCandidates } from '../navs.js';
 
 export default {
-  open: (world) => ({ bots: [], ranking: createRanking(world, () => masterCandidates(world)) }),
+  open: () => ({ bots: [], keptToday: new Map() }),
   handlers,
+  dayEnd: (world) => world.keptToday.clear(),
 };

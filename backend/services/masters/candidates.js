@@ -1,101 +1,101 @@
-import { WINDOW_DAYS, lastDays, navSeries } from '../../../rules/masters/record.js';
+import { calendarFor } from '../../../rules/calendar.js';
+import { candidateOf } from '../../../rules/masters/ranking.js';
+import { closedRecord } from '../../../rules/masters/record.js';
 import { CopyTotals } from '../../models/CopyTotals.js';
 import { FollowerCount } from '../../models/FollowerCount.js';
 import { Portfolio } from '../../models/Portfolio.js';
 import { Profile } from '../../models/Profile.js';
-import { historyStart, snapshotsAfter } from '../nav/history.js';
+import { SimulatedMaster } from '../../models/SimulatedMaster.js';
+import { readYears, yearPacker } from './yearOfNavs.js';
 
-const WHOLE_RESULT = { batchSize: 100_000 };
+// A batch takes some ten milliseconds of this thread, and other requests are served between batches.
+const BATCH_SIZE = 50;
+
+const CHANGES_TO_A_ROW = [
+  'orderFilled',
+  'portfolioReset',
+  'masterPaid',
+  'followerCountChanged',
+  'profileChanged',
+  'suspensionChanged',
+  'accountDeleted',
+];
 
 async function findByIds(Model, ids) {
-  const found = await Model.collection.find({ _id: { $in: ids } }, WHOLE_RESULT).toArray();
+  const found = await Model.collection.find({ _id: { $in: ids } }).toArray();
   return new Map(found.map((document) => [document._id, document]));
-}
-
-/** Brings the NAV series up to date, reading only the days that each one lacks. */
-async function extendSeries(candidates, now) {
-  const earliest = historyStart(now, WINDOW_DAYS);
-  const lacking = new Map();
-  for (const candidate of candidates) {
-    const { date } = candidate.series.at(-1);
-    const after = date > earliest ? date : earliest;
-    if (!lacking.has(after)) lacking.set(after, new Map());
-    lacking.get(after).set(candidate.portfolio._id, candidate);
-  }
-  for (const [after, group] of lacking) {
-    for (const { portfolioId, epoch, date, nav } of await snapshotsAfter(
-      [...group.keys()],
-      after,
-    )) {
-      const { portfolio, series } = group.get(portfolioId);
-      if (epoch === portfolio.epoch) series.push({ date, nav });
-    }
-  }
-  for (const candidate of candidates) {
-    candidate.series = lastDays(candidate.series, now, WINDOW_DAYS);
-    candidate.closedOn = null;
-  }
 }
 
 /**
  * Everyone who has opted in, eligible or not, with all that ranks them. A fact only marks what
  * is out of date; the next reader loads it, so an answer never lags behind a finished change.
  */
-export function createCandidates({ bus, market }) {
-  const byId = new Map();
+export function createCandidates({ bus, market, dailyCloses }) {
+  let byId = new Map();
+  let list = [];
   let stale = { all: true, ids: new Set() };
   let loading = null;
-  let version = 0;
+  let loadedOn;
 
   const mark = (ids) => ids.forEach((id) => stale.ids.add(id));
   const markAll = () => (stale.all = true);
   bus.on('optInChanged', ({ ids }) => mark(ids));
   // One who is being loaded is not known yet, so during a load every change counts.
-  bus.on(
-    [
-      'orderFilled',
-      'portfolioReset',
-      'masterPaid',
-      'followerCountChanged',
-      'profileChanged',
-      'suspensionChanged',
-      'accountDeleted',
-    ],
-    ({ ids }) => mark(ids.filter((id) => loading || byId.has(id))),
-  );
-  bus.on('dayRolled', markAll);
-  bus.on('factsMissed', markAll);
+  bus.on(CHANGES_TO_A_ROW, ({ ids }) => mark(ids.filter((id) => loading || byId.has(id))));
+  bus.on(['dayRolled', 'factsMissed'], markAll);
+
+  const knownAs = ({ _id, epoch }) =>
+    byId.get(_id)?.portfolio.epoch === epoch ? byId.get(_id) : undefined;
+
+  /** `{year, closed}` by id, brought up to the last close. */
+  async function readRecords(portfolios) {
+    if (portfolios.length === 0) return new Map();
+    const now = market.now();
+    const [closes, years] = await Promise.all([
+      dailyCloses(),
+      readYears(portfolios, (portfolio) => knownAs(portfolio)?.year, now),
+    ]);
+    const pack = yearPacker(closes);
+    const recordOf = (series) => ({
+      year: pack(series),
+      closed: closedRecord(series, closes, now),
+    });
+    return new Map(portfolios.map(({ _id }, at) => [_id, recordOf(years[at])]));
+  }
+
+  async function readBatch(ids, isNewDay) {
+    const [portfolios, profiles, followers, totals, bots] = await Promise.all(
+      [Portfolio, Profile, FollowerCount, CopyTotals, SimulatedMaster].map((Model) =>
+        findByIds(Model, ids),
+      ),
+    );
+    const optedIn = [...portfolios.values()].filter((one) => one.optedIn && profiles.has(one._id));
+    const records = await readRecords(optedIn.filter((one) => isNewDay || !knownAs(one)));
+    return optedIn.map((portfolio) => {
+      const id = portfolio._id;
+      const { year, closed } = records.get(id) ?? knownAs(portfolio);
+      const candidate = candidateOf({
+        portfolio,
+        closed,
+        profile: profiles.get(id),
+        style: bots.get(id)?.style,
+        followers: followers.get(id)?.count,
+        copyTotals: totals.get(id),
+      });
+      return { ...candidate, year };
+    });
+  }
 
   async function load({ all, ids: marked }) {
-    const filter = { optedIn: true, ...(!all && { _id: { $in: [...marked] } }) };
-    const portfolios = await Portfolio.collection.find(filter, WHOLE_RESULT).toArray();
-    const ids = portfolios.map(({ _id }) => _id);
-    const [profiles, followers, totals] = await Promise.all(
-      [Profile, FollowerCount, CopyTotals].map((Model) => findByIds(Model, ids)),
-    );
-
+    const ids = all ? await Portfolio.collection.distinct('_id', { optedIn: true }) : [...marked];
     const loaded = [];
-    const lackingDays = [];
-    for (const portfolio of portfolios.filter(({ _id }) => profiles.has(_id))) {
-      const id = portfolio._id;
-      const known = byId.get(id)?.portfolio.epoch === portfolio.epoch ? byId.get(id) : null;
-      const candidate = {
-        ...known,
-        portfolio,
-        profile: profiles.get(id),
-        followers: followers.get(id)?.count ?? 0,
-        copyTotals: totals.get(id),
-        series: known ? [...known.series] : navSeries(portfolio, []),
-      };
-      loaded.push(candidate);
-      if (all || !known) lackingDays.push(candidate);
+    for (let start = 0; start < ids.length; start += BATCH_SIZE) {
+      loaded.push(...(await readBatch(ids.slice(start, start + BATCH_SIZE), all)));
     }
-    await extendSeries(lackingDays, market.now());
-
-    if (all) byId.clear();
-    for (const id of marked) byId.delete(id);
+    if (all) byId = new Map();
+    for (const id of ids) byId.delete(id);
     for (const candidate of loaded) byId.set(candidate.portfolio._id, candidate);
-    version += 1;
+    list = [...byId.values()];
   }
 
   async function loadStale() {
@@ -111,11 +111,15 @@ export function createCandidates({ bus, market }) {
     }
   }
 
-  /** `{version, byId}`, covering every signal heard before the call. */
+  /** A list that covers every fact heard before the call. It is a new one after any change. */
   return async function current() {
-    // A load under way may have begun before the latest signal, so another can follow it.
+    // The periods move at 16:30 on closed days too, when nothing rolls.
+    const today = +calendarFor('always').dayEnd(market.now());
+    if (today !== loadedOn) markAll();
+    loadedOn = today;
+    // A load under way may have begun before the latest fact, so another can follow it.
     if (loading) await loading;
     if (loading || stale.all || stale.ids.size > 0) await (loading ??= loadStale());
-    return { version, byId };
+    return list;
   };
 }

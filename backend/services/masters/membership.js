@@ -1,10 +1,6 @@
-import { isMaster } from '../../../rules/masters/eligibility.js';
-import { Refusal } from '../../../rules/refusal.js';
+import { isMaster, masterNotFound } from '../../../rules/masters/eligibility.js';
 import { Portfolio } from '../../models/Portfolio.js';
 import { stopFollowsOn } from '../copying/stopFollows.js';
-
-export const masterNotFound = () =>
-  new Refusal('masterNotFound', { status: 404, field: 'masterId' });
 
 /** The Master's portfolio as it is stored now. */
 export async function requireMaster({ market }, id) {

@@ -11,8 +11,6 @@ import { TICKERS } from '../../tickers.js';
 const CASH_USED = 0.95;
 // Below this the minimum fee weighs more than the usual rate.
 const SMALLEST_BUY = 32_000_00;
-// A lot at this price costs 3,000 baht, which even a careful follow can copy.
-const EASY_PRICE = 30_00;
 
 const marketOrder = (side, symbol, qty) => ({ type: 'market', side, symbol, qty });
 
@@ -58,18 +56,4 @@ export function decideTurn(view) {
     .map((position) => sellAll(portfolio, position));
   const unheld = universeOf(style).filter(({ symbol }) => !held.has(symbol));
   return [...sells, ...(held.size < style.slots ? buyBest(unheld, view) : [])];
-}
-
-/**
- * The next buy, brought forward for a new Follower, among shares with a cheap lot. A bot without
- * the cash sells its oldest position, and buys when asked again.
- */
-export function decideWelcome(view) {
-  const { style, portfolio, prices } = view;
-  const byPrice = [...universeOf(style)].sort((a, b) => prices[a.symbol] - prices[b.symbol]);
-  const easy = byPrice.filter(({ symbol }, index) => index === 0 || prices[symbol] <= EASY_PRICE);
-  const buys = buyBest(easy, view);
-  if (buys.length > 0) return buys;
-  const oldest = [...portfolio.positions].sort((a, b) => a.openedAt - b.openedAt).slice(0, 1);
-  return oldest.map((position) => sellAll(portfolio, position));
 }
