@@ -5,7 +5,7 @@ const require = createRequire(import.meta.url);
 // These ship ES modules, which jest must compile like the app's own code.
 const COMPILED = [
   ...['@?react-native', '@?expo', '@react-navigation', '@shopify/flash-list'],
-  ...['@reduxjs/toolkit', 'immer', 'react-redux', 'standard-navigation'],
+  ...['@reduxjs/toolkit', 'immer', 'react-redux', 'standard-navigation', 'trading-signals'],
 ];
 
 /** The app's tests, once as each phone. Each file runs against a stand-in of its own. */

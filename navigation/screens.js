@@ -1,35 +1,33 @@
-// Every screen of a signed-in user, with its web address. Each is loaded on first use.
+// Every screen of a signed-in user, with its web address. laterScreens.js has their code.
 
-// prettier-ignore
 export const TABS = [
-  { name: 'Market', path: 'market', icon: 'chart-line', load: () => import('../screens/MarketScreen') },
-  { name: 'Masters', path: 'masters', icon: 'crown', load: () => import('../screens/MastersScreen') },
-  { name: 'Home', path: '', icon: 'home', load: () => import('../screens/HomeScreen') },
-  { name: 'Tournaments', path: 'tournaments', icon: 'trophy', load: () => import('../screens/TournamentsScreen') },
-  { name: 'Profile', path: 'profile', icon: 'account-circle', load: () => import('../screens/ProfileScreen') },
+  { name: 'Market', path: 'market', icon: 'chart-line' },
+  { name: 'Masters', path: 'masters', icon: 'crown' },
+  { name: 'Home', path: '', icon: 'home' },
+  { name: 'Tournaments', path: 'tournaments', icon: 'trophy' },
+  { name: 'Profile', path: 'profile', icon: 'account-circle' },
 ];
 
 // `admin: true` keeps a screen from everyone else.
-// prettier-ignore
 export const PUSHED = [
-  { name: 'MasterProfile', path: 'masters/:id', load: () => import('../screens/MasterProfileScreen') },
-  { name: 'TickerDetail', path: 'ticker/:symbol', load: () => import('../screens/TickerDetailScreen') },
-  { name: 'OrderTicket', path: 'ticket/:symbol', load: () => import('../screens/OrderTicketScreen') },
-  { name: 'Orders', path: 'orders', load: () => import('../screens/OrdersScreen') },
-  { name: 'OrderDetail', path: 'orders/:id', load: () => import('../screens/OrderDetailScreen') },
-  { name: 'Alerts', path: 'alerts', load: () => import('../screens/AlertsScreen') },
-  { name: 'Follows', path: 'follows', load: () => import('../screens/FollowsScreen') },
-  { name: 'FollowDetail', path: 'follows/:id', load: () => import('../screens/FollowDetailScreen') },
-  { name: 'Followers', path: 'followers', load: () => import('../screens/FollowersScreen') },
-  { name: 'Strategies', path: 'strategies', load: () => import('../screens/StrategiesScreen') },
-  { name: 'StrategyEditor', path: 'strategy/:id?', load: () => import('../screens/StrategyEditorScreen') },
-  { name: 'TournamentDetail', path: 'tournaments/:id', load: () => import('../screens/TournamentDetailScreen') },
-  { name: 'Points', path: 'points', load: () => import('../screens/PointsScreen') },
-  { name: 'Admin', path: 'admin', admin: true, load: () => import('../screens/admin/AdminScreen') },
-  { name: 'AdminTournaments', path: 'admin/tournaments', admin: true, load: () => import('../screens/admin/AdminTournamentsScreen') },
-  { name: 'AdminTournament', path: 'admin/tournament/:id?', admin: true, load: () => import('../screens/admin/AdminTournamentScreen') },
-  { name: 'AdminPointRules', path: 'admin/points', admin: true, load: () => import('../screens/admin/AdminPointRulesScreen') },
-  { name: 'AdminUsers', path: 'admin/users', admin: true, load: () => import('../screens/admin/AdminUsersScreen') },
-  { name: 'AdminMasters', path: 'admin/masters', admin: true, load: () => import('../screens/admin/AdminMastersScreen') },
-  { name: 'AdminLog', path: 'admin/log', admin: true, load: () => import('../screens/admin/AdminLogScreen') },
+  { name: 'MasterProfile', path: 'masters/:id' },
+  { name: 'TickerDetail', path: 'ticker/:symbol' },
+  { name: 'OrderTicket', path: 'ticket/:symbol' },
+  { name: 'Orders', path: 'orders' },
+  { name: 'OrderDetail', path: 'orders/:id' },
+  { name: 'Alerts', path: 'alerts' },
+  { name: 'Follows', path: 'follows' },
+  { name: 'FollowDetail', path: 'follows/:id' },
+  { name: 'Followers', path: 'followers' },
+  { name: 'Strategies', path: 'strategies' },
+  { name: 'StrategyEditor', path: 'strategy/:id?' },
+  { name: 'TournamentDetail', path: 'tournaments/:id' },
+  { name: 'Points', path: 'points' },
+  { name: 'Admin', path: 'admin', admin: true },
+  { name: 'AdminTournaments', path: 'admin/tournaments', admin: true },
+  { name: 'AdminTournament', path: 'admin/tournament/:id?', admin: true },
+  { name: 'AdminPointRules', path: 'admin/points', admin: true },
+  { name: 'AdminUsers', path: 'admin/users', admin: true },
+  { name: 'AdminMasters', path: 'admin/masters', admin: true },
+  { name: 'AdminLog', path: 'admin/log', admin: true },
 ];

@@ -2,23 +2,20 @@ import { useEffect } from 'react';
 import useOffline from '../hooks/useOffline';
 import { keepForOffline } from '../services/webPage';
 import { motion } from '../components/ui/SlideIn';
-import { loadedScreens } from './loadedScreens';
+import { preloadScreens } from './loadedScreens';
 
 const AFTER_FIRST_SCREEN_MS = 1500;
 const report = (error) => console.info('Some screens will load on first use', error);
 
 async function preloadTheRest() {
-  for (const part of [motion, ...Object.values(loadedScreens)]) await part.preload();
+  await preloadScreens();
+  await motion.preload();
   await keepForOffline();
 }
 
-/** Fetches Home at launch and the other screens once one is up, so that all open at once, offline too. */
+/** Fetches the other screens once one is up, so that all open at once, offline too. */
 export default function usePreloadedScreens(firstScreenUp) {
   const offline = useOffline();
-
-  useEffect(() => {
-    loadedScreens.Home.preload().catch(report);
-  }, []);
 
   useEffect(() => {
     if (offline || !firstScreenUp) return undefined;
