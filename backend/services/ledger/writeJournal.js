@@ -6,8 +6,8 @@ import { Order } from '../../models/Order.js';
 import { PointEntry } from '../../models/PointEntry.js';
 import { Portfolio } from '../../models/Portfolio.js';
 import { Trade } from '../../models/Trade.js';
-import { bookEntryOf } from '../engine/bookEntry.js';
-import { storeTasks } from '../engine/tasks.js';
+import { bookEntryOf } from './bookEntry.js';
+import { storeTasks } from './tasks.js';
 import { recordConsequences } from './consequences.js';
 
 /** Orders that changed alike, as a crowd of copies does, share one update. */
