@@ -9,7 +9,7 @@ import { tourRoutes } from './support/routeTour.js';
 import { nameOf } from './support/world.js';
 
 // A change stream reads the oplog from its end, and the list of migrations is read once a start.
-const READ_WHOLE = /\.(signals|migration\w*|changelog|system\.profile)$/;
+const READ_WHOLE = /\.(bulletins|migration\w*|changelog|system\.profile)$/;
 
 let api, master, tournament;
 const database = () => mongoose.connection.db;
