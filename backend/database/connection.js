@@ -1,10 +1,15 @@
+import { randomUUID } from 'node:crypto';
 import mongoose from 'mongoose';
 import { SetupError } from '../config/SetupError.js';
 
 const { MongoError, MongoNetworkError, MongoNotConnectedError, MongoServerSelectionError } =
   mongoose.mongo;
 
+export const APP_NAME = 'tamtrade';
+export const PROCESS_NAME = `${APP_NAME} ${randomUUID()}`;
+
 const OPTIONS = {
+  appName: PROCESS_NAME,
   writeConcern: { w: 'majority', journal: true },
   // A request should fail fast while the database is away, not queue until it returns.
   serverSelectionTimeoutMS: 3000,

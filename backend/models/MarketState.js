@@ -8,7 +8,7 @@ const marketStateSchema = new mongoose.Schema(
     version: Number,
     seq: Number,
     at: Date,
-    // The scripted market's clock.
+    // The market's clock, which never goes back from here.
     now: Date,
     dayEndsAt: Date,
     // False until the first start has made all that a new installation needs.
@@ -18,6 +18,8 @@ const marketStateSchema = new mongoose.Schema(
     candles: Object,
     // The high-water marks of trailing stops, by symbol.
     marks: Object,
+    // The names of the jobs and tasks that keep failing.
+    setAside: [String],
     // The seed and the model's state. Never published.
     hidden: Object,
   },

@@ -9,6 +9,8 @@ const taskSchema = new mongoose.Schema(
     queue: String,
     tickSeq: Number,
     payload: Object,
+    // It kept failing. Its queue has moved on, and the next engine to start tries it again.
+    setAside: Boolean,
   },
   { versionKey: false, minimize: false },
 );

@@ -1,9 +1,11 @@
 import { calendarFor } from '../../rules/calendar.js';
 import { MarketState, MARKET_ID } from '../models/MarketState.js';
+import { createMarketClock } from './marketClock.js';
 
 /** The newest published tick and the market's clock, as every process holds them in memory. */
 export async function createMarketView({ config, bus, log }) {
   const calendar = calendarFor(config.marketHours);
+  const clock = config.marketMode === 'live' ? createMarketClock(log) : null;
   let quoteBySymbol = new Map();
   let prices = {};
 
@@ -11,7 +13,7 @@ export async function createMarketView({ config, bus, log }) {
     calendar,
     state: null,
     seq: 0,
-    now: () => (config.marketMode === 'scripted' ? market.state.now : new Date()),
+    now: () => clock?.now() ?? market.state.now,
     quote: (symbol) => quoteBySymbol.get(symbol),
     quotes: () => market.state.quotes,
     prices: () => prices,
@@ -26,6 +28,7 @@ export async function createMarketView({ config, bus, log }) {
     quoteBySymbol = new Map(state.quotes.map((quote) => [quote.symbol, quote]));
     prices = Object.fromEntries(state.quotes.map(({ symbol, last }) => [symbol, last]));
     Object.assign(market, { state, seq: state.seq });
+    clock?.follow(+state.now);
   }
 
   async function reload() {

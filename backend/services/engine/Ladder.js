@@ -6,40 +6,32 @@ const lowestFirst = (a, b) => a - b;
 export class Ladder {
   #levels = new Heap(lowestFirst);
   #itemsAt = new Map();
-  /** No item is filed under a lower level than this. */
-  lowest = Infinity;
 
   get isEmpty() {
     return this.#itemsAt.size === 0;
   }
 
   add(level, item) {
-    const items = this.#itemsAt.get(level);
-    if (items) {
-      items.push(item);
-    } else {
-      this.#itemsAt.set(level, [item]);
+    if (!this.#itemsAt.has(level)) {
+      this.#itemsAt.set(level, new Set());
       this.#levels.push(level);
-      this.lowest = Math.min(this.lowest, level);
     }
+    this.#itemsAt.get(level).add(item);
   }
 
-  /** Removes the first item at `level` that matches. An emptied level leaves the heap lazily. */
-  remove(level, matches) {
+  /** An emptied level leaves the heap lazily. */
+  remove(level, item) {
     const items = this.#itemsAt.get(level);
-    const index = items ? items.findIndex(matches) : -1;
-    if (index < 0) return;
-    items.splice(index, 1);
-    if (items.length === 0) this.#itemsAt.delete(level);
+    if (items?.delete(item) && items.size === 0) this.#itemsAt.delete(level);
   }
 
-  /** Moves the items of every level up to and including `reach` into `reached`. */
-  takeUpTo(reach, reached) {
-    while (this.lowest <= reach) {
+  /** Takes out every level up to and including `reach`, and calls `take` with each item. */
+  takeUpTo(reach, take) {
+    while (this.#levels.peek() <= reach) {
       const level = this.#levels.pop();
-      for (const item of this.#itemsAt.get(level) ?? []) reached.push(item);
+      const items = this.#itemsAt.get(level) ?? [];
       this.#itemsAt.delete(level);
-      this.lowest = this.#levels.peek() ?? Infinity;
+      for (const item of items) take(item);
     }
   }
 

@@ -14,25 +14,29 @@ export class TrailingStops {
     this.#groups = marks.map((mark) => ({ ...mark, stops: new Ladder() }));
   }
 
-  add({ ref, trail, markFrom }, last) {
+  add(entry, last) {
+    const { trail, markFrom } = entry;
     if (!markGroupOf(this.#groups, markFrom)) {
       const youngest = this.#groups.at(-1);
       if (youngest?.high === last) youngest.until = markFrom;
       else this.#groups.push({ until: markFrom, high: last, stops: new Ladder() });
     }
-    markGroupOf(this.#groups, markFrom).stops.add(trail, ref);
+    markGroupOf(this.#groups, markFrom).stops.add(trail, entry);
   }
 
-  remove({ ref, trail, markFrom }) {
-    markGroupOf(this.#groups, markFrom)?.stops.remove(trail, (other) => other === ref);
+  remove(entry) {
+    markGroupOf(this.#groups, entry.markFrom).stops.remove(entry.trail, entry);
   }
 
-  trigger(last, due) {
-    if (this.isEmpty) return;
+  trigger(last, take) {
     this.#raiseMarksTo(last);
     for (const { high, stops } of this.#groups) {
-      stops.takeUpTo(Math.floor(((high - last) * BASIS_POINTS) / high), due);
+      stops.takeUpTo(Math.floor(((high - last) * BASIS_POINTS) / high), take);
     }
+  }
+
+  /** Until this, a mark outlives its stops: one that was triggered may come back edited. */
+  dropUnusedMarks() {
     this.#groups = this.#groups.filter(({ stops }) => !stops.isEmpty);
   }
 
@@ -42,10 +46,6 @@ export class TrailingStops {
     const passed = this.#groups.splice(firstPassed);
     const stops = passed.map((group) => group.stops).reduce(Ladder.merge);
     this.#groups.push({ until: passed.at(-1).until, high: last, stops });
-  }
-
-  get isEmpty() {
-    return this.#groups.length === 0;
   }
 
   get marks() {

@@ -1,28 +1,17 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import cron from 'node-cron';
-import { readLease, releaseLease, renewLease, takeLease } from './lease.js';
+import { LEASE_MS, readLease, releaseLease, renewLease, takeLease } from './lease.js';
 import { answerSteps } from './scriptedSteps.js';
 import { createTerm } from './term.js';
 
-const EVERY_SECOND = '* * * * * *';
+const TICK_MS = 1000;
 const RENEW_EVERY_MS = 1000;
 const RETRY_AFTER_MS = 250;
 
 const pause = (ms, signal) => sleep(ms, true, { signal }).catch(() => false);
 
-function tickEverySecond(term, fail) {
-  let ticking = null;
-  const tick = () => {
-    ticking ??= term
-      .tickLive()
-      .catch(fail)
-      .then(() => (ticking = null));
-  };
-  const schedule = cron.schedule(EVERY_SECOND, tick, { suppressMissedWarning: true });
-  return async () => {
-    await schedule.destroy();
-    await ticking;
-  };
+/** Seconds that were missed, in a slow tick or a weekend's sleep, are simply gone. */
+async function tickEverySecond(term, over) {
+  while (await pause(TICK_MS - (Date.now() % TICK_MS), over)) await term.tickLive();
 }
 
 /** Runs the market for as long as this process holds the lease and nothing fails. */
@@ -30,7 +19,7 @@ async function lead(ctx, { number, jobs, stopping, onLeading }) {
   const failed = new AbortController();
   const fail = (error) => failed.abort(error);
   const over = AbortSignal.any([stopping, failed.signal]);
-  const term = createTerm(ctx, { term: number, jobs });
+  const term = createTerm(ctx, { term: number, jobs, fail });
 
   const renewing = (async () => {
     while (await pause(RENEW_EVERY_MS, over)) {
@@ -38,22 +27,18 @@ async function lead(ctx, { number, jobs, stopping, onLeading }) {
     }
   })().catch(fail);
 
-  let stopDriving;
   try {
     await term.begin();
-    if (ctx.config.marketMode === 'scripted') {
-      stopDriving = answerSteps(ctx, term, fail);
-    } else {
-      await term.tickLive();
-      stopDriving = tickEverySecond(term, fail);
-    }
+    const live = ctx.config.marketMode === 'live';
+    if (live) await term.tickLive();
+    const driving = live ? tickEverySecond(term, over) : answerSteps(ctx, term, { over, fail });
     ctx.log.info({ term: number }, 'This process runs the market');
     onLeading();
+    await driving;
   } catch (error) {
     fail(error);
   }
   await renewing;
-  await stopDriving?.();
   await term.end();
   await releaseLease(number);
   failed.signal.throwIfAborted();
@@ -67,15 +52,17 @@ export async function startEngine(ctx, jobs) {
   const stop = new AbortController();
   let onLeading;
   const someoneLeads = new Promise((resolve) => (onLeading = resolve));
-  let firstSeen;
+  let seen;
 
   async function contend() {
-    const number = await takeLease(ctx.lanes.sessionIds());
+    const unrenewed = performance.now() - seen?.since > LEASE_MS ? seen.expiresAt : null;
+    const number = await takeLease(ctx.lanes.sessionIds(), unrenewed);
     if (number) return lead(ctx, { number, jobs, stopping: stop.signal, onLeading });
-    // A lease that is being renewed has a living holder; one left by a crash has not.
     const { expiresAt } = await readLease();
-    firstSeen ??= expiresAt;
-    if (expiresAt > firstSeen) onLeading();
+    if (+expiresAt === +seen?.expiresAt) return;
+    // A lease that is being renewed has a living holder; one left by a crash has not.
+    if (seen) onLeading();
+    seen = { expiresAt, since: performance.now() };
   }
 
   const running = (async () => {

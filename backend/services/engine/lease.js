@@ -1,9 +1,9 @@
-import mongoose from 'mongoose';
+import { endSessions } from '../../database/locks.js';
 import { Fence } from '../../models/Fence.js';
 import { Lease } from '../../models/Lease.js';
 import { LANE_NAMES } from '../ledger/lanes.js';
 
-const LEASE_MS = 4000;
+export const LEASE_MS = 4000;
 const ENGINE = { _id: 'engine' };
 
 // By the database's clock, so that the engines' own clocks need not agree.
@@ -11,20 +11,21 @@ const extended = { expiresAt: { $add: ['$$NOW', LEASE_MS] } };
 
 export const readLease = () => Lease.collection.findOne(ENGINE);
 
-/** Returns the new term, or null while another engine holds the lease. */
-export async function takeLease(sessionIds) {
+/**
+ * Returns the new term, or null while another engine holds the lease. `unrenewed` is an expiry
+ * that has stood still for a lease's length: after the clock is set back, it may be hours away.
+ */
+export async function takeLease(sessionIds, unrenewed = null) {
   const never = { term: 0, expiresAt: new Date(0), sessions: [] };
   await Lease.collection.updateOne(ENGINE, { $setOnInsert: never }, { upsert: true });
   const before = await Lease.collection.findOneAndUpdate(
-    { ...ENGINE, $expr: { $lte: ['$expiresAt', '$$NOW'] } },
+    { ...ENGINE, $or: [{ $expr: { $lte: ['$expiresAt', '$$NOW'] } }, { expiresAt: unrenewed }] },
     [{ $set: { ...extended, term: { $add: ['$term', 1] }, sessions: { $literal: sessionIds } } }],
   );
   if (!before) return null;
 
-  // A killed or frozen engine's open transactions would keep their locks for a minute.
   const ours = sessionIds.map(({ id }) => id.toString('base64'));
-  const theirs = before.sessions.filter(({ id }) => !ours.includes(id.toString('base64')));
-  if (theirs.length > 0) await mongoose.connection.db.admin().command({ killSessions: theirs });
+  await endSessions(before.sessions.filter(({ id }) => !ours.includes(id.toString('base64'))));
 
   const term = before.term + 1;
   await Fence.collection.bulkWrite(

@@ -1,8 +1,8 @@
+import { SCRIPTED_START } from '../../../rules/scriptedClock.js';
 import { MarketState, MARKET_ID } from '../../models/MarketState.js';
 import { createPriceSource } from '../market/priceSource.js';
 
-/** Monday 10:00 in Bangkok. */
-export const SCRIPTED_START = new Date('2027-01-11T03:00:00Z');
+export { SCRIPTED_START };
 
 /** The engine's copy of the market. A state is always stored before anyone hears of it. */
 export async function openMarketStore({ config, market, lanes, log }, term) {
@@ -17,7 +17,7 @@ export async function openMarketStore({ config, market, lanes, log }, term) {
     async save(changes, alongside) {
       const next = { ...store.state, ...changes, version: (store.state?.version ?? 0) + 1 };
       const { hidden: _secret, ...published } = next;
-      await lanes.run('tick', term, async (session, publish) => {
+      await lanes.run('tick', { term }, async (session, publish) => {
         const options = { session, upsert: true };
         await MarketState.collection.replaceOne({ _id: MARKET_ID }, next, options);
         publish('marketMoved', published);

@@ -1,47 +1,37 @@
 // A step of the scripted market travels over the bus, since the engine may be another process.
 // The answer follows every fact that the step caused, so the asker's memory is current by then.
 
-import { DAY } from '../../../rules/calendar.js';
+import { once } from 'node:events';
 import { Refusal } from '../../../rules/refusal.js';
+import { stepTarget } from '../../../rules/scriptedClock.js';
 import { newId } from '../../models/ids.js';
 
-const DEFAULT_STEP_MS = 1000;
-const LONGEST_STEP_DAYS = 800;
 const ANSWER_WITHIN_MS = 120_000;
+const NO_ANSWER = { code: 'engineSilent', status: 503 };
 
-export function targetOf(at, now) {
-  if (at == null) return new Date(+now + DEFAULT_STEP_MS);
-  if (at < now) throw new Refusal('clockMovesBack', { field: 'at' });
-  if (at - now > LONGEST_STEP_DAYS * DAY) {
-    throw new Refusal('stepTooFar', { field: 'at', params: { days: LONGEST_STEP_DAYS } });
-  }
-  return at;
-}
-
-/** The engine's side: takes steps one at a time. Returns a function that stops it. */
-export function answerSteps({ bus, market }, term, fail) {
+/** The engine's side: takes steps one at a time, until its term is `over`. */
+export async function answerSteps({ bus, market }, term, { over, fail }) {
   let queue = Promise.resolve();
 
-  async function take({ id, move }) {
+  async function take({ id, move: { at: asked, publish, quotes, news, dividends } }) {
     try {
-      const at = targetOf(move.at, market.now());
-      await term.step({ at, publish: move.publish ?? true, quotes: move.quotes ?? [] });
+      const at = stepTarget(asked, market.now());
+      const script = { quotes: quotes ?? [], news: news ?? [], dividends: dividends ?? [] };
+      await term.step({ at, publish: publish ?? true, script });
       await bus.publish('stepTaken', { id, at });
     } catch (error) {
       const refused = error instanceof Refusal;
       if (!refused) fail(error);
-      const refusal = refused ? { ...error } : { code: 'engineSilent', status: 503 };
-      await bus.publish('stepTaken', { id, refusal });
+      await bus.publish('stepTaken', { id, refusal: refused ? { ...error } : NO_ANSWER });
     }
   }
 
   const stopListening = bus.on('stepAsked', (step) => {
     queue = queue.then(() => take(step)).catch(fail);
   });
-  return () => {
-    stopListening();
-    return queue;
-  };
+  if (!over.aborted) await once(over, 'abort');
+  stopListening();
+  await queue;
 }
 
 /** The API's side. */
@@ -51,8 +41,7 @@ export async function requestStep({ bus }, move) {
   let timer;
   const answered = new Promise((resolve) => {
     stopListening = bus.on('stepTaken', (answer) => answer.id === id && resolve(answer));
-    const refusal = { code: 'engineSilent', status: 503 };
-    timer = setTimeout(resolve, ANSWER_WITHIN_MS, { refusal });
+    timer = setTimeout(resolve, ANSWER_WITHIN_MS, { refusal: NO_ANSWER });
   });
   try {
     await bus.publish('stepAsked', { id, move });

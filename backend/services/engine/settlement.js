@@ -1,54 +1,105 @@
+// Each lane has two queues of settlement: people's own orders, and behind them copies. A portfolio's
+// orders never overtake each other. One that is locked or at fault gets a queue to itself.
+
+import { isUnfilled } from '../../../rules/orders/conditions.js';
 import { Order, UNFILLED_ORDERS } from '../../models/Order.js';
-import { batchesByLane, changeInBatches } from '../ledger/batches.js';
+import { batchesByLane, changeAllItCan } from '../ledger/batches.js';
 import { laneOf } from '../ledger/lanes.js';
-import { ownerOfRef, readRef } from '../ledger/bookEntry.js';
 
-export const SETTLEMENT_QUEUES = 'settle:';
+export const SETTLEMENT = {
+  all: 'settle:',
+  own: 'settle:own:',
+  copies: 'settle:copies:',
+  alone: 'settle:alone:',
+};
 
-/** The tasks that settle a tick's triggered orders. They carry its prices, so a crash keeps them. */
-export function settlementTasks(refs, { at, quotes }) {
-  if (refs.length === 0) return [];
-  const prices = Object.fromEntries(
-    quotes.map(({ symbol, last, volume }) => [symbol, { last, volume }]),
-  );
-  return batchesByLane(refs, ownerOfRef)
+const ownerOf = ({ owner }) => owner;
+
+const tasksFor = (kind, queues, items, payloadOf) =>
+  batchesByLane(items, ownerOf)
     .flat()
-    .map((batch) => ({
-      kind: 'settle',
-      queue: SETTLEMENT_QUEUES + laneOf(ownerOfRef(batch[0])),
-      payload: { refs: batch, at, prices },
-    }));
+    .map((batch) => ({ kind, queue: queues + laneOf(batch[0].owner), payload: payloadOf(batch) }));
+
+/** A task's payload for these entries. It carries the tick's prices, so that a crash keeps them. */
+export function triggeredBy({ at, quotes, marks = {} }, entries) {
+  const symbols = new Set(entries.map(({ symbol }) => symbol));
+  const prices = quotes
+    .filter(({ symbol }) => symbols.has(symbol))
+    .map(({ symbol, last, volume }) => [symbol, { last, volume, marks: marks[symbol] ?? [] }]);
+  const due = entries.map(({ owner, id, revision }) => ({ owner, id, revision }));
+  return { due, at, prices: Object.fromEntries(prices) };
 }
 
-export function settle(ctx, { tickSeq, payload: { refs, at, prices } }) {
-  const due = refs.map(readRef);
-  const owners = due.map(({ owner }) => owner);
+/**
+ * The tasks that settle what a tick has triggered. `inCrowd` holds the owners whose copies are
+ * still being settled, and gains this tick's.
+ */
+export function settlementTasks(entries, tick, inCrowd = new Set()) {
+  const inPerson = new Set(entries.filter(({ source }) => source !== 'copy').map(ownerOf));
+  for (const { owner } of entries) if (!inPerson.has(owner)) inCrowd.add(owner);
+  const payloadOf = (batch) => triggeredBy(tick, batch);
+  const [own, copies] = [false, true].map((crowded) =>
+    entries.filter(({ owner }) => inCrowd.has(owner) === crowded),
+  );
+  return [
+    ...tasksFor('settle', SETTLEMENT.own, own, payloadOf),
+    ...tasksFor('settle', SETTLEMENT.copies, copies, payloadOf),
+  ];
+}
 
-  return ctx.ledger.change(owners, async (desk) => {
-    Object.assign(desk, { now: at, tickSeq, quoteOf: (symbol) => prices[symbol] });
-    // Not only the due orders: a fill may cancel others, as an exit does.
-    await desk.storage.loadUnfilled([...new Set(owners)]);
+export async function expiryTasks(at) {
+  const overdue = { ...UNFILLED_ORDERS, expiresAt: { $lte: at } };
+  const projection = { _id: 0, id: '$_id', owner: '$portfolioId' };
+  const orders = await Order.collection.find(overdue, { projection }).toArray();
+  return tasksFor('expire', SETTLEMENT.own, orders, (due) => ({ due, at }));
+}
+
+/** The handler of a task that does `work(desk, orders, payload)` to the orders that it names. */
+const onDueOrders =
+  (work) =>
+  async (ctx, { kind, queue, tickSeq, payload }) => {
+    const urgent = !queue.startsWith(SETTLEMENT.copies);
+    const change = (owners, run, turn) => ctx.ledger.change(owners, run, { ...turn, urgent });
+
+    async function workOn(desk, due) {
+      Object.assign(desk, { now: payload.at, tickSeq });
+      const orders = await desk.storage.loadOrders({ _id: { $in: due.map(({ id }) => id) } });
+      await work(desk, orders, { ...payload, due });
+    }
+
+    if (queue.startsWith(SETTLEMENT.alone)) {
+      return change(payload.due[0].owner, (desk) => workOn(desk, payload.due));
+    }
+    const left = await changeAllItCan({ change }, payload.due, ownerOf, workOn);
+    return ctx.engine.owe(
+      left.map((due) => ({
+        kind,
+        tickSeq,
+        queue: SETTLEMENT.alone + due[0].owner,
+        payload: { ...payload, due },
+      })),
+    );
+  };
+
+export const settlementHandlers = {
+  settle: onDueOrders(async (desk, orders, { due, prices }) => {
+    desk.quoteOf = (symbol) => prices[symbol];
+    // Not only the due orders: a sale may cancel others, as an exit does.
+    const sales = orders.filter(({ side }) => side === 'sell');
+    if (sales.length > 0) {
+      const owners = sales.map(({ portfolioId }) => portfolioId);
+      await desk.storage.loadUnfilled(owners, [...new Set(sales.map(({ symbol }) => symbol))]);
+    }
     desk.fillAll(
       due
         .filter(({ id, revision }) => desk.order(id)?.revision === revision)
         .map(({ id }) => desk.order(id)),
     );
-  });
-}
+  }),
 
-export async function expireOrders(ctx, at) {
-  const overdue = { ...UNFILLED_ORDERS, expiresAt: { $lte: at } };
-  const orders = await Order.collection.find(overdue, { projection: { portfolioId: 1 } }).toArray();
-
-  await changeInBatches(
-    ctx.ledger,
-    orders,
-    (order) => order.portfolioId,
-    async (desk, batch) => {
-      desk.now = at;
-      // Read again, since the owner may have cancelled or extended one in the meantime.
-      const stillOverdue = await desk.storage.loadUnfilled(batch.map((order) => order.portfolioId));
-      for (const order of stillOverdue) if (order.expiresAt <= at) desk.expire(order);
-    },
-  );
-}
+  // The owner may have cancelled or extended one in the meantime.
+  expire: onDueOrders((desk, orders, { at }) => {
+    const overdue = (order) => isUnfilled(order) && order.expiresAt && order.expiresAt <= at;
+    for (const order of orders) if (overdue(order)) desk.expire(order);
+  }),
+};

@@ -1,10 +1,11 @@
 import { Task } from '../../models/Task.js';
+import { SET_ASIDE } from './failures.js';
 
 /**
  * Works off stored tasks: each queue in order, and all queues in parallel. A queue whose handler
- * fails or answers 'wait' is held at that task until `resume` is called, after the next tick.
+ * throws or answers 'wait' is held at that task until `resume` is called, after the next tick.
  */
-export function createTaskRunner({ handle, onError }) {
+export function createTaskRunner(handle) {
   const running = new Map();
   const held = new Map();
   let resumes = 0;
@@ -13,11 +14,16 @@ export function createTaskRunner({ handle, onError }) {
   async function workOff(queue, run) {
     while (!stopped) {
       run.wokenAgain = false;
-      const task = await Task.collection.findOne({ queue }, { sort: { tickSeq: 1, _id: 1 } });
+      const task = await Task.collection.findOne(
+        { queue, setAside: { $ne: true } },
+        { sort: { tickSeq: 1, _id: 1 } },
+      );
+      if (!task) return;
       const resumesBefore = resumes;
-      if (!task) {
-        if (!run.wokenAgain) return;
-      } else if ((await handle(task)) !== 'wait') {
+      const outcome = await handle(task);
+      if (outcome === SET_ASIDE) {
+        await Task.collection.updateOne({ _id: task._id }, { $set: { setAside: true } });
+      } else if (outcome !== 'wait') {
         await Task.collection.deleteOne({ _id: task._id });
       } else if (resumes === resumesBefore) {
         held.set(queue, null);
@@ -35,10 +41,7 @@ export function createTaskRunner({ handle, onError }) {
     const run = {};
     running.set(queue, run);
     run.done = workOff(queue, run)
-      .catch((error) => {
-        held.set(queue, error);
-        onError(error);
-      })
+      .catch((error) => held.set(queue, error))
       .then(() => {
         running.delete(queue);
         if (run.wokenAgain) wake(queue);
@@ -66,7 +69,14 @@ export function createTaskRunner({ handle, onError }) {
   return {
     wake,
     resume,
-    wakeAll: async () => (await Task.collection.distinct('queue')).forEach(wake),
+    isIdle: (prefix) => [running, held].every((map) => matching(map, prefix).length === 0),
+
+    /** Finds every stored task, and gives those that were set aside another try. */
+    async wakeAll() {
+      const queues = await Task.collection.distinct('queue');
+      await Task.collection.updateMany({ queue: { $in: queues } }, { $unset: { setAside: '' } });
+      queues.forEach(wake);
+    },
 
     /** Waits until the queues that begin with `prefix` can go no further. Throws if one failed. */
     async drain(prefix = '') {

@@ -1,102 +1,109 @@
+// Who goes first: the tick and people's own orders, then alerts and the settlement of copies, then
+// the placing of more copies. Each queue has one task in a lane at a time, so Masters take turns.
+
 import { payCopyCredit } from '../ledger/copyCredit.js';
-import { Deposed } from '../ledger/lanes.js';
+import { storeTasks } from '../ledger/tasks.js';
+import { createFailures } from './failures.js';
+import { createJobRunner } from './jobRunner.js';
 import { openMarketStore } from './marketStore.js';
-import { settle, SETTLEMENT_QUEUES } from './settlement.js';
+import { SETTLEMENT, settlementHandlers } from './settlement.js';
 import { createTaskRunner } from './taskRunner.js';
 import { createTicker } from './ticker.js';
 
+const COPY_QUEUES = 'copies:';
+
 /**
  * One engine's time in charge. All that it holds in memory comes from the database, so the answer
- * to any failure is to end the term and begin another.
+ * to an outage is to end the term and begin another. `fail` ends it.
  */
-export function createTerm(processCtx, { term, jobs }) {
+export function createTerm(processCtx, { term, jobs, fail }) {
+  const { lanes, ledger, market, bus, log } = processCtx;
   const handlers = Object.assign(
-    { settle, copyCredit: payCopyCredit },
+    { ...settlementHandlers, copyCredit: payCopyCredit },
     ...jobs.map((job) => job.tasks),
   );
-  const report = (what) => (err) => {
-    if (!(err instanceof Deposed))
-      ctx.log.error({ err }, `${what} failed, and will be tried again`);
-  };
-  const tasks = createTaskRunner({
-    handle: (task) => handlers[task.kind](ctx, task),
-    onError: report('A task'),
+  const failures = createFailures(log);
+  const tasks = createTaskRunner(async (task) => {
+    if (task.queue.startsWith(COPY_QUEUES)) await lanesSettled();
+    else if (!task.queue.startsWith(SETTLEMENT.own)) await engine.giveWay();
+    return failures.attempt(`Task ${task.kind}`, () => handlers[task.kind](ctx, task));
   });
-  // The process's context with every write fenced by this term.
-  const ctx = {
-    ...processCtx,
-    ledger: { ...processCtx.ledger, ...processCtx.ledger.fencedBy(term) },
-    engine: {
-      transaction: (work) => ctx.lanes.run('jobs', term, work),
 
-      /** Waits until every order that a tick has triggered so far is settled. */
-      settled() {
-        tasks.resume(SETTLEMENT_QUEUES);
-        return tasks.drain(SETTLEMENT_QUEUES);
-      },
+  function finish(queues) {
+    tasks.resume(queues);
+    return tasks.drain(queues);
+  }
+  // All but the portfolios that are waiting for a lock.
+  const lanesSettled = () => finish(SETTLEMENT.copies).then(engine.giveWay);
+
+  const engine = {
+    transaction: (work) => lanes.run('jobs', { term }, work),
+
+    /** Stores [{ kind, queue, payload }] for the engine to work off. */
+    async owe(owed) {
+      if (owed.length === 0) return;
+      await engine.transaction((session, publish) =>
+        storeTasks(owed, { tickSeq: market.seq, session, publish }),
+      );
     },
+
+    /** Waits until every order that a tick has triggered so far is settled. */
+    settled: () => finish(SETTLEMENT.all),
+
+    /** Waits while people's own orders are being settled. For long work, between its batches. */
+    giveWay: () => finish(SETTLEMENT.own),
   };
-  const busyJobs = new Map();
+
+  // The process's context, with every write fenced by this term.
+  const change = (owners, work, turn) => ledger.change(owners, work, { ...turn, term });
+  const ctx = { ...processCtx, engine, ledger: { ...ledger, change } };
+  const hooks = createJobRunner(ctx, jobs, failures);
   const listeners = [];
   let advance;
   let ended = false;
 
-  function runAfterTick(job) {
-    if (!job.afterTick || busyJobs.has(job) || ended) return null;
-    const run = (async () => job.afterTick(ctx, ctx.market.state))();
-    busyJobs.set(
-      job,
-      run.catch(report(job.name)).then(() => busyJobs.delete(job)),
-    );
-    return run;
-  }
-
-  /** What follows from a move of the clock. The live market does not wait for it. */
-  async function followUp(ticked) {
-    await ctx.engine.settled();
+  async function followLiveTick() {
+    await lanesSettled();
     tasks.resume();
-    if (ticked) await Promise.all(jobs.map(runAfterTick));
+    if (!ended) await hooks.afterTick();
   }
 
   return {
     async begin() {
       const store = await openMarketStore(ctx, term);
       listeners.push(
-        ctx.bus.on('tasksOwed', ({ queues }) => queues.forEach(tasks.wake)),
-        ctx.bus.on('factsMissed', () => tasks.wakeAll().catch(report('Finding tasks'))),
+        bus.on('tasksOwed', ({ queues }) => queues.forEach(tasks.wake)),
+        bus.on('factsMissed', () => tasks.wakeAll().catch(fail)),
       );
       await tasks.wakeAll();
-      await ctx.engine.settled();
-      for (const job of jobs) await job.start?.(ctx);
-      advance = await createTicker(ctx, { store, jobs });
+      await engine.settled();
+      await hooks.start();
+      advance = await createTicker(ctx, { store, hooks, tasks, failures });
       if (!store.state.ready) await store.save({ ready: true });
     },
 
     async tickLive() {
-      // A clock that was set back, or is behind the last engine's, must not turn the market back.
-      const at = new Date(Math.max(Date.now(), +ctx.market.state.at + 1));
-      const publish = ctx.market.calendar.isOpen(at);
+      const at = new Date(Math.max(market.now(), +market.state.now + 1));
+      const publish = market.calendar.isOpen(at);
       await advance({ at, publish });
       tasks.resume();
-      // A task or job that fails has reported itself.
-      Promise.allSettled([followUp(publish)]);
+      if (publish) followLiveTick().catch(fail);
     },
 
     /** Returns once all that follows from the step is stored. */
     async step(move) {
       await advance(move);
-      await ctx.engine.settled();
-      tasks.resume();
-      await tasks.drain();
-      await followUp(move.publish);
-      await tasks.drain();
+      await engine.settled();
+      await finish('');
+      if (move.publish) await hooks.afterTick();
+      await finish('');
     },
 
     async end() {
       ended = true;
       for (const stopListening of listeners) stopListening();
       await tasks.stop();
-      await Promise.all([...jobs.map((job) => job.stop?.()), ...busyJobs.values()]);
+      await hooks.stop();
     },
   };
 }

@@ -1,11 +1,19 @@
 // A lane runs one transaction at a time. Each portfolio belongs to one lane, so that transactions
 // in this process never fight over a portfolio while the lanes still work in parallel.
 
+import { setTimeout as sleep } from 'node:timers/promises';
+import { Heap } from 'heap-js';
 import mongoose from 'mongoose';
+import { endAbandonedTransactions, isWriteConflict } from '../../database/locks.js';
+import { isDatabaseAway } from '../../database/connection.js';
 import { Fence } from '../../models/Fence.js';
 
 export const PORTFOLIO_LANES = [0, 1, 2, 3];
 export const LANE_NAMES = [...PORTFOLIO_LANES.map(String), 'tick', 'jobs'];
+
+// Urgent work overtakes whatever has waited for less than this, so nothing starves.
+const HEAD_START_MS = 2000;
+const LONGEST_PAUSE_MS = 256;
 
 /** By the id's last two digits, which are random. */
 export const laneOf = (id) => Math.abs(parseInt(id.slice(-2), 16) || 0) % PORTFOLIO_LANES.length;
@@ -20,6 +28,12 @@ export function byLane(items, idOf = (id) => id) {
 /** Another engine has taken the lease. */
 export class Deposed extends Error {}
 
+/** Another transaction holds a document that this one writes. */
+export class Locked extends Error {}
+
+/** True of a failure that says nothing about the work that met it. */
+export const isOutage = (error) => error instanceof Deposed || isDatabaseAway(error);
+
 // Writing the fence, not reading it, makes a takeover and this transaction exclude each other.
 async function passFence(name, term, session) {
   const { matchedCount } = await Fence.collection.updateOne(
@@ -30,32 +44,55 @@ async function passFence(name, term, session) {
   if (matchedCount === 0) throw new Deposed(`Term ${term} is over`);
 }
 
-export function createLanes({ bus }) {
-  const client = mongoose.connection.getClient();
-  const lanes = new Map(
-    LANE_NAMES.map((name) => [name, { session: client.startSession(), tail: Promise.resolve() }]),
-  );
+function createLane(name, bus) {
+  const session = mongoose.connection.getClient().startSession();
+  const waiting = new Heap((a, b) => a.place - b.place);
+  let tail = Promise.resolve();
+
+  const transact = (term, work) =>
+    bus.transactionOn(session, async (_session, publish) => {
+      try {
+        if (term) await passFence(name, term, session);
+        return await work(session, publish);
+      } catch (cause) {
+        // The driver would retry on the spot, and keep the whole lane waiting for the lock.
+        throw isWriteConflict(cause) ? new Locked(cause.message, { cause }) : cause;
+      }
+    });
 
   return {
-    /** Queues `work(session, publish)`. With a `term`, it commits only while that term lasts. */
-    run(name, term, work) {
-      const lane = lanes.get(String(name));
-      const result = lane.tail.then(() =>
-        bus.transactionOn(lane.session, async (session, publish) => {
-          if (term) await passFence(String(name), term, session);
-          return work(session, publish);
-        }),
-      );
-      // The caller gets the failure; the lane only needs to know that the turn is over.
-      lane.tail = Promise.allSettled([result]);
-      return result;
+    session,
+    takeTurn: ({ term, urgent }, work) =>
+      new Promise((resolve, reject) => {
+        const place = performance.now() - (urgent ? HEAD_START_MS : 0);
+        waiting.push({ place, run: () => transact(term, work).then(resolve, reject) });
+        tail = tail.then(() => waiting.pop().run());
+      }),
+    close: () => tail.then(() => session.endSession()),
+  };
+}
+
+export function createLanes({ bus }) {
+  const lanes = new Map(LANE_NAMES.map((name) => [name, createLane(name, bus)]));
+
+  return {
+    /**
+     * Queues `work(session, publish)`. With a `term`, it commits only while that term lasts. It
+     * waits for a lock outside the lane, or else, if `impatient`, throws Locked.
+     */
+    async run(name, { impatient, ...turn }, work) {
+      for (let pause = 2; ; pause = Math.min(2 * pause, LONGEST_PAUSE_MS)) {
+        try {
+          return await lanes.get(String(name)).takeTurn(turn, work);
+        } catch (error) {
+          if (impatient || !(error instanceof Locked)) throw error;
+        }
+        if (pause === LONGEST_PAUSE_MS) await endAbandonedTransactions();
+        await sleep(pause);
+      }
     },
 
     sessionIds: () => [...lanes.values()].map(({ session }) => session.id),
-
-    close: () =>
-      Promise.all(
-        [...lanes.values()].map(({ tail, session }) => tail.then(() => session.endSession())),
-      ),
+    close: () => Promise.all([...lanes.values()].map((lane) => lane.close())),
   };
 }

@@ -16,13 +16,15 @@ const market = useMarket();
 test('an order triggered before a crash keeps that tick’s price, and fills once', async () => {
   const ann = await market.trader();
   const order = await ann.place('buy', 100, limit(39));
-  const { ref } = bookEntryOf(await Order.findById(order.id).lean());
+  const entry = bookEntryOf(await Order.findById(order.id).lean());
   const tick = {
     at: market.api.ctx.market.now(),
     quotes: [{ symbol: 'PTT', last: 38_50, volume: 0 }],
   };
   // What a crash leaves behind: the tick's task, here twice over, and no settlement.
-  await Task.insertMany([1, 2].map((tickSeq) => ({ ...settlementTasks([ref], tick)[0], tickSeq })));
+  await Task.insertMany(
+    [1, 2].map((tickSeq) => ({ ...settlementTasks([entry], tick)[0], tickSeq })),
+  );
 
   await market.api.restart();
   await market.quote(37);
@@ -30,13 +32,12 @@ test('an order triggered before a crash keeps that tick’s price, and fills onc
   assert.equal((await ann.get('/trades')).body.items.length, 1);
 });
 
-test('an ctx whose term is over cannot commit', async () => {
+test('an engine whose term is over cannot commit', async () => {
   const ann = await market.trader();
   const { term } = await Lease.findById('engine');
   await market.api.restart();
-  const stale = market.api.ctx.ledger.fencedBy(term);
   await assert.rejects(
-    stale.change(ann.id, (desk) => desk.awardPoints(ann.id, 'streak', 5)),
+    market.api.ctx.ledger.change(ann.id, (desk) => desk.awardPoints(ann.id, 'streak', 5), { term }),
     Deposed,
   );
   assertHas((await ann.get('/points')).body, { balance: 0 });
