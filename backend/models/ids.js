@@ -16,5 +16,10 @@ export function newId() {
   return v7({ msecs, seq, random });
 }
 
+/** So that new ids still sort last in a process that starts after the wall clock was set back. */
+export function keepIdsAfter(time) {
+  if (time > msecs) [msecs, seq] = [time, 0];
+}
+
 /** A schema's `_id`: a UUIDv7, so that new documents land at the end of the index. */
 export const idField = { type: String, default: newId };
