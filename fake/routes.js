@@ -1,15 +1,15 @@
 import backendRoutes from '../backend/routes/index.js';
 import community from '../simulator/parts/community.js';
+import lessons from '../simulator/parts/lessons.js';
 import roomParts from '../simulator/parts/index.js';
 
-export const PARTS = [...roomParts, community];
+export const PARTS = [...roomParts, community, lessons];
 
 export const keyOf = ({ method, path }) => `${method} ${path}`;
 
 // The backend answers these from memory, so its own handlers serve here too.
 const WITHOUT_DATABASE = [
   'get /health',
-  'get /masters',
   'get /quotes',
   'get /quotes/:symbol',
   'get /quotes/:symbol/candles',
