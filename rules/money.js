@@ -19,5 +19,8 @@ export const bahtText = (satang) =>
     .toFixed(2)
     .replace(/\B(?=(\d{3})+\.)/g, ',');
 
+/** "+฿1,234.50" or "−฿1,234.50": a profit or a loss. */
+export const profitText = (satang) => `${satang < 0 ? '−' : '+'}฿${bahtText(Math.abs(satang))}`;
+
 /** "1,200": a count of shares. */
 export const countText = (count) => String(count).replace(/\B(?=(\d{3})+$)/g, ',');

@@ -1,5 +1,13 @@
 import mongoose from 'mongoose';
-import { ORDER_STATUSES, ORDER_TYPES, SIDES, UNFILLED } from '../../rules/orders/conditions.js';
+import {
+  ORDER_STATUSES,
+  ORDER_TYPES,
+  SIDES,
+  SOURCES,
+  UNFILLED,
+} from '../../rules/orders/conditions.js';
+import { KINDS } from '../../rules/orders/kinds.js';
+import { required, unsigned, whole } from './amounts.js';
 import { idField } from './ids.js';
 import { part } from './part.js';
 
@@ -15,26 +23,41 @@ const orderSchema = new mongoose.Schema(
     symbol: String,
     side: { type: String, enum: SIDES },
     type: { type: String, enum: ORDER_TYPES },
-    qty: Number,
-    requestedQty: Number,
-    limitPrice: Number,
+    kind: { type: String, enum: Object.keys(KINDS) },
+    qty: required(unsigned),
+    // What an exit would sell now, when that is less.
+    coveredQty: unsigned,
+    requestedQty: unsigned,
+    limitPrice: unsigned,
     condPriceOp: { type: String, enum: ['gte', 'lte'] },
-    condPrice: Number,
+    condPrice: unsigned,
     condVolumeMin: Number,
     condJoin: { type: String, enum: ['and', 'or'] },
-    takeProfit: Number,
-    stopLoss: Number,
+    takeProfit: unsigned,
+    stopLoss: unsigned,
     trailPct: Number,
     markFrom: Number,
+    placedPrice: unsigned,
     validUntil: String,
-    heldCash: Number,
+    untilSold: Boolean,
+    note: String,
+    // A simulated Master's reason for the order, and for the exit that it arms.
+    why: String,
+    exitWhy: String,
+    heldCash: unsigned,
     status: { type: String, enum: ORDER_STATUSES },
     reason: String,
-    trigger: part({ price: Number, volume: Number }),
+    trigger: part({ price: Number, volume: Number, at: Date }),
     edits: { type: [part({ at: Date, fields: [String] })], default: undefined },
-    fillPrice: Number,
-    fee: Number,
-    source: { type: String, enum: ['manual', 'copy', 'strategy'] },
+    fillPrice: unsigned,
+    fee: unsigned,
+    realizedPnl: whole,
+    exit: { type: String, enum: ['stopLoss', 'takeProfit', 'trailing'] },
+    // Whose shares it buys or sells. See rules/desk/lots.js.
+    origin: String,
+    reach: { type: String, enum: ['own', 'all'] },
+    source: { type: String, enum: SOURCES },
+    sourceName: String,
     sourceRef: String,
     parentId: String,
     copy: part({
@@ -57,9 +80,11 @@ const orderSchema = new mongoose.Schema(
 export const UNFILLED_ORDERS = { status: { $in: UNFILLED } };
 
 export const BY_STATUS = { portfolioId: 1, status: 1, seq: -1 };
+export const BY_SYMBOL = { portfolioId: 1, symbol: 1, status: 1, seq: -1 };
 export const BY_KEY = { portfolioId: 1, key: 1 };
 
 orderSchema.index(BY_STATUS);
+orderSchema.index(BY_SYMBOL);
 orderSchema.index(BY_KEY, { unique: true, partialFilterExpression: { key: { $exists: true } } });
 orderSchema.index({ expiresAt: 1 }, { partialFilterExpression: UNFILLED_ORDERS });
 

@@ -1,45 +1,76 @@
 import mongoose from 'mongoose';
+import { SOURCES } from '../../rules/orders/conditions.js';
+import { required, unsigned, whole } from './amounts.js';
 import { part } from './part.js';
+
+// `cost` is the total paid, buy fees included.
+const holding = { qty: required(unsigned), cost: required(unsigned) };
+const source = { type: String, enum: SOURCES };
 
 const position = part({
   symbol: String,
-  qty: Number,
-  heldQty: Number,
-  // The total paid, buy fees included.
-  cost: Number,
+  ...holding,
+  heldQty: unsigned,
+  // Since the position was opened.
+  realizedPnl: whole,
   openedAt: Date,
-  copied: [part({ followId: String, qty: Number, cost: Number })],
+  // The tick up to which its dividends are paid.
+  paidThrough: Number,
+  lots: [part({ origin: String, ...holding })],
 });
 
-const copyBook = part({
-  followId: String,
+// See rules/desk/origins.js.
+const origin = part({
+  id: String,
+  source,
   masterId: String,
-  fills: Number,
-  fees: Number,
-  realizedPnl: Number,
+  name: String,
+  fees: unsigned,
+  realizedPnl: whole,
+  dividends: unsigned,
+  copies: Number,
   gapBps: Number,
+  priceGap: Number,
+  heldCash: unsigned,
+  // What is set aside for it, and how much was put in less what was taken out.
+  cash: whole,
+  funded: whole,
+  closing: Boolean,
+  terms: Object,
+  carry: Object,
 });
 
 // Everything that a fill changes for its owner is in this one document. Only the ledger writes it.
 const portfolioSchema = new mongoose.Schema(
   {
     _id: String,
-    cash: Number,
-    heldCash: Number,
-    startCash: Number,
+    changeId: String,
+    cash: required(unsigned),
+    heldCash: required(unsigned),
+    startCash: required(unsigned),
     resetAt: Date,
     epoch: Number,
     seq: Number,
     unfilled: Number,
     positions: [position],
-    copyBooks: [copyBook],
+    origins: [origin],
+    // `ref` is the Master or the strategy.
+    pastOrigins: [part({ source, ref: String, name: String, profit: whole })],
     stats: part({
       fills: Number,
+      copyFills: Number,
+      lastFillAt: Date,
+      fees: unsigned,
+      dividends: unsigned,
       closingTrades: Number,
       wins: Number,
-      grossProfit: Number,
-      grossLoss: Number,
+      grossProfit: unsigned,
+      grossLoss: unsigned,
       heldMs: Number,
+      positionsClosed: Number,
+      positionsWon: Number,
+      earned: Object,
+      stopped: Object,
     }),
     points: Number,
     pointsDay: part({ day: Number, total: Number, fromTrades: Number }),
@@ -49,6 +80,8 @@ const portfolioSchema = new mongoose.Schema(
     optedInAt: Date,
     // When the closing trades that a Master needs were last reached.
     qualifiedAt: Date,
+    // The epoch in which the owner was told of qualifying.
+    announcedEpoch: Number,
     followed: Boolean,
     // How many follows the owner has.
     following: Number,

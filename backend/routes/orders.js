@@ -33,6 +33,7 @@ export default [
     access: 'trader',
     summary: 'Place an order. A repeated Idempotency-Key header returns the first one',
     body: orderBody,
+    repeatable: true,
     handle: answeringOrder((ctx, { user, body, headers }) =>
       ctx.placeOrder(user.id, { ...body, key: idempotencyKeyOf(headers) }),
     ),

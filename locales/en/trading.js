@@ -1,7 +1,11 @@
 const order = '$t(trading.{{side}}) {{qty}} {{symbol}}';
 
 export default {
-  trading: { buy: 'Buy', sell: 'Sell' },
+  trading: {
+    buy: 'Buy',
+    sell: 'Sell',
+    exit: { stopLoss: 'Stop-loss', takeProfit: 'Take-profit', trailing: 'Trailing stop' },
+  },
   errors: {
     boardLot: 'Quantity must be a multiple of 100',
     qtyTooLarge: 'One order can be for {{max}} shares at most',
@@ -20,6 +24,14 @@ export default {
     validUntilOutOfRange: 'Choose a trading day within the next {{days}} days',
     insufficientCash: 'Not enough cash: you have {{cash}} THB available',
     insufficientShares: 'Not enough shares: you have {{shares}} available to sell',
+    trailWithExitPrices: 'Choose a trailing stop or a take-profit and stop-loss, not both',
+    untilSoldWithDate: 'Choose a last day or “until sold”, not both',
+    noteTooLong: 'A note can be {{max}} characters at most',
+    alreadyTriggered: 'This condition has already been met. You can still change the limit price',
+    insufficientShares_heldAtLimit:
+      'You can sell {{shares}} shares now. Your open order to sell {{held}} at {{price}} holds shares: cancel or edit it first',
+    insufficientShares_heldAtMarket:
+      'You can sell {{shares}} shares now. Your open order to sell {{held}} at market holds shares until it fills',
     cannotCoverFee: 'This sale is worth less than its fee, and your cash cannot cover the rest',
     tooManyOrders: 'You can have {{max}} unfilled orders at most. Cancel one first',
     pricesStale: 'Prices are delayed, so new orders are paused. You can still cancel',
@@ -44,6 +56,9 @@ export default {
     cannotCoverFee: 'Not enough cash to cover the fee',
     timeRanOut: 'Not filled by 16:30 on its last day',
     exitSold: 'Your exit order needed these shares',
+    salePromised: 'A follow’s sale needed these shares',
+    overCap: 'One lot at the fill price costs more than your cap for a trade',
+    budgetUsed: 'The follow’s budget is used up',
     positionClosed: 'The position it protected is closed',
     reset: 'The portfolio was reset',
     suspended: 'The account was suspended',
@@ -53,6 +68,13 @@ export default {
   },
   notices: {
     orderTriggered: `${order}: the condition was met, and it filled at {{price}}`,
+    orderFilled: `${order} filled at {{price}}`,
+    orderFilled_sale: 'Sold {{qty}} {{symbol}} at {{price}}: {{profit}}',
+    orderTriggered_sale: 'The condition was met. Sold {{qty}} {{symbol}} at {{price}}: {{profit}}',
+    orderOpened: `${order}: the condition was met, and it now waits for its limit of {{price}}`,
+    exitSold: '$t(trading.exit.{{exit}}) sold {{qty}} {{symbol}}: {{profit}}',
+    dividendPaid:
+      '{{symbol}} paid you a dividend of ฿{{amount}}: ฿{{perShare}} on each of {{qty}} shares',
     orderRejected: `${order} was rejected: $t(reasons.{{reason}})`,
     orderExpired: `${order} expired unfilled`,
     orderCancelled: `${order} was cancelled: $t(reasons.{{reason}})`,

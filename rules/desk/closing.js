@@ -1,7 +1,7 @@
 import { isUnfilled } from '../orders/conditions.js';
 import { Refusal } from '../refusal.js';
 import { releaseHold } from './holds.js';
-import { amendOrder, notifyOfOrder } from './journal.js';
+import { amendOrder, notifyOfOrder, refile } from './journal.js';
 
 export function requireUnfilled(order) {
   if (!isUnfilled(order)) throw new Refusal('orderFinished', { status: 409 });
@@ -9,7 +9,7 @@ export function requireUnfilled(order) {
 
 /** The one way out of `waiting` and `open`: gives back what the order held. */
 export function finish(desk, order, fields) {
-  const portfolio = desk.touch(order.portfolioId);
+  const portfolio = desk.portfolio(order.portfolioId);
   releaseHold(portfolio, order);
   portfolio.unfilled -= 1;
   amendOrder(desk, order, { heldCash: 0, finishedAt: desk.now, ...fields });
@@ -17,20 +17,18 @@ export function finish(desk, order, fields) {
 }
 
 /** The reason's text is `reasons.<reason>`. */
-export function cancel(desk, order, reason = 'byOwner') {
+export function withdraw(desk, order, reason) {
   requireUnfilled(order);
   desk.journal.withdrawn.push({ ...order });
   return finish(desk, order, { status: 'cancelled', reason });
 }
 
-export function cancelAll(desk, portfolioId, reason) {
-  for (const order of desk.unfilledOf(portfolioId)) cancel(desk, order, reason);
-  if (desk.portfolio(portfolioId).unfilled !== 0) {
-    throw new Error(`The desk was not given every unfilled order of ${portfolioId}`);
-  }
-}
-
+/** Ends an overdue order. A market order is unfilled only for want of a quote, so it waits on. */
 export function expire(desk, order) {
+  if (order.kind === 'market') {
+    refile(desk, order, { expiresAt: desk.calendar.dayEnd(desk.now) });
+    return;
+  }
   finish(desk, order, { status: 'expired', reason: 'timeRanOut', finishedAt: order.expiresAt });
   notifyOfOrder(desk, order, 'orderExpired');
 }

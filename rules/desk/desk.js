@@ -2,35 +2,50 @@
 // I/O and no clock, and writes what it changed into `journal` for its caller to store.
 
 import { isUnfilled } from '../orders/conditions.js';
-import { cancel, cancelAll, expire } from './closing.js';
-import { releaseCopies } from './copiedLots.js';
-import { notify, openJournal } from './journal.js';
+import { cancel, cancelAll } from './cancelling.js';
+import { expire } from './closing.js';
+import { payDividends } from './dividends.js';
+import { promiseSale, promiseSales } from './exits.js';
+import { amendOrder, notify, openJournal } from './journal.js';
+import { sharesFor } from './lots.js';
+import { freeCash, openOrigin, setAside } from './origins.js';
 import { edit, place } from './placing.js';
 import { awardCopyPoints, awardPoints, DEFAULT_POINT_RULES } from './points.js';
+import { releaseOrigin } from './releasing.js';
 import { reset } from './reset.js';
-import { fill, fillAll } from './settling.js';
+import { fill, fillAll, settle } from './settling.js';
 
 const ACTIONS = Object.entries({
   place,
   edit,
+  amend: amendOrder,
   cancel,
   cancelAll,
   expire,
   fill,
   fillAll,
+  settle,
+  promiseSale,
+  promiseSales,
+  sharesFor,
+  openOrigin,
+  setAside,
+  freeCash,
+  releaseOrigin,
+  payDividends,
   reset,
-  releaseCopies,
   awardPoints,
   awardCopyPoints,
   notify,
 });
 
 /**
- * Portfolios and orders are changed in place. `orders` must hold the unfilled orders that an
- * action may affect: those in the same symbol for a fill, and all of them for a reset.
+ * Portfolios and orders are changed in place, beginning with any of the `payouts` that they are
+ * owed. `orders` must hold the unfilled orders that an action may affect: those in the same symbol
+ * for a sale or a fill, and all of them for a reset or the end of an origin.
  * A replay may move `desk.now` and `desk.tickSeq` on between actions.
  */
-export function createDesk({ portfolios, orders = [], ...setting }) {
+export function createDesk({ portfolios, orders = [], payouts, ...setting }) {
   const portfolioById = new Map(portfolios.map((portfolio) => [portfolio._id, portfolio]));
   const orderById = new Map();
   const ordersByOwner = new Map();
@@ -41,6 +56,7 @@ export function createDesk({ portfolios, orders = [], ...setting }) {
     stale: false,
     pointRules: DEFAULT_POINT_RULES,
     ...setting,
+    portfolios,
     journal: openJournal(),
 
     portfolio: (id) => portfolioById.get(id),
@@ -63,12 +79,16 @@ export function createDesk({ portfolios, orders = [], ...setting }) {
       });
     },
 
-    /** Oldest first. */
-    unfilledOf: (id) =>
-      (ordersByOwner.get(id) ?? []).filter(isUnfilled).sort((a, b) => a.seq - b.seq),
+    /** Oldest first. Finished orders are dropped here, so that a long replay never walks them. */
+    unfilledOf(id) {
+      const unfilled = (ordersByOwner.get(id) ?? []).filter(isUnfilled);
+      ordersByOwner.set(id, unfilled);
+      return [...unfilled.sort((a, b) => a.seq - b.seq)];
+    },
   };
 
   for (const [name, action] of ACTIONS) desk[name] = (...args) => action(desk, ...args);
   desk.track(orders);
+  desk.payDividends(payouts);
   return desk;
 }

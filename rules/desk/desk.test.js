@@ -3,9 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { calendarFor, DAY, fromBangkok } from '../calendar.js';
 import { MAX_UNFILLED_ORDERS } from '../orders/validation.js';
-import { copyBookOf } from './copiedLots.js';
 import { createDesk } from './desk.js';
-import { openPortfolio, positionOf } from './portfolio.js';
+import { openPortfolio, originOf, positionOf } from './portfolio.js';
 
 function setUp(startCash) {
   const now = fromBangkok('2027-01-11 10:00');
@@ -59,10 +58,10 @@ test('an own sell takes own shares first, then copied ones, oldest follow first'
   trade('buy', 200, 40_00, copied('a'));
   trade('buy', 100);
   trade('sell', 400, 50_00);
-  const lots = positionOf(portfolio, 'PTT').copied.map(({ followId, qty }) => [followId, qty]);
+  const lots = positionOf(portfolio, 'PTT').lots.map(({ origin, qty }) => [origin, qty]);
   assert.deepEqual(lots, [['b', 200]]);
   // 200 × 50 less half of the 50 baht fee, against 200 × 40 plus its own fee.
-  assert.equal(copyBookOf(portfolio, 'a').realizedPnl, 9975_00 - 8050_00);
+  assert.equal(originOf(portfolio, 'a').realizedPnl, 9975_00 - 8050_00);
 });
 
 test('fills earn 20 points a day at most, which a reset does not restart', () => {

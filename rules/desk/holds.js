@@ -1,6 +1,6 @@
 import { orderTotals } from '../fees.js';
 import { referencePrice } from '../orders/conditions.js';
-import { positionOf } from './portfolio.js';
+import { originOf, positionOf } from './portfolio.js';
 
 // Open orders hold what they need. Waiting ones hold nothing, so a stop-loss never blocks a sale.
 
@@ -14,9 +14,11 @@ export const sharesHeldBy = (order) =>
   order.status === 'open' && order.side === 'sell' ? order.qty : 0;
 
 function changeHold(portfolio, order, sign) {
-  portfolio.heldCash += sign * order.heldCash;
   const shares = sharesHeldBy(order);
   if (shares) positionOf(portfolio, order.symbol).heldQty += sign * shares;
+  if (!order.heldCash) return;
+  portfolio.heldCash += sign * order.heldCash;
+  originOf(portfolio, order.origin).heldCash += sign * order.heldCash;
 }
 
 export const takeHold = (portfolio, order) => changeHold(portfolio, order, 1);

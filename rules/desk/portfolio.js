@@ -6,8 +6,26 @@ export const freshEpoch = (startCash, at) => ({
   heldCash: 0,
   resetAt: at,
   positions: [],
-  copyBooks: [],
-  stats: { fills: 0, closingTrades: 0, wins: 0, grossProfit: 0, grossLoss: 0, heldMs: 0 },
+  origins: [],
+  pastOrigins: [],
+  // Running totals, so that no figure needs a walk through the trades.
+  stats: {
+    fills: 0,
+    copyFills: 0,
+    fees: 0,
+    dividends: 0,
+    closingTrades: 0,
+    wins: 0,
+    grossProfit: 0,
+    grossLoss: 0,
+    heldMs: 0,
+    positionsClosed: 0,
+    positionsWon: 0,
+    // { SYMBOL: realised profit and dividends }
+    earned: {},
+    // { SYMBOL: { qty, gross } } of what stops have sold.
+    stopped: {},
+  },
 });
 
 /** A portfolio has its owner's id. */
@@ -26,19 +44,35 @@ export const openPortfolio = (id, at, startCash = START_CASH) => ({
   ...freshEpoch(startCash, at),
 });
 
-/** Numbers the portfolio's orders, trades and point entries in the order they were made. */
+/** Numbers the portfolio's orders, trades, cash records and point entries as they are made. */
 export const nextSeq = (portfolio) => (portfolio.seq += 1);
 
 export const positionOf = (portfolio, symbol) =>
   portfolio.positions.find((position) => position.symbol === symbol);
 
-export const availableCash = (portfolio) => portfolio.cash - portfolio.heldCash;
+export const originOf = (portfolio, id) => portfolio.origins.find((origin) => origin.id === id);
+
+const unspent = ({ cash, heldCash }) => (cash == null ? 0 : Math.max(0, cash - heldCash));
+
+/** The cash that follows have set aside, less what their buys hold. */
+export const cashSetAside = (portfolio) =>
+  portfolio.origins.reduce((sum, origin) => sum + unspent(origin), 0);
+
+export const availableCash = (portfolio) =>
+  portfolio.cash - portfolio.heldCash - cashSetAside(portfolio);
+
+/** What an origin's next buy may spend: the cash set aside for it if there is any such. */
+export function spendableCash(portfolio, originId) {
+  const origin = originOf(portfolio, originId);
+  return origin?.cash == null ? availableCash(portfolio) : unspent(origin);
+}
 
 export function availableQty(portfolio, symbol) {
   const position = positionOf(portfolio, symbol);
   return position ? position.qty - position.heldQty : 0;
 }
 
+/** What a new order placed by hand may use. */
 export const meansOf = (portfolio, symbol) => ({
   cash: availableCash(portfolio),
   shares: availableQty(portfolio, symbol),

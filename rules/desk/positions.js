@@ -1,36 +1,75 @@
+// The pooled side of the books: cash, each position's total cost, and the running totals.
+
+import { orderTotals } from '../fees.js';
 import { REQUIRED_CLOSING_TRADES } from '../masters/eligibility.js';
 import { mulDivRound } from '../money.js';
 import { positionOf } from './portfolio.js';
 
-/** Takes `qty` from a position or a copied lot, and returns the cost that leaves with it. */
+const costOf = (holding, qty) => mulDivRound(holding.cost, qty, holding.qty);
+
+/** What selling `qty` of a holding `{qty, cost}` at `price` would realise, after both fees. */
+export const saleProfit = (holding, qty, price) =>
+  orderTotals('sell', qty, price).net - costOf(holding, qty);
+
+/** Takes `qty` from a position or a lot, and returns the cost that leaves with it. */
 export function removeShares(holding, qty) {
-  const cost = mulDivRound(holding.cost, qty, holding.qty);
+  const cost = costOf(holding, qty);
   holding.qty -= qty;
   holding.cost -= cost;
   return cost;
 }
 
-export function bookBuy(portfolio, { symbol, qty, at }, net) {
+export function countEarned({ earned }, symbol, amount) {
+  earned[symbol] = (earned[symbol] ?? 0) + amount;
+}
+
+function countFill({ stats }, { fee, source, at }) {
+  stats.fills += 1;
+  stats.fees += fee;
+  stats.lastFillAt = at;
+  if (source === 'copy') stats.copyFills += 1;
+}
+
+export function bookBuy(portfolio, trade) {
+  const { symbol, qty, price, fee, at, tickSeq } = trade;
   if (!positionOf(portfolio, symbol)) {
-    portfolio.positions.push({ symbol, qty: 0, heldQty: 0, cost: 0, openedAt: at, copied: [] });
+    const empty = { qty: 0, heldQty: 0, cost: 0, realizedPnl: 0, lots: [] };
+    portfolio.positions.push({ symbol, ...empty, openedAt: at, paidThrough: tickSeq });
   }
   const position = positionOf(portfolio, symbol);
   position.qty += qty;
-  position.cost += net;
+  position.cost += qty * price + fee;
   // The average time of purchase, weighted by shares, from which holding time is measured.
   const later = ((at - position.openedAt) * qty) / position.qty;
   position.openedAt = new Date(+position.openedAt + Math.round(later));
-  portfolio.cash -= net;
+  portfolio.cash -= qty * price + fee;
+  countFill(portfolio, trade);
+}
+
+function closePosition(portfolio, position) {
+  portfolio.positions.splice(portfolio.positions.indexOf(position), 1);
+  portfolio.stats.positionsClosed += 1;
+  if (position.realizedPnl > 0) portfolio.stats.positionsWon += 1;
+}
+
+function countStop({ stopped }, { symbol, qty, price }) {
+  const sold = stopped[symbol] ?? { qty: 0, gross: 0 };
+  stopped[symbol] = { qty: sold.qty + qty, gross: sold.gross + qty * price };
 }
 
 /** Returns the realised profit. */
-export function bookSell(portfolio, { symbol, qty, at }, net) {
+export function bookSell(portfolio, trade) {
+  const { symbol, qty, price, fee, at, exit } = trade;
   const position = positionOf(portfolio, symbol);
-  const profit = net - removeShares(position, qty);
-  if (position.qty === 0) portfolio.positions.splice(portfolio.positions.indexOf(position), 1);
-  portfolio.cash += net;
+  const profit = qty * price - fee - removeShares(position, qty);
+  position.realizedPnl += profit;
+  if (position.qty === 0) closePosition(portfolio, position);
+  portfolio.cash += qty * price - fee;
 
   const { stats } = portfolio;
+  countFill(portfolio, trade);
+  countEarned(stats, symbol, profit);
+  if (exit && exit !== 'takeProfit') countStop(stats, trade);
   stats.closingTrades += 1;
   if (stats.closingTrades === REQUIRED_CLOSING_TRADES) portfolio.qualifiedAt = at;
   stats.heldMs += at - position.openedAt;

@@ -1,109 +1,71 @@
-import { affordableQty, orderTotals } from '../fees.js';
-import { hasExitPrices, isExit, isUnfilled } from '../orders/conditions.js';
+// What a quote does to an order, in two steps: it triggers the order, and then the order fills.
+// The order's own terms decide, whatever the order book said. One portfolio's orders go oldest first.
+
+import { isExit, isMetBy, isUnfilled } from '../orders/conditions.js';
+import { KINDS, rulesOf } from '../orders/kinds.js';
 import { shortfallOf } from '../orders/validation.js';
-import { expire, finish } from './closing.js';
-import { addToLot, countCopy, takeFromLots } from './copiedLots.js';
-import { armExitOf, clearWayFor, endExitsAfter } from './exits.js';
-import { sharesHeldBy } from './holds.js';
-import { notifyOfOrder } from './journal.js';
-import { awardFillPoints } from './points.js';
-import { meansOf, nextSeq, positionOf } from './portfolio.js';
-import { bookBuy, bookSell } from './positions.js';
+import { isOverdue } from '../orders/validity.js';
+import { expire } from './closing.js';
+import { execute, reject } from './filling.js';
+import { notifyOfOrder, refile } from './journal.js';
+import { meansFor } from './means.js';
+import { restate } from './placing.js';
 
-/** What the order may use: its own hold and whatever no other order holds. */
-function meansFor(portfolio, order) {
-  const { cash, shares, owned } = meansOf(portfolio, order.symbol);
-  return {
-    cash: cash + order.heldCash,
-    shares: isExit(order) ? owned : shares + sharesHeldBy(order),
-  };
+const oldestFirst = (a, b) => a.seq - b.seq;
+
+/** Turns an order into the kind that its trigger makes of it, if it can take that kind's hold. */
+function convert(desk, order, kind, { last, volume }) {
+  const trigger = { price: last, volume, at: desk.now };
+  const means = meansFor(desk, desk.portfolio(order.portfolioId), order);
+  const reason = shortfallOf(order, KINDS[kind].price(order, last), means);
+  if (reason) return reject(desk, order, reason, trigger);
+  restate(desk, order, { kind, status: KINDS[kind].status, trigger }, last);
+  return notifyOfOrder(desk, order, 'orderOpened');
 }
 
-/** There are no partial fills, except that a copied buy and an exit shrink to what fits. */
-function qtyToFill(order, price, means) {
-  const isCopiedBuy = order.source === 'copy' && order.side === 'buy';
-  if (isCopiedBuy) return Math.min(order.qty, affordableQty(means.cash, price)) || order.qty;
-  if (isExit(order)) return Math.min(order.qty, means.shares) || order.qty;
-  return order.qty;
-}
-
-function reasonToReject(portfolio, order, { qty, price, means }) {
-  if (order.epoch !== portfolio.epoch) return 'reset';
-  if (price > (order.copy?.maxPrice ?? Infinity)) return 'priceMoved';
-  return shortfallOf({ side: order.side, qty }, price, means);
-}
-
-function bookTrade(desk, portfolio, order, net) {
-  const { symbol, side, qty, fee, source, copy } = order;
-  const trade = {
-    _id: desk.newId(),
-    orderId: order._id,
-    portfolioId: portfolio._id,
-    epoch: portfolio.epoch,
-    seq: nextSeq(portfolio),
-    tickSeq: desk.tickSeq,
-    symbol,
-    side,
-    qty,
-    price: order.fillPrice,
-    fee,
-    source,
-    positionBefore: positionOf(portfolio, symbol)?.qty ?? 0,
-    at: desk.now,
-  };
-  if (copy) trade.followId = copy.followId;
-
-  if (side === 'buy') {
-    bookBuy(portfolio, trade, net);
-    if (copy) addToLot(desk, portfolio, trade, net, copy);
-  } else {
-    takeFromLots(desk, portfolio, trade);
-    trade.realizedPnl = bookSell(portfolio, trade, net);
-  }
-  if (copy?.originId) countCopy(desk, portfolio, trade, copy);
-  portfolio.stats.fills += 1;
-  desk.journal.trades.push(trade);
-  return trade;
+/** Returns whether the order is to fill on this quote. */
+function trigger(desk, order, quote) {
+  if (!isMetBy(order, quote)) return false;
+  const { becomes } = rulesOf(order);
+  if (!becomes || isMetBy({ ...order, kind: becomes }, quote)) return true;
+  convert(desk, order, becomes, quote);
+  return false;
 }
 
 /**
- * Settles an order that `quote` has triggered, at that quote's last. Returns the trade, or null
- * when the order was already finished, has run out, or no longer fits and is rejected.
+ * Shows an order a quote `{last, volume, marks}`, where `marks` are the symbol's high-water marks.
+ * Returns the trade, or null when there is none.
  */
-export function fill(desk, order, { last: price, volume }) {
+export function fill(desk, order, quote) {
   if (!isUnfilled(order)) return null;
-  if (order.expiresAt <= desk.now) {
+  if (order.epoch !== desk.portfolio(order.portfolioId).epoch) {
+    reject(desk, order, 'reset');
+    return null;
+  }
+  if (isOverdue(order, desk.now)) {
     expire(desk, order);
-    return null;
+    if (!isUnfilled(order) || !desk.calendar.isOpen(desk.now)) return null;
   }
-  const portfolio = desk.portfolio(order.portfolioId);
-  const means = meansFor(portfolio, order);
-  const qty = qtyToFill(order, price, means);
-  const outcome = order.type === 'market' ? {} : { trigger: { price, volume } };
-
-  const reason = reasonToReject(portfolio, order, { qty, price, means });
-  if (reason) {
-    finish(desk, order, { status: 'rejected', reason, trigger: { price, volume } });
-    notifyOfOrder(desk, order, 'orderRejected');
-    return null;
-  }
-
-  if (isExit(order)) clearWayFor(desk, order, qty);
-  if (qty !== order.qty) Object.assign(outcome, { qty, requestedQty: order.qty });
-  const { fee, net } = orderTotals(order.side, qty, price);
-  finish(desk, order, { status: 'filled', fillPrice: price, fee, ...outcome });
-  const trade = bookTrade(desk, portfolio, order, net);
-
-  awardFillPoints(desk, portfolio);
-  if (order.type === 'conditional') notifyOfOrder(desk, order, 'orderTriggered');
-  if (order.side === 'buy' && hasExitPrices(order)) armExitOf(desk, order);
-  if (!positionOf(portfolio, order.symbol)) endExitsAfter(desk, order);
-  return trade;
+  return trigger(desk, order, quote) ? execute(desk, order, quote) : null;
 }
 
-/** Orders that one tick has triggered go oldest first. `quoteOf` gives that tick's quotes. */
+/** `quoteOf` gives one tick's quotes. */
 export function fillAll(desk, orders, quoteOf = desk.quoteOf) {
-  for (const order of [...orders].sort((a, b) => a.seq - b.seq)) {
-    fill(desk, order, quoteOf(order.symbol));
+  for (const order of [...orders].sort(oldestFirst)) fill(desk, order, quoteOf(order.symbol));
+}
+
+/**
+ * Settles `due`, the [{id, revision}] that a tick took out of the order book. An order edited since
+ * then waits for a newer quote, but an exit that the tick still sets off sells: no edit may cost its
+ * owner the protection. Whatever stays unfilled goes back into the book.
+ */
+export function settle(desk, due, quoteOf = desk.quoteOf) {
+  const taken = due
+    .map(({ id, revision }) => ({ order: desk.order(id), revision }))
+    .filter(({ order }) => order)
+    .sort((a, b) => oldestFirst(a.order, b.order));
+  for (const { order, revision } of taken) {
+    if (order.revision === revision || isExit(order)) fill(desk, order, quoteOf(order.symbol));
+    if (order.revision === revision && isUnfilled(order)) refile(desk, order);
   }
 }

@@ -12,8 +12,11 @@ export function validDates(calendar, now) {
 
 export const latestValidDate = (calendar, now) => validDates(calendar, now).pop();
 
-/** 16:30 on the chosen trading day, or on the present one when none is chosen. */
-export function expiryOf({ validUntil }, calendar, now) {
+export const isOverdue = ({ expiresAt }, now) => expiresAt != null && expiresAt <= now;
+
+/** 16:30 on the chosen trading day, or on the present one when none is chosen. Null for never. */
+export function expiryOf({ validUntil, untilSold }, calendar, now) {
+  if (untilSold) return null;
   if (validUntil == null) return calendar.dayEnd(now);
   if (!validDates(calendar, now).includes(validUntil)) {
     throw new Refusal('validUntilOutOfRange', {

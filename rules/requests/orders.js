@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { BOARD_LOT } from '../fees.js';
 import { ORDER_STATUSES, ORDER_TYPES, SIDES, UNFILLED } from '../orders/conditions.js';
-import { MAX_PRICE } from '../orders/validation.js';
+import { MAX_NOTE, MAX_PRICE } from '../orders/validation.js';
 import { Refusal } from '../refusal.js';
 import { baht, instant, page, symbol } from './fields.js';
 
@@ -9,23 +9,28 @@ const MAX_KEY_LENGTH = 200;
 const MAX_VOLUME = 1e12;
 
 const volume = z.number().int().min(0).max(MAX_VOLUME);
+// Line breaks, other control characters and those that reverse the direction of text.
+const NOT_PLAIN = /[\p{Cc}\u2028-\u202E\u2066-\u2069]+/gu;
+const note = z.string().overwrite((text) => text.replace(NOT_PLAIN, ' ').trim().normalize());
 const optional = (schema, description) => schema.nullish().meta({ description });
 
 // Only their shapes. Whether they make sense together is for checkOrder, which the ticket shares.
 const terms = {
   qty: z.number().meta({ multipleOf: BOARD_LOT, minimum: BOARD_LOT }),
-  limitPrice: optional(baht, 'For a limit order'),
+  limitPrice: optional(baht, 'For a limit order. Makes a conditional order a stop-limit'),
   condPriceOp: optional(z.enum(['gte', 'lte']), 'How last is compared with condPrice'),
   condPrice: optional(baht, 'The price condition'),
   condVolumeMin: optional(volume, 'The day volume to wait for'),
   condJoin: optional(z.enum(['and', 'or']), 'Required with two conditions'),
   trailPct: optional(
     z.number().multipleOf(0.01, 'trailTooFine'),
-    'Makes a conditional sell a trailing stop',
+    'Makes a conditional sell a trailing stop; on a buy, armed by its fill',
   ),
   takeProfit: optional(baht, 'On a conditional sell, an exit; on a buy, armed by its fill'),
   stopLoss: optional(baht, 'As takeProfit; whichever is reached first sells'),
   validUntil: optional(z.iso.date(), 'A trading day up to 30 days ahead; today by default'),
+  untilSold: optional(z.boolean(), 'For an exit that never expires'),
+  note: optional(note, `Why you trade, in ${MAX_NOTE} characters at most. Followers see it`),
 };
 
 export const orderBody = z.object({

@@ -1,7 +1,5 @@
-import { availableCash, navOf } from '../desk/portfolio.js';
 import { toBaht } from '../money.js';
-import { isTrailing, isUnfilled, markGroupOf, trailStopOf } from '../orders/conditions.js';
-import { toPercent } from '../statistics/returns.js';
+import { highWaterOf, isTrailing, isUnfilled, trailStopOf } from '../orders/conditions.js';
 
 export const bahtOrNull = (satang) => (satang == null ? null : toBaht(satang));
 
@@ -10,7 +8,9 @@ function timelineOf(order, reason) {
   const events = [{ event: order.parentId ? 'armed' : 'placed', at: order.createdAt }];
   for (const edit of order.edits ?? []) events.push({ event: 'edited', ...edit });
   if (trigger) {
-    events.push({ event: 'triggered', at, price: toBaht(trigger.price), volume: trigger.volume });
+    events.push({ event: 'triggered', at, ...trigger, price: toBaht(trigger.price) });
+    // A stop-limit may be edited after its trigger.
+    events.sort((a, b) => a.at - b.at);
   }
   if (!isUnfilled(order)) {
     events.push({
@@ -22,10 +22,15 @@ function timelineOf(order, reason) {
   return events;
 }
 
+/** A symbol's quote with its trailing stops' high-water marks. */
+export function markedQuote(market, symbol) {
+  const { last, volume } = market.quote(symbol);
+  return { last, volume, marks: market.state.marks?.[symbol] };
+}
+
 function trailOf(order, market) {
   if (!isTrailing(order) || !isUnfilled(order)) return { highWater: null, trailStop: null };
-  const group = markGroupOf(market.state.marks?.[order.symbol] ?? [], order.markFrom);
-  const high = group?.high ?? market.quote(order.symbol).last;
+  const high = highWaterOf(order, markedQuote(market, order.symbol));
   return { highWater: toBaht(high), trailStop: toBaht(trailStopOf(order, high)) };
 }
 
@@ -50,18 +55,28 @@ export function orderView(order, market, translate) {
     symbol: order.symbol,
     side: order.side,
     type: order.type,
+    kind: order.kind,
     qty: order.qty,
+    coveredQty: (isUnfilled(order) && order.coveredQty) || order.qty,
     requestedQty: order.requestedQty ?? order.qty,
     ...conditionsView(order),
     ...trailOf(order, market),
     validUntil: order.validUntil ?? null,
+    untilSold: Boolean(order.untilSold),
+    note: order.note ?? null,
+    why: order.why ?? null,
     status: order.status,
     reason,
     reasonCode: order.reason ?? null,
     heldCash: toBaht(order.heldCash),
     fillPrice: bahtOrNull(order.fillPrice),
     fee: toBaht(order.fee),
+    realizedPnl: bahtOrNull(order.realizedPnl),
+    exit: order.exit ?? null,
+    origin: order.origin ?? null,
     source: order.source,
+    sourceName: order.sourceName ?? null,
+    masterId: order.copy?.masterId ?? null,
     sourceRef: order.sourceRef ?? null,
     parentId: order.parentId ?? null,
     createdAt: order.createdAt,
@@ -81,43 +96,20 @@ export const tradeView = (trade) => ({
   price: toBaht(trade.price),
   fee: toBaht(trade.fee),
   realizedPnl: bahtOrNull(trade.realizedPnl),
+  exit: trade.exit ?? null,
   source: trade.source,
+  note: trade.note ?? null,
   at: trade.at,
+});
+
+export const dividendView = ({ _id, symbol, qty, perShare, amount, at }) => ({
+  id: _id,
+  symbol,
+  qty,
+  perShare: toBaht(perShare),
+  amount: toBaht(amount),
+  at,
 });
 
 /** Baht a share, to four decimals. */
 export const avgCostView = (cost, qty) => Math.round((cost * 100) / qty) / 10_000;
-
-const percentOf = (change, base) => (base ? toPercent(change / base) : 0);
-
-function positionView({ symbol, qty, heldQty, cost }, last) {
-  const unrealizedPnl = qty * last - cost;
-  return {
-    symbol,
-    qty,
-    availableQty: qty - heldQty,
-    avgCost: avgCostView(cost, qty),
-    last: toBaht(last),
-    value: toBaht(qty * last),
-    unrealizedPnl: toBaht(unrealizedPnl),
-    unrealizedPct: percentOf(unrealizedPnl, cost),
-  };
-}
-
-/** `previousNav` is the NAV at the last roll, from which the day's change is measured. */
-export function portfolioView(portfolio, prices, previousNav) {
-  const nav = navOf(portfolio, prices);
-  return {
-    id: portfolio._id,
-    ownerId: portfolio._id,
-    cash: toBaht(portfolio.cash),
-    availableCash: toBaht(availableCash(portfolio)),
-    startCash: toBaht(portfolio.startCash),
-    resetAt: portfolio.resetAt,
-    nav: toBaht(nav),
-    dayChange: toBaht(nav - previousNav),
-    dayChangePct: percentOf(nav - previousNav, previousNav),
-    fills: portfolio.stats.fills,
-    positions: portfolio.positions.map((held) => positionView(held, prices[held.symbol])),
-  };
-}

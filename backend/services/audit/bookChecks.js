@@ -32,7 +32,7 @@ function replay(portfolio, trades, compare) {
 function checkPositions(portfolio, holdings, unfilled, compare) {
   const stored = new Map(portfolio.positions.map((position) => [position.symbol, position]));
   for (const symbol of new Set([...stored.keys(), ...holdings.keys()])) {
-    const { qty = 0, cost = 0, heldQty = 0, copied = [] } = stored.get(symbol) ?? {};
+    const { qty = 0, cost = 0, heldQty = 0, lots = [] } = stored.get(symbol) ?? {};
     const sells = unfilled.filter((order) => order.symbol === symbol);
     compare(`${symbol} shares`, qty, holdings.get(symbol)?.qty ?? 0);
     compare(`${symbol} cost`, cost, holdings.get(symbol)?.cost ?? 0);
@@ -40,7 +40,7 @@ function checkPositions(portfolio, holdings, unfilled, compare) {
     const overcounted =
       Math.max(
         heldQty,
-        sumOf(copied, (lot) => lot.qty),
+        sumOf(lots, (lot) => lot.qty),
       ) > qty;
     compare(`${symbol} held or copied beyond the position`, overcounted, false);
   }

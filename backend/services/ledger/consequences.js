@@ -1,14 +1,10 @@
 // What a change owes to others, and the facts that it tells.
 
 function oweFillsToFollowers(desk) {
-  const fillsByMaster = new Map();
   for (const trade of desk.journal.trades) {
-    if (!desk.portfolio(trade.portfolioId).followed) continue;
-    if (!fillsByMaster.has(trade.portfolioId)) fillsByMaster.set(trade.portfolioId, []);
-    const { copy = null } = desk.order(trade.orderId);
-    fillsByMaster.get(trade.portfolioId).push({ ...trade, copy });
-  }
-  for (const [masterId, fills] of fillsByMaster) {
+    const { _id: masterId, followed } = desk.portfolio(trade.portfolioId);
+    if (!followed) continue;
+    const fills = [{ ...trade, copy: desk.order(trade.orderId).copy ?? null }];
     desk.storage.owe('masterFills', `master:${masterId}`, { masterId, fills });
   }
 }

@@ -41,6 +41,7 @@ export function openStoredDesk({ market }, { portfolios, session, publish, point
     portfolios,
     now: market.now(),
     tickSeq: market.seq,
+    payouts: market.state.payouts,
     stale: market.isStale(),
     quoteOf: market.quote,
     calendar: market.calendar,

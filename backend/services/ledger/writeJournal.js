@@ -1,5 +1,6 @@
 import { isUnfilled } from '../../../rules/orders/conditions.js';
 import { BookChange } from '../../models/BookChange.js';
+import { CashRecord } from '../../models/CashRecord.js';
 import { newId } from '../../models/ids.js';
 import { Notice } from '../../models/Notice.js';
 import { Order } from '../../models/Order.js';
@@ -26,16 +27,27 @@ function orderUpdates(changedOrders) {
 }
 
 function bookChanges({ newOrders, changedOrders, withdrawn }) {
-  const added = [...newOrders, ...changedOrders.keys()].filter(isUnfilled).map(bookEntryOf);
+  const refiled = [...changedOrders.keys()].filter((order) => changedOrders.get(order).revision);
+  const added = [...newOrders, ...refiled].filter(isUnfilled).map(bookEntryOf);
   const removed = withdrawn.map(bookEntryOf);
   return added.length + removed.length > 0 ? [{ _id: newId(), added, removed }] : [];
+}
+
+const insert = (model, documents, session) =>
+  documents.length && model.collection.insertMany(documents, { session, ordered: false });
+
+/** Stores a journal's new orders, trades, cash records and point entries. */
+export async function insertRecords(journal, session) {
+  await insert(Order, [...journal.newOrders], session);
+  await insert(Trade, journal.trades, session);
+  await insert(CashRecord, journal.cashRecords, session);
+  await insert(PointEntry, journal.pointEntries, session);
 }
 
 /** Stores all that a desk has changed, in its transaction. */
 export async function writeJournal(desk) {
   const { journal, storage, tickSeq } = desk;
   const options = { session: storage.session, ordered: false };
-  const insert = (model, docs) => docs.length && model.collection.insertMany(docs, options);
   const update = (model, changes) => changes.length && model.collection.bulkWrite(changes, options);
 
   await update(
@@ -44,12 +56,10 @@ export async function writeJournal(desk) {
       replaceOne: { filter: { _id: portfolio._id }, replacement: portfolio },
     })),
   );
-  await insert(Order, [...journal.newOrders]);
   await update(Order, orderUpdates(journal.changedOrders));
-  await insert(Trade, journal.trades);
-  await insert(PointEntry, journal.pointEntries);
-  await insert(Notice, journal.notices);
-  await insert(BookChange, bookChanges(journal));
+  await insertRecords(journal, storage.session);
+  await insert(Notice, journal.notices, storage.session);
+  await insert(BookChange, bookChanges(journal), storage.session);
 
   recordConsequences(desk);
   await storeTasks(storage.owed, { ...storage, tickSeq });

@@ -1,3 +1,4 @@
+import { withDividends } from '../../../rules/desk/dividends.js';
 import { navOf } from '../../../rules/desk/portfolio.js';
 import { closeDateBefore, lastDays, navSeries } from '../../../rules/masters/record.js';
 import { navPointView } from '../../../rules/views/masters.js';
@@ -27,7 +28,8 @@ export async function previousNav({ _id, epoch, startCash }) {
 /** This epoch's NAV over the last `days`, ending with the NAV now under the day being traded. */
 export async function readNavSeries({ market }, portfolio, days) {
   const now = market.now();
-  const today = { date: market.calendar.tradingDate(now), nav: navOf(portfolio, market.prices()) };
+  const nav = navOf(withDividends(portfolio, market.state.payouts), market.prices());
+  const today = { date: market.calendar.tradingDate(now), nav };
   const stored = await snapshotsAfter([portfolio._id], historyStart(now, days));
   const closes = stored.filter(({ epoch, date }) => epoch === portfolio.epoch && date < today.date);
   return [...lastDays(navSeries(portfolio, closes), now, days), today];

@@ -22,8 +22,10 @@ export const findOrder = async (portfolioId, _id) =>
 // In the owner's lane and one transaction, so it happens wholly before a fill or not at all.
 const changeOrder = (ctx, portfolioId, _id, change) =>
   ctx.ledger.change(portfolioId, async (desk) => {
-    const [order] = await desk.storage.loadOrders({ _id, portfolioId });
-    return change(desk, found(order));
+    // The others too, since they decide which shares this one may sell.
+    await desk.storage.loadUnfilled(portfolioId);
+    if (!desk.order(_id)) await desk.storage.loadOrders({ _id, portfolioId });
+    return change(desk, found(desk.order(_id)));
   });
 
 export const cancelOrder = (ctx, ownerId, id) =>
