@@ -7,6 +7,7 @@ import lifecycle from './lifecycle.js';
 import market from './market.js';
 import masters from './masters.js';
 import orders from './orders.js';
+import practice from './practice.js';
 import scriptedMarket from './scriptedMarket.js';
 import strategies from './strategies.js';
 import tournaments from './tournaments.js';
@@ -20,6 +21,7 @@ export default [
   ...market,
   ...masters,
   ...orders,
+  ...practice,
   ...scriptedMarket,
   ...strategies,
   ...admin,

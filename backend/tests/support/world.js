@@ -22,6 +22,7 @@ const bodiesIn = ({ ann, otherMaster }) => ({
   'PATCH /follows/:id': { allocationPct: 20 },
   'POST /alerts/read': { ids: [] },
   'POST /alerts/:id/copy': {},
+  'PUT /practice/lessons/:id': { passed: true },
   'PUT /strategies': {
     name: 'Crossing',
     kind: 'rule',
@@ -78,6 +79,7 @@ export async function buildWorld(api) {
   const ids = {
     alerts: alert.id,
     follows: follow.id,
+    lessons: 'stop-loss',
     masters: master.id,
     orders: order.id,
     quotes: 'PTT',
