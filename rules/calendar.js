@@ -54,6 +54,10 @@ function createCalendar(hours) {
 
   const dayEnd = (at) => new Date(midnightOf(tradingDay(at)) + DAY_END);
 
+  /** When the trading day that `at` belongs to opens. */
+  const dayStart = (at) =>
+    new Date(alwaysOpen ? dayEnd(at) - DAY : midnightOf(tradingDay(at)) + SESSIONS[0][0]);
+
   const isOpen = (at) =>
     alwaysOpen || sessionsOf(dayNumber(at)).some(([from, to]) => +at >= from && +at < to);
 
@@ -74,6 +78,7 @@ function createCalendar(hours) {
     isOpen,
     tradingDay,
     previousTradingDay,
+    dayStart,
     dayEnd,
     openTimeBetween,
     tradingDate: (at) => bangkokDate(dayEnd(at)),

@@ -1,4 +1,16 @@
-import { chartParams, chartQuery, quotesQuery, symbolParams } from '../../rules/requests/market.js';
+import { newsPageOf } from '../../rules/market/newsPages.js';
+import { quoteDetailOf } from '../../rules/market/quoteBoard.js';
+import { slicePage } from '../../rules/paging.js';
+import {
+  calendarQuery,
+  chartParams,
+  chartQuery,
+  newsQuery,
+  quotesQuery,
+  symbolParams,
+} from '../../rules/requests/market.js';
+import { calendarView } from '../../rules/views/news.js';
+import { readNews } from '../services/market/news.js';
 import { readWatchlist, unwatch, watch } from '../services/market/watchlist.js';
 
 export default [
@@ -14,9 +26,9 @@ export default [
     method: 'get',
     path: '/quotes/:symbol',
     access: 'account',
-    summary: 'One quote, with its depth, the day’s range, floor and ceiling',
+    summary: 'One quote, with its depth, the day’s range, floor and ceiling, and its company',
     params: symbolParams,
-    handle: (ctx, { params }) => ctx.quoteBoard.detail(params.symbol),
+    handle: (ctx, { params, locale }) => quoteDetailOf(ctx.market, params.symbol, locale),
   },
   {
     method: 'get',
@@ -33,6 +45,22 @@ export default [
     access: 'account',
     summary: 'A few prices along today’s path, by symbol',
     handle: (ctx) => ctx.charts.sparklines(),
+  },
+  {
+    method: 'get',
+    path: '/news',
+    access: 'account',
+    summary: 'The simulated news, newest first',
+    query: newsQuery,
+    handle: (ctx, { query, locale }) => newsPageOf(ctx.market, readNews, query, locale),
+  },
+  {
+    method: 'get',
+    path: '/calendar',
+    access: 'account',
+    summary: 'The coming results and XD days, soonest first',
+    query: calendarQuery,
+    handle: (ctx, { query }) => slicePage(calendarView(ctx.market, query), query),
   },
   {
     method: 'get',

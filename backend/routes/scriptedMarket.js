@@ -1,5 +1,5 @@
 import { Refusal } from '../../rules/refusal.js';
-import { stepBody } from '../../rules/requests/orders.js';
+import { stepBody } from '../../rules/requests/market.js';
 import { requestStep } from '../services/engine/scriptedSteps.js';
 
 export default [

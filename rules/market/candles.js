@@ -1,6 +1,6 @@
 import { MINUTE } from '../calendar.js';
 
-export const INTRADAY = { '5m': 5 * MINUTE, '30m': 30 * MINUTE };
+export const INTRADAY = { '1m': MINUTE, '5m': 5 * MINUTE, '30m': 30 * MINUTE };
 
 /** One symbol's part of a stored or open candle. */
 export function candleOf({ at, bars }, symbol) {
@@ -10,6 +10,7 @@ export function candleOf({ at, bars }, symbol) {
 
 /** Each chart's candles, and how many of them fill it under each kind of market hours. */
 export const CHART_RANGES = {
+  LIVE: { interval: '1m', count: { always: 120, set: 120 } },
   '1D': { interval: '5m', count: { always: 288, set: 60 } },
   '1W': { interval: '30m', count: { always: 336, set: 50 } },
   '1M': { interval: '1d', count: { always: 30, set: 21 } },

@@ -2,7 +2,7 @@ import { DAY } from '../../../rules/calendar.js';
 import { candleOf } from '../../../rules/market/candles.js';
 import { Candle } from '../../models/Candle.js';
 
-const KEPT_DAYS = { '5m': 30, '30m': 90, '1d': 1830 };
+const KEPT_DAYS = { '1m': 7, '5m': 30, '30m': 90, '1d': 1830 };
 
 // The id sorts by time within an interval, so the collection needs no other index.
 const idOf = (interval, at) => `${interval} ${new Date(at).toISOString()}`;
@@ -23,7 +23,7 @@ export async function saveCandles(candles, session) {
 
 /**
  * Closed candles as `{SYMBOL: [{at, open, high, low, close, volume}]}`, oldest first, from `from`
- * up to but not including `to`; `limit` keeps the newest. `at` is when a '5m' or '30m' candle
+ * up to but not including `to`; `limit` keeps the newest. `at` is when an intraday candle
  * began, and when a '1d' candle ended.
  */
 export async function readCandles({ symbols, interval, from, to, limit = 0 }) {

@@ -1,37 +1,19 @@
-import { filterQuotes } from '../../../rules/market/filters.js';
-import { indexView, marketView, quoteDetailView, quoteView } from '../../../rules/views/market.js';
+import { LRUCache } from 'lru-cache';
+import { quoteListOf } from '../../../rules/market/quoteBoard.js';
 
-const LATE_TICK_MS = 2000;
-
-/** The answers to `GET /quotes`, from memory. The whole list is serialised once a tick. */
+/** The answers to `GET /quotes`, from memory. Each list is serialised once a tick. */
 export function createQuoteBoard({ market }) {
-  let kept = {};
-
-  // Also made anew each second without a tick, since that is how prices go stale.
-  function current() {
-    const { state, calendar } = market;
-    const now = market.now();
-    const second = Math.floor(now / 1000);
-    if (kept.state !== state || (second !== kept.second && now - state.at > LATE_TICK_MS)) {
-      const list = {
-        items: state.quotes.map(quoteView),
-        index: indexView(state.index),
-        market: marketView({ calendar, at: state.at, now }),
-      };
-      kept = { state, second, list, json: Buffer.from(JSON.stringify(list)) };
-    }
-    return kept;
-  }
+  const lists = new LRUCache({
+    max: 50,
+    memoMethod: (key, stale, { context: filters }) =>
+      Buffer.from(JSON.stringify(quoteListOf(market, filters))),
+  });
 
   return {
     list(filters) {
-      const { list, json } = current();
-      const filtered = Object.values(filters).some((value) => value !== undefined);
-      return filtered ? { ...list, items: filterQuotes(list.items, filters) } : json;
+      // Also made anew each second without a tick, since that is how prices go stale.
+      const key = JSON.stringify([market.state.version, Math.floor(market.now() / 1000), filters]);
+      return lists.memo(key, { context: filters });
     },
-    detail: (symbol) => ({
-      ...quoteDetailView(market.quote(symbol)),
-      market: current().list.market,
-    }),
   };
 }

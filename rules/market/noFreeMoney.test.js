@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { before, describe, test } from 'node:test';
-import { calendarFor, DAY, MINUTE } from '../../../rules/calendar.js';
-import { feeOf } from '../../../rules/fees.js';
-import { mean } from '../../../rules/lists.js';
-import { INDEX_SYMBOL } from '../../../rules/market/marketIndex.js';
-import { SYMBOLS } from '../../../rules/tickers.js';
-import { priceBand, stepPrice } from '../../../rules/tickTable.js';
+import { calendarFor, DAY, MINUTE } from '../calendar.js';
+import { feeOf } from '../fees.js';
+import { mean } from '../lists.js';
+import { INDEX_SYMBOL } from './marketIndex.js';
+import { SYMBOLS } from '../tickers.js';
+import { priceBand, stepPrice } from '../tickTable.js';
 import { PROFILES } from './parameters.js';
 import { openDay, trade } from './priceModel.js';
 import { randomFor } from './random.js';

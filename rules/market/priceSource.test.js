@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import mongoose from 'mongoose';
-import { calendarFor, DAY } from '../../../rules/calendar.js';
-import { mean } from '../../../rules/lists.js';
-import { candleOf } from '../../../rules/market/candles.js';
-import { depthOf } from '../../../rules/market/depth.js';
-import { SYMBOLS } from '../../../rules/tickers.js';
-import { tickSizeAt } from '../../../rules/tickTable.js';
+import { calendarFor, DAY } from '../calendar.js';
+import { mean } from '../lists.js';
+import { candleOf } from './candles.js';
+import { depthOf } from './depth.js';
+import { SYMBOLS } from '../tickers.js';
+import { tickSizeAt } from '../tickTable.js';
 import { dayPartFor, openTimes } from './activity.js';
 import { quotesAndIndex } from './openCandles.js';
 import { createPriceSource } from './priceSource.js';
