@@ -1,5 +1,5 @@
 // Draws the figure in docs/market.md: node scripts/plotMarket.js > docs/market.svg
-import { sampleDays } from '../backend/services/market/sample.js';
+import { sampleDays } from '../rules/market/sample.js';
 import { extent, linearScale, linePath, niceTicks } from '../components/charts/scales.js';
 import { colors } from '../styles/theme.js';
 

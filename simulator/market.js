@@ -1,6 +1,7 @@
 import { calendarFor } from '../rules/calendar.js';
 import { candleOf } from '../rules/market/candles.js';
-import { createPriceSource, SCRIPTED_START } from '../rules/market/priceSource.js';
+import { createPriceSource } from '../rules/market/priceSource.js';
+import { SCRIPTED_START } from '../rules/scriptedClock.js';
 
 export const SEED = 'stand-in';
 

@@ -1,6 +1,10 @@
 export default {
   errors: {
     volumeFell: 'The volume of {{symbol}} cannot fall within a day',
+    dividendTooHigh: 'The dividend of {{symbol}} must be less than its previous close',
+    dividendRepeated: 'Give each share at most one dividend in a step',
+    newsNeedsSymbol: 'Only news of the economy can be without a symbol',
+    newsNeedsTick: 'News and dividends need a step that publishes a tick',
     rangeReversed: 'The lowest change cannot be above the highest',
   },
   market: {
@@ -78,7 +82,7 @@ export default {
   priceChart: {
     label: '{{symbol}} over {{range}}: from {{open}} to {{close}}, high {{high}}, low {{low}}',
     period: 'Period',
-    ranges: { '1D': '1D', '1W': '1W', '1M': '1M', '1Y': '1Y' },
+    ranges: { LIVE: 'Live', '1D': '1D', '1W': '1W', '1M': '1M', '1Y': '1Y' },
     showCandles: 'Show candles',
     showLine: 'Show line',
     touchTip: 'Touch the chart to read prices',

@@ -1,6 +1,10 @@
 export default {
   errors: {
     volumeFell: 'ปริมาณซื้อขายของ {{symbol}} ลดลงระหว่างวันไม่ได้',
+    dividendTooHigh: 'ปันผลของ {{symbol}} ต้องน้อยกว่าราคาปิดก่อนหน้า',
+    dividendRepeated: 'ในหนึ่งขั้น หุ้นแต่ละตัวจ่ายปันผลได้ครั้งเดียว',
+    newsNeedsSymbol: 'ต้องระบุชื่อหุ้น ยกเว้นข่าวเศรษฐกิจ',
+    newsNeedsTick: 'ข่าวและปันผลต้องอยู่ในขั้นที่ประกาศราคา',
     rangeReversed: 'ค่าต่ำสุดต้องไม่มากกว่าค่าสูงสุด',
   },
   market: {
@@ -78,7 +82,7 @@ export default {
   priceChart: {
     label: '{{symbol}} ช่วง {{range}} จาก {{open}} เป็น {{close}} สูงสุด {{high}} ต่ำสุด {{low}}',
     period: 'ช่วงเวลา',
-    ranges: { '1D': '1 วัน', '1W': '1 สัปดาห์', '1M': '1 เดือน', '1Y': '1 ปี' },
+    ranges: { LIVE: 'สด', '1D': '1 วัน', '1W': '1 สัปดาห์', '1M': '1 เดือน', '1Y': '1 ปี' },
     showCandles: 'แสดงกราฟแท่งเทียน',
     showLine: 'แสดงกราฟเส้น',
     touchTip: 'แตะกราฟเพื่อดูราคา',

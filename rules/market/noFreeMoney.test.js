@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { before, describe, test } from 'node:test';
-import { calendarFor, DAY, MINUTE } from '../calendar.js';
+import { calendarFor, DAY } from '../calendar.js';
 import { feeOf } from '../fees.js';
 import { mean } from '../lists.js';
 import { INDEX_SYMBOL } from './marketIndex.js';
 import { SYMBOLS } from '../tickers.js';
 import { priceBand, stepPrice } from '../tickTable.js';
 import { PROFILES } from './parameters.js';
-import { openDay, trade } from './priceModel.js';
+import { openDay, passNight, trade } from './priceModel.js';
 import { randomFor } from './random.js';
 import { liveTicks, sampleDays } from './sample.js';
 import { createSimulation, newMarket, rollDay } from './simulation.js';
@@ -133,20 +133,22 @@ describe('over a day of live ticks', () => {
 });
 
 describe('at the limits', () => {
-  const { runDay } = createSimulation(calendarFor('always'));
+  const calendar = calendarFor('always');
+  const { runDay } = createSimulation(calendar);
 
   /** Starts every share 1% from a limit; gives the return of buying at it and selling a day on. */
   function tradeAtLimit(seed, side) {
-    const market = newMarket(seed, DAY_START);
+    const market = newMarket(seed, DAY_START, calendar);
     const random = randomFor(seed, 'forced');
-    openDay(market, random);
+    passNight(market, { random, calendar });
+    openDay(market, { random });
     market.traded = true;
     for (const quote of market.quotes) {
       quote.prevClose = Math.round(quote.last / (side === 'floor' ? 0.707 : 1.287));
     }
     const bought = new Map();
     for (let step = 0; step < 48; step += 1) {
-      trade(market, 1 / 48, random);
+      trade(market, { dayPart: 1 / 48, random });
       for (const quote of market.quotes) {
         const band = priceBand(quote.prevClose);
         assert.ok(quote.last >= band.floor && quote.last <= band.ceiling);
@@ -158,8 +160,8 @@ describe('at the limits', () => {
         }
       }
     }
-    rollDay(market, new Date(+DAY_START + DAY));
-    runDay(market, new Date(+DAY_START + 2 * DAY), { step: 30 * MINUTE });
+    rollDay(market, new Date(+DAY_START + DAY), calendar);
+    runDay(market, new Date(+DAY_START + 2 * DAY));
     return [...bought].map(([quote, price]) => quote.last / price - 1);
   }
 

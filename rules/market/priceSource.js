@@ -1,9 +1,6 @@
 import { createMarketWithHistory } from './history.js';
 import { createSimulation, rollDay } from './simulation.js';
 
-/** Monday 10:00 in Bangkok. */
-export const SCRIPTED_START = new Date('2027-01-11T03:00:00Z');
-
 const copyOf = (object) => ({ ...object });
 
 // Copies just what the simulation changes in place. Every other part it replaces whole.
@@ -29,7 +26,8 @@ export function createPriceSource({ mode, calendar }) {
   const tick = live ? liveTick : scriptTick;
   return {
     create: (options) => createMarketWithHistory({ ...options, calendar, tradesToday: live }),
-    tick: (state, at, script) => changed(state, (next) => tick(next, at, script)),
+    tick: (state, at, script) =>
+      changed(state, (next) => tick(next, at, Array.isArray(script) ? { quotes: script } : script)),
     roll: (state, at) => changed(state, (next) => rollDay(next, at, calendar)),
   };
 }

@@ -1,12 +1,12 @@
 // The live model, run without a database: for `market:sample`, the docs and the tests.
 import { calendarFor } from '../calendar.js';
 import { candleOf } from './candles.js';
+import { SCRIPTED_START } from '../scriptedClock.js';
 import { SYMBOLS } from '../tickers.js';
 import { dayEndsFrom } from './history.js';
 import { createSimulation, newMarket, rollDay, TICK } from './simulation.js';
 
 const ALWAYS = calendarFor('always');
-const MONDAY_OPENING = new Date('2027-01-11T03:00:00Z');
 
 /**
  * `count` trading days, in satang: `{candles: {SYMBOL: [candle]}, news, companies}`. An item's `day`
@@ -14,7 +14,7 @@ const MONDAY_OPENING = new Date('2027-01-11T03:00:00Z');
  */
 export function sampleMarket(
   count,
-  { seed, calendar = ALWAYS, from = MONDAY_OPENING, symbols = SYMBOLS },
+  { seed, calendar = ALWAYS, from = SCRIPTED_START, symbols = SYMBOLS },
 ) {
   const market = newMarket(seed, from, calendar);
   const { runDay } = createSimulation(calendar);
@@ -34,7 +34,7 @@ export function sampleMarket(
 export const sampleDays = (count, options) => sampleMarket(count, options).candles;
 
 /** Yields the market after each of `count` live ticks. It is the same object each time. */
-export function* liveTicks(count, { seed, calendar = ALWAYS, from = MONDAY_OPENING }) {
+export function* liveTicks(count, { seed, calendar = ALWAYS, from = SCRIPTED_START }) {
   const market = newMarket(seed, from, calendar);
   const { liveTick } = createSimulation(calendar);
   let dayEnd = calendar.dayEnd(from);

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { CHART_RANGES } from '../market/candles.js';
 import { MAX_SEARCH_LENGTH } from '../market/filters.js';
 import { INDEX_SYMBOL } from '../market/marketIndex.js';
+import { MAX_PRICE } from '../orders/validation.js';
 import { SYMBOLS } from '../tickers.js';
 import { baht, instant, page, symbol } from './fields.js';
 
@@ -49,7 +50,7 @@ export const calendarQuery = page.extend({
 });
 
 const scriptedPrice = baht.refine((price) => price <= MAX_PRICE, 'scriptedPriceTooHigh');
-const volume = z.int().min(0).max(MAX_VOLUME);
+const volume = z.int().min(0).max(1e12);
 const listOf = (entry) => z.array(entry).max(100);
 
 const scriptedQuote = z.object({

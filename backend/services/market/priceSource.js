@@ -7,8 +7,6 @@ export function createPriceSource(options) {
   const source = createPureSource(options);
   return {
     ...source,
-    tick: (state, at, script) =>
-      source.tick(state, at, Array.isArray(script) ? { quotes: script } : script),
 
     async storeHistory(past) {
       await saveCandles(past.history ?? past);
