@@ -47,12 +47,16 @@ function endMinute(market, at) {
   market.candles = open;
 }
 
-/** Adds a tick to the candles. `before` is each `{last, volume}` before it, as in `quotesAndIndex`. */
-export function extendCandles(market, at, before) {
+/**
+ * Adds a tick to the candles. `before` is each `{last, volume}` before it, as in `quotesAndIndex`.
+ * A tick that `isLong` stands for the whole way from there.
+ */
+export function extendCandles(market, at, before, isLong) {
   if (at - market.candles['1m']?.at >= INTRADAY['1m']) endMinute(market, at);
   const soFar = market.candles['1m']?.bars;
   function barOf({ symbol, open, last, volume }, index) {
-    const from = market.traded ? before[index].last : open;
+    const start = isLong ? before[index].last : last;
+    const from = market.traded ? start : open;
     const traded = volume - before[index].volume;
     return joinBars(soFar?.[symbol], [
       from,

@@ -57,13 +57,13 @@ const markIndex = ({ index, quotes }, isFirst) =>
 const withoutLastSession = ({ lastSession, ...quote }) => quote;
 
 /** Lets `moveQuotes` set the prices, then brings the index, the candles and the times in line. */
-function advance(market, at, moveQuotes, keepsCandles = true) {
+function advance(market, { at, step = TICK, unseenTicks }, moveQuotes) {
   if (market.index.lastSession) {
     market.quotes = market.quotes.map(withoutLastSession);
     market.index = withoutLastSession(market.index);
   }
   const before =
-    keepsCandles && quotesAndIndex(market).map(({ last, volume }) => ({ last, volume }));
+    !unseenTicks && quotesAndIndex(market).map(({ last, volume }) => ({ last, volume }));
   moveQuotes();
   markIndex(market);
   market.index.volume = 0;
@@ -71,7 +71,7 @@ function advance(market, at, moveQuotes, keepsCandles = true) {
     market.index.volume += quote.volume;
     quote.at = at;
   }
-  if (keepsCandles) extendCandles(market, at, before);
+  if (before) extendCandles(market, at, before, step > TICK);
   market.at = at;
   market.traded = true;
 }
@@ -133,21 +133,21 @@ export function createSimulation(calendar) {
       drawNews(market, moment);
       if (market.traded) playScript(market, script, moment);
     }
-    advance(market, moment.at, move, !moment.unseenTicks);
+    advance(market, moment, move);
   }
 
   return {
     /** One tick, which stands for `step` milliseconds of trading. docs/market.md has the script. */
     liveTick(market, at, { step = TICK, climate, ...script } = {}) {
       const random = nextRandom(forgetNews(market));
-      walk(market, { at, dayPart: dayPartAt(at, step), random, calendar, climate }, script);
+      walk(market, { at, step, dayPart: dayPartAt(at, step), random, calendar, climate }, script);
       moveBook(market, random);
     },
 
     /** Publishes the given quotes as they are, every other as it was, and only the given news. */
     scriptTick(market, at, { quotes = [], news, dividends } = {}) {
       const moment = { at, random: nextRandom(forgetNews(market)), calendar, pricesAreGiven: true };
-      advance(market, at, () => {
+      advance(market, moment, () => {
         if (!market.traded) keepTimetable(market, moment);
         playScript(market, { news, dividends }, moment);
         setQuotes(market, quotes);
@@ -168,7 +168,7 @@ export function createSimulation(calendar) {
     runMinutes(market, dayEnd, until = dayEnd) {
       const random = nextRandom(forgetNews(market));
       for (const at of openTimes(calendar, dayEnd - DAY, until, MINUTE)) {
-        walk(market, { at, dayPart: dayPartAt(at, MINUTE), random, calendar });
+        walk(market, { at, step: MINUTE, dayPart: dayPartAt(at, MINUTE), random, calendar });
       }
       moveBook(market, random);
     },
