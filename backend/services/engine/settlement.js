@@ -1,6 +1,7 @@
 // Each lane has two queues of settlement: people's own orders, and behind them copies. A portfolio's
 // orders never overtake each other. One that is locked or at fault gets a queue to itself.
 
+import { positionOf } from '../../../rules/desk/portfolio.js';
 import { isUnfilled } from '../../../rules/orders/conditions.js';
 import { Order, UNFILLED_ORDERS } from '../../models/Order.js';
 import { batchesByLane, changeAllItCan } from '../ledger/batches.js';
@@ -84,17 +85,18 @@ const onDueOrders =
 export const settlementHandlers = {
   settle: onDueOrders(async (desk, orders, { due, prices }) => {
     desk.quoteOf = (symbol) => prices[symbol];
-    // Not only the due orders: a sale may cancel others, as an exit does.
-    const sales = orders.filter(({ side }) => side === 'sell');
-    if (sales.length > 0) {
-      const owners = sales.map(({ portfolioId }) => portfolioId);
-      await desk.storage.loadUnfilled(owners, [...new Set(sales.map(({ symbol }) => symbol))]);
+    // Not only the due orders: a change to a position bears on the sells and exits on it.
+    const onPositions = orders.filter(({ portfolioId, symbol }) => {
+      const portfolio = desk.portfolio(portfolioId);
+      return portfolio?.unfilled > 1 && positionOf(portfolio, symbol);
+    });
+    if (onPositions.length > 0) {
+      const owners = onPositions.map(({ portfolioId }) => portfolioId);
+      await desk.storage.loadUnfilled(owners, [
+        ...new Set(onPositions.map(({ symbol }) => symbol)),
+      ]);
     }
-    desk.fillAll(
-      due
-        .filter(({ id, revision }) => desk.order(id)?.revision === revision)
-        .map(({ id }) => desk.order(id)),
-    );
+    desk.settle(due);
   }),
 
   // The owner may have cancelled or extended one in the meantime.
