@@ -4,6 +4,7 @@ import './AdminAction.js';
 import './Alert.js';
 import './BookChange.js';
 import './Candle.js';
+import './CashRecord.js';
 import './CopyTotals.js';
 import './Entry.js';
 import './Fence.js';
