@@ -15,6 +15,7 @@ import './Installation.js';
 import './Lease.js';
 import './MarketState.js';
 import './NavSnapshot.js';
+import './NewsItem.js';
 import './Notice.js';
 import './Order.js';
 import './PointEntry.js';

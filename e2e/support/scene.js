@@ -1,5 +1,5 @@
-import { liveTicks } from '../../backend/services/market/sample.js';
-import { TICK } from '../../backend/services/market/simulation.js';
+import { liveTicks } from '../../rules/market/sample.js';
+import { TICK } from '../../rules/market/simulation.js';
 import { bodyOf, eventually } from '../../backend/tests/support/index.js';
 import { makeMaster } from '../../backend/tests/support/makeMaster.js';
 import { HOUR, MINUTE } from '../../rules/calendar.js';

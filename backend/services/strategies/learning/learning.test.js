@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { featuresAt, HORIZON, splitExamples } from '../../../../rules/strategies/examples.js';
 import { MODEL_VERSIONS } from '../../../../rules/strategies/terms.js';
-import { randomFor } from '../../market/random.js';
+import { randomFor } from '../../../../rules/market/random.js';
 import { predict, shuffled, trainOnExamples } from './worker.js';
 
 const CANDLES = 400;

@@ -1,5 +1,5 @@
 import { scorePredictions, splitExamples } from '../../../../rules/strategies/examples.js';
-import { randomFor } from '../../market/random.js';
+import { randomFor } from '../../../../rules/market/random.js';
 import { applyNetwork, fitNetwork } from './networks.js';
 
 const MOST_EXAMPLES = { training: 6000, heldOut: 4000 };
