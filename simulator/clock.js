@@ -1,8 +1,9 @@
 // The engine's work in the engine's order, by a plain scan and all at once.
 
-import { isMetBy, isTrailing, markGroupOf } from '../rules/orders/conditions.js';
+import { highWaterOf, isMetBy, isTrailing } from '../rules/orders/conditions.js';
 import { closeOf, endingDay, rolledState } from '../rules/roll.js';
 import { stepTarget } from '../rules/scriptedClock.js';
+import { markedQuote } from '../rules/views/orders.js';
 import { change, keepClose, tellParts } from './world.js';
 
 function rollDay(world) {
@@ -21,23 +22,23 @@ function rollDay(world) {
   market.publish(rolledState(market.state, market));
 }
 
-const highWaterOf = (market, { symbol, markFrom }) =>
-  markGroupOf(market.state.marks[symbol] ?? [], markFrom)?.high ?? market.quote(symbol).last;
-
 /** The trailing stops' high-water marks once `quotes` are out. Each stop is a group of its own. */
 function marksAfter({ market }, unfilled, quotes) {
   const stops = unfilled.filter(isTrailing).sort((a, b) => a.markFrom - b.markFrom);
   const marksOf = ({ symbol, last }) =>
     stops
       .filter((stop) => stop.symbol === symbol)
-      .map((stop) => ({ until: stop.markFrom, high: Math.max(last, highWaterOf(market, stop)) }));
+      .map((stop) => ({
+        until: stop.markFrom,
+        high: Math.max(last, highWaterOf(stop, markedQuote(market, symbol))),
+      }));
   return Object.fromEntries(quotes.map((quote) => [quote.symbol, marksOf(quote)]));
 }
 
 function settle(world, due) {
   if (due.length === 0) return [];
   return change(world, (desk) => {
-    desk.fillAll(due);
+    desk.fillAll(due, (symbol) => markedQuote(world.market, symbol));
     return desk.journal.trades.map((trade) => ({ ...trade, copy: desk.order(trade.orderId).copy }));
   });
 }
@@ -48,9 +49,7 @@ function publishTick(world, next, at) {
   market.publish({ ...next, seq: next.seq + 1, now: at, marks });
   if (!market.calendar.isOpen(at)) return;
 
-  const due = unfilled.filter((order) =>
-    isMetBy(order, market.quote(order.symbol), highWaterOf(market, order)),
-  );
+  const due = unfilled.filter((order) => isMetBy(order, markedQuote(market, order.symbol)));
   tellParts(world, 'afterTick', { at, fills: settle(world, due) });
 }
 
