@@ -99,7 +99,13 @@ test('the ticket accepts a form exactly when the desk places it', () => {
 
   function placeOnDesk(fields) {
     const portfolio = openPortfolio('ann', setting.now);
-    portfolio.positions.push({ symbol: 'PTT', qty: 500, heldQty: 0, cost: 1, copied: [] });
+    portfolio.positions.push({
+      symbol: 'PTT',
+      qty: 500,
+      heldQty: 0,
+      cost: 1,
+      lots: [{ origin: 'own', qty: 500 }],
+    });
     const form = { ...fields, kind: fields.side === 'buy' ? 'conditions' : fields.kind };
     const { draft, problems } = review(form, { means: meansOf(portfolio, 'PTT') });
     if (Object.values(problems).some(({ code }) => /Missing|exitPrice/.test(code))) return;
