@@ -1,3 +1,4 @@
+import health from '../backend/routes/health.js';
 import backendRoutes from '../backend/routes/index.js';
 import community from '../simulator/parts/community.js';
 import lessons from '../simulator/parts/lessons.js';
@@ -7,23 +8,10 @@ export const PARTS = [...roomParts, community, lessons];
 
 export const keyOf = ({ method, path }) => `${method} ${path}`;
 
-// The backend answers these from memory, so its own handlers serve here too.
-const WITHOUT_DATABASE = [
-  'get /health',
-  'get /quotes',
-  'get /quotes/:symbol',
-  'get /quotes/:symbol/candles',
-  'get /sparklines',
-];
-
-export const HANDLERS = {
-  ...Object.fromEntries(
-    backendRoutes
-      .filter((route) => WITHOUT_DATABASE.includes(keyOf(route)))
-      .map((route) => [keyOf(route), route.handle]),
-  ),
-  ...Object.assign({}, ...PARTS.map((part) => part.handlers)),
-};
+export const HANDLERS = Object.assign(
+  { 'get /health': health[0].handle },
+  ...PARTS.map((part) => part.handlers),
+);
 
 const handlerOf = (route) => async (world, call) => {
   call.translate = (key, params) => world.translate(call.locale, key, params);

@@ -32,7 +32,8 @@ function marksAfter({ market }, unfilled, quotes) {
         until: stop.markFrom,
         high: Math.max(last, highWaterOf(stop, markedQuote(market, symbol))),
       }));
-  return Object.fromEntries(quotes.map((quote) => [quote.symbol, marksOf(quote)]));
+  const trailed = quotes.filter(({ symbol }) => stops.some((stop) => stop.symbol === symbol));
+  return Object.fromEntries(trailed.map((quote) => [quote.symbol, marksOf(quote)]));
 }
 
 function settle(world, due) {
@@ -47,6 +48,10 @@ function publishTick(world, next, at) {
   const { market, unfilled } = world;
   const marks = marksAfter(world, unfilled, next.quotes);
   market.publish({ ...next, seq: next.seq + 1, now: at, marks });
+  if (next.dividends.length > 0) {
+    const payouts = next.dividends.map((paid) => ({ ...paid, tickSeq: market.state.seq, at }));
+    change(world, (desk) => desk.payDividends(payouts));
+  }
   if (!market.calendar.isOpen(at)) return;
 
   const due = unfilled.filter((order) => isMetBy(order, markedQuote(market, order.symbol)));
@@ -54,12 +59,12 @@ function publishTick(world, next, at) {
 }
 
 /** One step of the market, with the body of `POST /admin/market/step`. */
-export function step(world, { at: asked, publish = true, quotes = [] } = {}) {
+export function step(world, { at: asked, publish = true, ...script } = {}) {
   const { market } = world;
   const at = stepTarget(asked, market.now());
   while (market.state.dayEndsAt <= at) rollDay(world);
 
-  const next = publish && market.source.tick(market.state, at, quotes);
+  const next = publish && market.source.tick(market.state, at, script);
   market.state = { ...market.state, now: at };
   tellParts(world, 'beforeTick', at);
   if (next) publishTick(world, next, at);

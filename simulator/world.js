@@ -30,6 +30,7 @@ export function createWorld({ parts, config, translate }) {
     /** Those of `orders` that still wait, so that a tick never walks the past. */
     unfilled: [],
     trades: [],
+    cashRecords: [],
     pointEntries: [],
     notices: [],
     snapshots: [],
@@ -50,10 +51,11 @@ export function tellParts(world, hook, detail) {
   for (const part of world.parts) part[hook]?.(world, detail);
 }
 
-export function keepJournal(world, { newOrders, trades, pointEntries, notices }) {
+export function keepJournal(world, { newOrders, trades, cashRecords, pointEntries, notices }) {
   world.orders.push(...newOrders);
   world.unfilled = [...world.unfilled, ...newOrders].filter(isUnfilled);
   world.trades.push(...trades);
+  world.cashRecords.push(...cashRecords);
   world.pointEntries.push(...pointEntries);
   world.notices.push(...notices);
 }
