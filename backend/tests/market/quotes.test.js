@@ -29,7 +29,13 @@ test('the scripted market starts on Monday at 10:00 with day volume 0 and a past
   );
 
   for (const { symbol, last } of [items[0], index]) {
-    for (const [range, count] of Object.entries({ '1D': 288, '1W': 336, '1M': 30, '1Y': 365 })) {
+    for (const [range, count] of Object.entries({
+      LIVE: 120,
+      '1D': 1,
+      '1W': 336,
+      '1M': 30,
+      '1Y': 365,
+    })) {
       const chart = await read(`/quotes/${symbol}/candles?range=${range}`);
       assert.deepEqual([chart.items.length, chart.items.at(-1).close], [count, last]);
     }
