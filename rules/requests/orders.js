@@ -3,7 +3,7 @@ import { BOARD_LOT } from '../fees.js';
 import { ORDER_STATUSES, ORDER_TYPES, SIDES, UNFILLED } from '../orders/conditions.js';
 import { MAX_NOTE, MAX_PRICE } from '../orders/validation.js';
 import { Refusal } from '../refusal.js';
-import { baht, instant, page, symbol } from './fields.js';
+import { baht, page, symbol } from './fields.js';
 
 const MAX_KEY_LENGTH = 200;
 const MAX_VOLUME = 1e12;
@@ -60,23 +60,3 @@ export function idempotencyKeyOf(headers) {
   }
   return key ? `request:${key}` : undefined;
 }
-
-const scriptedPrice = baht.refine((price) => price <= MAX_PRICE, 'scriptedPriceTooHigh');
-
-export const stepBody = z.object({
-  at: instant.optional(),
-  publish: z.boolean().optional(),
-  quotes: z
-    .array(
-      z.object({
-        symbol,
-        last: scriptedPrice,
-        volume: volume.optional(),
-        prevClose: scriptedPrice.optional(),
-        bidVol: volume.optional(),
-        offerVol: volume.optional(),
-      }),
-    )
-    .max(100)
-    .optional(),
-});
