@@ -83,11 +83,10 @@ const portfolioSchema = new mongoose.Schema(
     // The epoch in which the owner was told of qualifying.
     announcedEpoch: Number,
     followed: Boolean,
-    // How many follows the owner has.
-    following: Number,
+    // Automatic copies that await their daily digest.
+    untoldCopies: Object,
     // One for each active tournament that the owner is in. See rules/tournaments/scoring.js.
     tallies: { type: [Object], default: undefined },
-    strategyEdits: Number,
   },
   { versionKey: false },
 );

@@ -21,6 +21,7 @@ const tradeSchema = new mongoose.Schema(
     realizedPnl: whole,
     positionBefore: Number,
     source: String,
+    sourceRef: String,
     sourceName: String,
     origin: String,
     // Whose shares a sell took.

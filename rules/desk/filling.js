@@ -15,7 +15,7 @@ import { nextSeq, originOf, positionOf } from './portfolio.js';
 import { bookBuy, bookSell } from './positions.js';
 import { afterSaleEnded } from './releasing.js';
 
-const KEPT_ON_TRADE = ['origin', 'exit', 'note', 'why', 'sourceName'];
+const KEPT_ON_TRADE = ['origin', 'exit', 'note', 'why', 'sourceRef', 'sourceName'];
 
 /** {qty} to fill at this price, or the {reason} why none. */
 function sizeFill(desk, portfolio, order, price) {

@@ -18,6 +18,8 @@ export const openJournal = () => ({
   copyCredits: new Map(),
   /** Origins that have ended, each with its `portfolioId` and final `profit`. */
   released: [],
+  /** Follows that have changed, as { before, after }. */
+  follows: [],
   resets: [],
 });
 

@@ -66,8 +66,13 @@ export function setAside(desk, portfolioId, copy, amount) {
     throw new Refusal('insufficientCash', { field: 'amountThb', params: { cash: bahtText(cash) } });
   }
   const origin = openOrigin(desk, portfolioId, originOfDraft({ copy }));
-  origin.cash = (origin.cash ?? 0) + amount;
-  origin.funded = (origin.funded ?? 0) + amount;
+  if (origin.cash == null) {
+    // Whatever the follow has spent so far was put into it too.
+    const cost = sumOf(holdingsOf(desk.portfolio(portfolioId), origin.id), (held) => held.cost);
+    Object.assign(origin, { cash: 0, funded: cost - origin.realizedPnl - origin.dividends });
+  }
+  origin.cash += amount;
+  origin.funded += amount;
   return Math.max(0, -origin.cash);
 }
 

@@ -1,94 +1,94 @@
-// Works every balance out again from the trades, orders and point entries. The sums are its own,
-// not the desk's, so that a fault in the desk cannot hide itself.
-
+import { crc32 } from 'node:zlib';
 import { sharesHeldBy } from '../../../rules/desk/holds.js';
-import { orderTotals } from '../../../rules/fees.js';
+import { holdingsOf } from '../../../rules/desk/origins.js';
+import { availableCash, originOf } from '../../../rules/desk/portfolio.js';
 import { sumOf } from '../../../rules/lists.js';
-import { mulDivRound } from '../../../rules/money.js';
 import { isUnfilled } from '../../../rules/orders/conditions.js';
+import { replayBooks } from './replayedBooks.js';
 
-function replay(portfolio, trades, compare) {
-  let cash = portfolio.startCash;
-  const holdings = new Map();
-  for (const trade of trades) {
-    const { fee, net } = orderTotals(trade.side, trade.qty, trade.price);
-    const { qty, cost } = holdings.get(trade.symbol) ?? { qty: 0, cost: 0 };
-    compare(`fee of trade ${trade._id}`, trade.fee, fee);
-    if (trade.side === 'buy') {
-      cash -= net;
-      holdings.set(trade.symbol, { qty: qty + trade.qty, cost: cost + net });
-    } else {
-      const costSold = qty ? mulDivRound(cost, trade.qty, qty) : 0;
-      cash += net;
-      holdings.set(trade.symbol, { qty: qty - trade.qty, cost: cost - costSold });
-      compare(`profit of trade ${trade._id}`, trade.realizedPnl, net - costSold);
-    }
-    const overdrawn = cash < 0 || holdings.get(trade.symbol).qty < 0;
-    compare(`overdrawn by trade ${trade._id}`, overdrawn, false);
+const total = (items, field) => sumOf(items, (item) => item[field]);
+
+// Summed over filled orders and over trades, it shows that they pair off, with neither in memory.
+const fingerprintOf = (orderId, qty, price) => crc32(`${orderId} ${qty} ${price}`);
+
+/** Two streams that are each in `seq` order, as one. */
+async function* inSequence(...streams) {
+  const heads = await Promise.all(streams.map((stream) => stream.next()));
+  while (heads.some(({ done }) => !done)) {
+    const [one, other] = heads.map(({ value }) => value?.seq ?? Infinity);
+    const first = one < other ? 0 : 1;
+    yield heads[first].value;
+    heads[first] = await streams[first].next();
   }
-  return { cash, holdings };
 }
 
-function checkPositions(portfolio, holdings, unfilled, compare) {
-  const stored = new Map(portfolio.positions.map((position) => [position.symbol, position]));
-  for (const symbol of new Set([...stored.keys(), ...holdings.keys()])) {
+function checkPositions({ positions }, { books, unfilled, unswept }, compare) {
+  const stored = new Map(positions.map((position) => [position.symbol, position]));
+  for (const symbol of new Set([...stored.keys(), ...books.holdings.keys()])) {
     const { qty = 0, cost = 0, heldQty = 0, lots = [] } = stored.get(symbol) ?? {};
     const sells = unfilled.filter((order) => order.symbol === symbol);
-    compare(`${symbol} shares`, qty, holdings.get(symbol)?.qty ?? 0);
-    compare(`${symbol} cost`, cost, holdings.get(symbol)?.cost ?? 0);
+    compare(`${symbol} shares`, qty, books.holdingOf(symbol).qty);
+    compare(`${symbol} cost`, cost, books.holdingOf(symbol).cost);
+    compare(`${symbol} shares in lots`, total(lots, 'qty'), qty);
     compare(`${symbol} held shares`, heldQty, sumOf(sells, sharesHeldBy));
-    const overcounted =
-      Math.max(
-        heldQty,
-        sumOf(lots, (lot) => lot.qty),
-      ) > qty;
-    compare(`${symbol} held or copied beyond the position`, overcounted, false);
+    compare(`${symbol} held beyond the position`, heldQty > qty, false);
+    books.checkPaidUpTo(symbol, unswept - 1);
   }
 }
 
-function checkOneTradePerFill(orders, trades, compare) {
-  const termsOf = (id, qty, price) => `${id} ${qty} at ${price}`;
-  const fills = new Set(
-    orders
-      .filter((order) => order.status === 'filled')
-      .map((order) => termsOf(order._id, order.qty, order.fillPrice)),
-  );
-  for (const trade of trades) {
-    const isFirstOfFill = fills.delete(termsOf(trade.orderId, trade.qty, trade.price));
-    compare(`trade ${trade._id} is the one trade of a filled order`, isFirstOfFill, true);
+function checkOrigins(portfolio, unfilled, compare) {
+  const { cash, startCash, origins, pastOrigins, positions } = portfolio;
+  const cashFrom = ({ id, realizedPnl, dividends }) =>
+    realizedPnl + dividends - total(holdingsOf(portfolio, id), 'cost');
+  const fromAll = sumOf(origins, cashFrom) + total(pastOrigins, 'profit');
+  compare('cash by origin', startCash + fromAll, cash);
+
+  for (const origin of origins) {
+    const name = `origin ${origin.id}`;
+    const orders = unfilled.filter((order) => order.origin === origin.id);
+    compare(`held cash of ${name}`, origin.heldCash, total(orders, 'heldCash'));
+    if (origin.cash != null)
+      compare(`cash of ${name}`, origin.cash, origin.funded + cashFrom(origin));
+    if (origin.closing) compare(`closing ${name} has a sale under way`, orders.length > 0, true);
   }
-  compare('filled orders without a trade', fills.size, 0);
+  for (const { origin: id } of [...positions.flatMap(({ lots }) => lots), ...unfilled]) {
+    if (id && !originOf(portfolio, id)) compare(`origin ${id}`, 'missing', 'open');
+  }
 }
 
-/** What is wrong with one portfolio, in words. `trades` are oldest first. */
-export function problemsIn({ portfolio, orders, trades, pointEntries }) {
+/**
+ * What is wrong with one portfolio, in words. Its records come as streams, trades and cash records
+ * oldest first. `unswept` is the tick from which dividends may rightly be still unpaid.
+ */
+export async function problemsIn(portfolio, records, { dividendTicks, unswept }) {
   const problems = [];
   function compare(what, stored, expected) {
     if (stored === expected) return;
     problems.push(`Portfolio ${portfolio._id}: ${what} is ${stored}, should be ${expected}`);
   }
 
-  const current = trades.filter((trade) => trade.epoch === portfolio.epoch);
-  const unfilled = orders.filter(isUnfilled);
-  const { cash, holdings } = replay(portfolio, current, compare);
-  const closing = current.filter((trade) => trade.side === 'sell');
+  const books = replayBooks(portfolio, dividendTicks, compare);
+  const unfilled = [];
+  let [unpaired, points] = [0, 0];
+  for await (const record of inSequence(records.trades, records.cashRecords)) {
+    books.add(record);
+    if (record.orderId) unpaired += fingerprintOf(record.orderId, record.qty, record.price);
+  }
+  for await (const order of records.orders) {
+    if (order.status === 'filled') unpaired -= fingerprintOf(order._id, order.qty, order.fillPrice);
+    if (isUnfilled(order)) unfilled.push(order);
+  }
+  for await (const entry of records.pointEntries) points += entry.amount;
 
-  compare('cash', portfolio.cash, cash);
-  compare(
-    'held cash',
-    portfolio.heldCash,
-    sumOf(unfilled, (order) => order.heldCash),
-  );
-  compare('held beyond the cash', portfolio.heldCash > portfolio.cash, false);
+  compare('epoch', portfolio.epoch, books.epoch);
+  compare('cash', portfolio.cash, books.cash);
+  compare('held cash', portfolio.heldCash, total(unfilled, 'heldCash'));
+  compare('held or set aside beyond the cash', availableCash(portfolio) < 0, false);
   compare('unfilled orders', portfolio.unfilled, unfilled.length);
-  compare(
-    'points',
-    portfolio.points,
-    sumOf(pointEntries, (entry) => entry.amount),
-  );
-  compare('closing trades', portfolio.stats.closingTrades, closing.length);
-  compare('wins', portfolio.stats.wins, closing.filter((trade) => trade.realizedPnl > 0).length);
-  checkPositions(portfolio, holdings, unfilled, compare);
-  checkOneTradePerFill(orders, trades, compare);
+  compare('one trade for each filled order', unpaired === 0, true);
+  compare('points', portfolio.points, points);
+  for (const [name, sum] of Object.entries(books.totals)) compare(name, portfolio.stats[name], sum);
+  checkPositions(portfolio, { books, unfilled, unswept }, compare);
+  checkOrigins(portfolio, unfilled, compare);
   return problems;
 }

@@ -1,3 +1,4 @@
+import { withDividends } from '../../../rules/desk/dividends.js';
 import { Refusal } from '../../../rules/refusal.js';
 import { Portfolio } from '../../models/Portfolio.js';
 
@@ -9,3 +10,10 @@ export function stillThere(found) {
 
 export const requirePortfolio = async (id) =>
   stillThere(await Portfolio.collection.findOne({ _id: id }));
+
+/** The portfolio with every dividend paid, which its owner need not wait for the sweep to do. */
+export async function requirePaidPortfolio({ ledger, market }, id) {
+  const portfolio = await requirePortfolio(id);
+  if (withDividends(portfolio, market.state.payouts) === portfolio) return portfolio;
+  return ledger.change(id, (desk) => stillThere(desk.portfolio(id)));
+}

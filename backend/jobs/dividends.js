@@ -1,0 +1,7 @@
+import { dividendTasks, sweepDividends } from '../services/orders/dividends.js';
+
+export default {
+  name: 'Dividends',
+  tasksOfTick: dividendTasks,
+  tasks: { dividends: sweepDividends },
+};
