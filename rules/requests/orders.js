@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { BOARD_LOT } from '../fees.js';
 import { ORDER_STATUSES, ORDER_TYPES, SIDES, UNFILLED } from '../orders/conditions.js';
-import { MAX_NOTE, MAX_PRICE } from '../orders/validation.js';
+import { MAX_NOTE } from '../orders/validation.js';
 import { Refusal } from '../refusal.js';
 import { baht, page, symbol } from './fields.js';
 
