@@ -2,7 +2,7 @@ import os from 'node:os';
 import { InvalidArgumentError, Option, program } from 'commander';
 import { runOrExplain } from '../backend/config/SetupError.js';
 import { findMongod } from '../backend/database/findMongod.js';
-import { randomFor } from '../backend/services/market/random.js';
+import { randomFor } from '../rules/market/random.js';
 import { createCleanUps } from '../backend/tests/faults/cleanUps.js';
 import { startCluster } from '../backend/tests/faults/cluster.js';
 import { runDrill } from '../backend/tests/faults/drill.js';

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { randomFor } from '../../services/market/random.js';
+import { randomFor } from '../../../rules/market/random.js';
 import { eventually } from '../support/index.js';
 import { startLoad } from './load.js';
 import { createTickLog } from './tickLog.js';

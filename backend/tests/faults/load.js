@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { randomFor } from '../../services/market/random.js';
+import { randomFor } from '../../../rules/market/random.js';
 import { bodyOf } from '../support/index.js';
 import { createCaller } from './caller.js';
 
