@@ -96,7 +96,7 @@ export function endFollow(desk, follow, { sell }) {
   const sells = (sell ? closingSells(desk, follow) : []).map((draft) =>
     desk.place(followerId, draft),
   );
-  desk.releaseCopies(followerId, follow._id);
+  desk.releaseOrigin(followerId, follow._id);
   desk.touch(followerId).following -= 1;
   return sells;
 }

@@ -1,17 +1,11 @@
 // What a Follower holds and has earned through one follow, read from the portfolio.
 
-import { copyBookOf, EMPTY_BOOK } from '../desk/copiedLots.js';
+import { EMPTY_RESULTS, holdingsOf, originOf } from '../desk/origins.js';
 import { sumOf } from '../lists.js';
 
-export const bookOrEmpty = (portfolio, followId) => copyBookOf(portfolio, followId) ?? EMPTY_BOOK;
+export const bookOrEmpty = (portfolio, followId) => originOf(portfolio, followId) ?? EMPTY_RESULTS;
 
-/** [{symbol, qty, cost}] */
-export const copiedHoldings = (portfolio, followId) =>
-  portfolio.positions.flatMap(({ symbol, copied }) =>
-    copied
-      .filter((lot) => lot.followId === followId)
-      .map(({ qty, cost }) => ({ symbol, qty, cost })),
-  );
+export const copiedHoldings = holdingsOf;
 
 export const unrealizedPnlOf = (holdings, prices) =>
   sumOf(holdings, ({ symbol, qty, cost }) => qty * prices[symbol] - cost);

@@ -1,4 +1,4 @@
-import { lotOf, ownQtyOf } from '../desk/copiedLots.js';
+import { lotOf, OWN } from '../desk/origins.js';
 import { BOARD_LOT, roundDownToLots } from '../fees.js';
 import { sumOf } from '../lists.js';
 import { mulDivRound } from '../money.js';
@@ -15,8 +15,7 @@ export function sharesAtStake(follow, position, unsettledSells) {
     selling.set(copy.followId, (selling.get(copy.followId) ?? 0) + qty);
   }
   const own =
-    ownQtyOf(position) -
-    sumOf([...selling], ([followId, qty]) => Math.max(0, qty - copiedBy(followId)));
+    copiedBy(OWN) - sumOf([...selling], ([followId, qty]) => Math.max(0, qty - copiedBy(followId)));
   const copied = copiedBy(follow._id) - (selling.get(follow._id) ?? 0);
   return Math.max(0, copied) + ownSharesAtStake(follow, Math.max(0, own));
 }

@@ -21,14 +21,14 @@ function resultsOf(follow, portfolio, prices) {
   const holdings = copiedHoldings(portfolio, follow._id);
   const unrealizedPnl = unrealizedPnlOf(holdings, prices);
   return {
-    copies: book.fills,
+    copies: book.copies,
     invested: toBaht(sumOf(holdings, ({ cost }) => cost)),
     realizedPnl: toBaht(book.realizedPnl),
     unrealizedPnl: toBaht(unrealizedPnl),
     profit: toBaht(book.realizedPnl + unrealizedPnl),
     fees: toBaht(book.fees),
     // Positive when the Follower's prices were worse than the Master's.
-    averageGapPct: book.fills ? Math.round(book.gapBps / book.fills) / 100 : null,
+    averageGapPct: book.copies ? Math.round(book.gapBps / book.copies) / 100 : null,
     holdings: holdings.map(({ symbol, qty, cost }) => ({
       symbol,
       qty,

@@ -90,16 +90,16 @@ async function checkMasters(follows, session) {
 
 async function checkFollowers(follows, session) {
   const followsOf = groupBy(follows, (follow) => follow.followerId);
-  const projection = { following: 1, 'positions.copied.followId': 1 };
+  const projection = { following: 1, origins: 1 };
   const problems = [];
   for await (const portfolio of Portfolio.collection.find({}, { session, projection })) {
-    const { _id, following = 0, positions } = portfolio;
+    const { _id, following = 0, origins } = portfolio;
     const ids = (followsOf.get(_id) ?? []).map((follow) => follow._id);
     if (following !== ids.length) {
       problems.push(`Portfolio ${_id}: counts ${following} follows, has ${ids.length}`);
     }
-    const lots = positions.flatMap((position) => position.copied);
-    for (const { followId } of lots.filter((lot) => !ids.includes(lot.followId))) {
+    const copied = origins.filter(({ source, closing }) => source === 'copy' && !closing);
+    for (const { id: followId } of copied.filter(({ id }) => !ids.includes(id))) {
       problems.push(`Portfolio ${_id}: holds shares of the ended follow ${followId}`);
     }
   }

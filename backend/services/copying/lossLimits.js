@@ -54,7 +54,7 @@ export function watchLossLimits(ctx) {
 
     const portfolios = Portfolio.collection
       .find({ _id: { $in: [...follows.keys()] } })
-      .project({ positions: 1, copyBooks: 1 });
+      .project({ positions: 1, origins: 1 });
     for await (const portfolio of portfolios) {
       const withExposure = ({ _id, followerId, lossLimit }) => ({
         _id,

@@ -20,7 +20,7 @@ export async function stopFollowsBy(desk, followerId, { remove = false } = {}) {
   const { session } = desk.storage;
   for (const follow of await Follow.collection.find({ followerId }, { session }).toArray()) {
     if (remove) {
-      desk.releaseCopies(followerId, follow._id);
+      desk.releaseOrigin(followerId, follow._id);
       await storeFollow(desk, follow, null);
     } else if (follow.active) {
       await storeFollow(desk, follow, {
