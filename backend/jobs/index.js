@@ -1,5 +1,6 @@
 import copying from './copying.js';
 import deletedAccounts from './deletedAccounts.js';
+import dividends from './dividends.js';
 import strategies from './strategies.js';
 import marketUpkeep from './marketUpkeep.js';
 import navSnapshots from './navSnapshots.js';
@@ -10,6 +11,7 @@ import tournaments from './tournaments.js';
 export default [
   marketUpkeep,
   navSnapshots,
+  dividends,
   simulatedMasters,
   strategies,
   copying,
