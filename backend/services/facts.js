@@ -30,6 +30,7 @@ export const FACTS = new Set([
   'sessionRevoked',
   'suspensionChanged',
   'accountDeleted',
+  'strategyChanged', // saved, deleted or run
   'tournamentSaved',
   'pointRulesChanged', // the rules
 
