@@ -6,3 +6,6 @@ export const SpotsContext = createContext(null);
 export default function useInPractice() {
   return useContext(SpotsContext) !== null;
 }
+
+/** What every sheet shows above its title, since a sheet covers the room's own bar. */
+export const SheetMarkContext = createContext(null);
