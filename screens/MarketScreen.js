@@ -104,6 +104,7 @@ export default function MarketScreen({ navigation }) {
           items={rows}
           keyExtractor={(quote) => quote.symbol}
           renderItem={renderRow}
+          gap={spacing.xs}
           header={header}
           empty={<EmptyState icon={icon} title={t(emptyKey)} text={t(`${emptyKey}Help`)} />}
           onRefresh={refresh}

@@ -1,10 +1,14 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ChartPanel from '../components/market/chart/ChartPanel';
+import CompanyCard from '../components/market/CompanyCard';
 import DayFacts from '../components/market/DayFacts';
 import DepthBook from '../components/market/DepthBook';
 import PositionCard from '../components/market/PositionCard';
 import TickerHeadline from '../components/market/TickerHeadline';
 import WatchButton from '../components/market/WatchButton';
+import WhyItMoved from '../components/market/WhyItMoved';
+import ShareNews from '../components/news/ShareNews';
 import OrderRow from '../components/orders/OrderRow';
 import Button from '../components/ui/Button';
 import EmptyState from '../components/ui/EmptyState';
@@ -12,15 +16,26 @@ import QueryState from '../components/ui/QueryState';
 import Row from '../components/ui/Row';
 import Screen from '../components/ui/Screen';
 import SectionTitle from '../components/ui/SectionTitle';
+import Segmented from '../components/ui/Segmented';
+import useCompany from '../hooks/useCompany';
 import useLiveQuery from '../hooks/useLiveQuery';
+import useNews from '../hooks/useNews';
 import useOwnTrading from '../hooks/useOwnTrading';
 import { normaliseSymbol, tickerOf } from '../rules/tickers';
 import { QUOTE_POLL_MS, useGetQuoteQuery } from '../store/marketApi';
+
+const TABS = ['trading', 'company', 'news'];
+// More than a year of one share's news, for the marks on its longest chart.
+const MARKED_NEWS = 30;
 
 function Ticker({ symbol, navigation }) {
   const { t } = useTranslation();
   const query = useLiveQuery(useGetQuoteQuery, symbol, QUOTE_POLL_MS);
   const { portfolio, position, orders, fills, refetch } = useOwnTrading(symbol);
+  const newsCount = query.data?.market.newsCount;
+  const { usualVolume } = useCompany(symbol, newsCount) ?? {};
+  const news = useNews({ symbol, limit: MARKED_NEWS }, newsCount);
+  const [tab, setTab] = useState(TABS[0]);
   const openTicket = (side, terms) =>
     navigation.navigate('OrderTicket', { symbol, side, ...terms });
 
@@ -49,8 +64,13 @@ function Ticker({ symbol, navigation }) {
       <QueryState query={query}>
         {(quote) => (
           <>
-            <TickerHeadline quote={quote} />
-            <ChartPanel avgCost={position?.avgCost} {...{ quote, orders, fills }} />
+            <TickerHeadline quote={quote} usualVolume={usualVolume} />
+            <ChartPanel
+              avgCost={position?.avgCost}
+              news={news.data?.items}
+              {...{ quote, orders, fills }}
+            />
+            <WhyItMoved quote={quote} />
           </>
         )}
       </QueryState>
@@ -64,7 +84,13 @@ function Ticker({ symbol, navigation }) {
           onPress={() => navigation.navigate('OrderDetail', { id: order.id })}
         />
       ))}
-      {query.data && (
+      <Segmented
+        label={symbol}
+        options={TABS.map((value) => ({ value, label: t(`ticker.tabs.${value}`) }))}
+        value={tab}
+        onChange={setTab}
+      />
+      {tab === 'trading' && query.data && (
         <>
           <DepthBook
             quote={query.data}
@@ -73,6 +99,8 @@ function Ticker({ symbol, navigation }) {
           <DayFacts quote={query.data} />
         </>
       )}
+      {tab === 'company' && <CompanyCard symbol={symbol} newsCount={newsCount} />}
+      {tab === 'news' && <ShareNews symbol={symbol} query={news} />}
     </Screen>
   );
 }

@@ -28,6 +28,7 @@ export function createMarket(settings) {
   history.forEach(keepCandle);
 
   const market = {
+    mode,
     calendar,
     source,
     /** Oldest first. */

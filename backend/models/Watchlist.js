@@ -8,4 +8,6 @@ const watchlistSchema = new mongoose.Schema(
   { versionKey: false },
 );
 
+watchlistSchema.index({ symbols: 1 });
+
 export const Watchlist = mongoose.model('Watchlist', watchlistSchema);

@@ -20,7 +20,7 @@ export default function DayFacts({ quote }) {
   const lot = orderTotals('buy', BOARD_LOT, toSatang(quote.last));
   return (
     <>
-      <SectionTitle title={t('ticker.today')} />
+      <SectionTitle title={t(quote.sessionOver ? 'ticker.lastSession' : 'ticker.today')} />
       {TILES.map((facts) => (
         <Row key={facts[0]}>
           {facts.map((fact) => (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useFormat from '../../hooks/useFormat';
 import { tickerOf } from '../../rules/tickers';
-import { spacing } from '../../styles/theme';
+import { sizes } from '../../styles/theme';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import Change from '../ui/Change';
@@ -50,8 +50,8 @@ function QuoteRow({ symbol, last, prevClose, changePct, volume, note, path, watc
 export default memo(QuoteRow);
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', flexDirection: 'row', paddingVertical: spacing.sm },
-  names: { flex: 1, gap: 2 },
+  card: { alignItems: 'center', flexDirection: 'row', minHeight: sizes.touch, paddingVertical: 2 },
+  names: { flex: 1 },
   volume: { flexShrink: 1 },
   figures: { alignItems: 'flex-end', minWidth: 58 },
 });

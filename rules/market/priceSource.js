@@ -16,9 +16,10 @@ function changed(state, change) {
 }
 
 /**
- * Where quotes and news come from. A state is `{at, traded, quotes, index, candles, companies,
- * newsCount, news, dividends, hidden}`, where `news` and `dividends` are the newest tick's alone.
- * `tick` and `roll` give a new state and leave the old as it was. `hidden` must never be published.
+ * Where quotes and news come from. A state is `{at, traded, isOpening, quotes, index, candles,
+ * companies, newsCount, news, dividends, hidden}`, where `news` and `dividends` are the newest
+ * tick's alone. `tick` and `roll` give a new state and leave the old as it was.
+ * `hidden` must never be published.
  */
 export function createPriceSource({ mode, calendar }) {
   const live = mode === 'live';

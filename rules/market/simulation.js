@@ -73,6 +73,7 @@ function advance(market, { at, step = TICK, unseenTicks }, moveQuotes) {
   }
   if (before) extendCandles(market, at, before, step > TICK);
   market.at = at;
+  market.isOpening = !market.traded;
   market.traded = true;
 }
 
