@@ -47,19 +47,19 @@ export default {
   sector: {
     gains: {
       good: [
-        'กลุ่ม{sector}: {topic}เพิ่มขึ้น {pct}% จากปีก่อน',
-        'กลุ่ม{sector}: แนวโน้ม{topic}สดใสขึ้น',
-        'กลุ่ม{sector}: {topic}สูงกว่าคาด {pct}%',
+        'หมวด{sector}: {topic}เพิ่มขึ้น {pct}% จากปีก่อน',
+        'หมวด{sector}: แนวโน้ม{topic}สดใสขึ้น',
+        'หมวด{sector}: {topic}สูงกว่าคาด {pct}%',
       ],
       bad: [
-        'กลุ่ม{sector}: {topic}ลดลง {pct}% จากปีก่อน',
-        'กลุ่ม{sector}: แนวโน้ม{topic}อ่อนลง',
-        'กลุ่ม{sector}: {topic}ต่ำกว่าคาด {pct}%',
+        'หมวด{sector}: {topic}ลดลง {pct}% จากปีก่อน',
+        'หมวด{sector}: แนวโน้ม{topic}อ่อนลง',
+        'หมวด{sector}: {topic}ต่ำกว่าคาด {pct}%',
       ],
     },
     costs: {
-      good: ['กลุ่ม{sector}: {topic}ลดลง {pct}%', 'กลุ่ม{sector}: {topic}ที่ลดลงช่วยหนุนกำไร'],
-      bad: ['กลุ่ม{sector}: {topic}สูงขึ้น {pct}%', 'กลุ่ม{sector}: {topic}ที่สูงขึ้นกดดันกำไร'],
+      good: ['หมวด{sector}: {topic}ลดลง {pct}%', 'หมวด{sector}: {topic}ที่ลดลงช่วยหนุนกำไร'],
+      bad: ['หมวด{sector}: {topic}สูงขึ้น {pct}%', 'หมวด{sector}: {topic}ที่สูงขึ้นกดดันกำไร'],
     },
   },
   economy: {

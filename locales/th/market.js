@@ -57,7 +57,7 @@ export default {
     timesUsual: 'ปริมาณ {{times}} เท่าของปกติ',
     why: 'วันนี้ราคาขยับเพราะอะไร',
     whyLast: 'วันทำการล่าสุดราคาขยับเพราะอะไร',
-    causes: { market: 'ทั้งตลาด', sector: 'กลุ่มธุรกิจ', own: 'ตัว {{symbol}} เอง' },
+    causes: { market: 'ทั้งตลาด', sector: 'หมวดธุรกิจ', own: 'ตัว {{symbol}} เอง' },
     noNews: 'ไม่มีข่าว',
     open: 'เปิด',
     high: 'สูงสุด',
