@@ -8,6 +8,7 @@ export const FACTS = new Set([
   'restingOrderChanged', // a limit or conditional order was placed, edited or finished
   'portfolioReset',
   'noticeGiven',
+  'priceAlertChanged', // set, deleted or raised
   'tasksOwed', // { queues }
 
   // The market

@@ -1,6 +1,8 @@
 import { BookChange } from '../../models/BookChange.js';
 import { Order, UNFILLED_ORDERS } from '../../models/Order.js';
+import { PriceAlert } from '../../models/PriceAlert.js';
 import { bookEntryOf } from '../ledger/bookEntry.js';
+import { bookEntryOfAlert } from '../priceAlerts.js';
 import { createOrderBook } from './orderBook.js';
 
 export async function loadOrderBook(market, marks) {
@@ -8,6 +10,7 @@ export async function loadOrderBook(market, marks) {
   // That index holds the unfilled orders and no others.
   const orders = Order.collection.find(UNFILLED_ORDERS, { hint: { expiresAt: 1 } });
   for await (const order of orders) book.add(bookEntryOf(order));
+  for await (const alert of PriceAlert.collection.find()) book.add(bookEntryOfAlert(alert));
   book.dropUnusedMarks();
   return book;
 }

@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { Deposed, isOutage } from '../ledger/lanes.js';
 import { LEASE_MS, readLease, releaseLease, renewLease, takeLease } from './lease.js';
 import { answerSteps } from './scriptedSteps.js';
 import { createTerm } from './term.js';
@@ -23,7 +24,7 @@ async function lead(ctx, { number, jobs, stopping, onLeading }) {
 
   const renewing = (async () => {
     while (await pause(RENEW_EVERY_MS, over)) {
-      if (!(await renewLease(number))) throw new Error('Another engine has taken over');
+      if (!(await renewLease(number))) throw new Deposed('Another engine has taken over');
     }
   })().catch(fail);
 
@@ -72,7 +73,9 @@ export async function startEngine(ctx, jobs) {
         await contend();
         lastFailure = null;
       } catch (err) {
-        if (err.message !== lastFailure) ctx.log.warn({ err }, 'The engine will start again');
+        // An outage has a message of its own, which names the cause.
+        const level = isOutage(err) ? 'info' : 'error';
+        if (err.message !== lastFailure) ctx.log[level]({ err }, 'The engine will start again');
         lastFailure = err.message;
       }
     } while (await pause(RETRY_AFTER_MS, stop.signal));

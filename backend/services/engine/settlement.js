@@ -6,6 +6,7 @@ import { isUnfilled } from '../../../rules/orders/conditions.js';
 import { Order, UNFILLED_ORDERS } from '../../models/Order.js';
 import { batchesByLane, changeAllItCan } from '../ledger/batches.js';
 import { laneOf } from '../ledger/lanes.js';
+import { isPriceAlert, raisePriceAlerts } from '../priceAlerts.js';
 
 export const SETTLEMENT = {
   all: 'settle:',
@@ -22,7 +23,7 @@ const tasksFor = (kind, queues, items, payloadOf) =>
     .map((batch) => ({ kind, queue: queues + laneOf(batch[0].owner), payload: payloadOf(batch) }));
 
 /** A task's payload for these entries. It carries the tick's prices, so that a crash keeps them. */
-export function triggeredBy({ at, quotes, marks = {} }, entries) {
+function triggeredBy({ at, quotes, marks = {} }, entries) {
   const symbols = new Set(entries.map(({ symbol }) => symbol));
   const prices = quotes
     .filter(({ symbol }) => symbols.has(symbol))
@@ -36,15 +37,16 @@ export function triggeredBy({ at, quotes, marks = {} }, entries) {
  * still being settled, and gains this tick's.
  */
 export function settlementTasks(entries, tick, inCrowd = new Set()) {
-  const inPerson = new Set(entries.filter(({ source }) => source !== 'copy').map(ownerOf));
-  for (const { owner } of entries) if (!inPerson.has(owner)) inCrowd.add(owner);
+  const orders = entries.filter((entry) => !isPriceAlert(entry));
+  const inPerson = new Set(orders.filter(({ source }) => source !== 'copy').map(ownerOf));
+  for (const { owner } of orders) if (!inPerson.has(owner)) inCrowd.add(owner);
+  const own = orders.filter(({ owner }) => !inCrowd.has(owner));
+  const copies = orders.filter(({ owner }) => inCrowd.has(owner));
   const payloadOf = (batch) => triggeredBy(tick, batch);
-  const [own, copies] = [false, true].map((crowded) =>
-    entries.filter(({ owner }) => inCrowd.has(owner) === crowded),
-  );
   return [
     ...tasksFor('settle', SETTLEMENT.own, own, payloadOf),
     ...tasksFor('settle', SETTLEMENT.copies, copies, payloadOf),
+    ...tasksFor('priceAlerts', 'priceAlerts:', entries.filter(isPriceAlert), payloadOf),
   ];
 }
 
@@ -83,6 +85,8 @@ const onDueOrders =
   };
 
 export const settlementHandlers = {
+  priceAlerts: raisePriceAlerts,
+
   settle: onDueOrders(async (desk, orders, { due, prices }) => {
     desk.quoteOf = (symbol) => prices[symbol];
     // Not only the due orders: a change to a position bears on the sells and exits on it.
