@@ -7,7 +7,9 @@ import { VERSION } from '../config/version.js';
 const command = (name) => async (argument) => {
   const { loadConfig } = await import('../config/settings.js');
   const { default: run } = await import(`../commands/${name}.js`);
-  await run(loadConfig(), argument);
+  const { explainingOutage } = await import('../database/trouble.js');
+  const config = loadConfig();
+  await explainingOutage(config, () => run(config, argument));
 };
 
 const SETTINGS = `

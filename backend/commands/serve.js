@@ -1,9 +1,11 @@
+import { reportTrouble } from '../database/trouble.js';
 import { startBackend } from '../server.js';
 
 const STOP_WITHIN_MS = 15_000;
 
 export default async function serve(config) {
   const backend = await startBackend(config, (step) => console.log(`${step}…`));
+  const stopReporting = reportTrouble(config, backend.ctx.log);
 
   let stopping = false;
   async function stop() {
@@ -12,6 +14,7 @@ export default async function serve(config) {
     stopping = true;
     console.log('Stopping…');
     setTimeout(() => process.exit(1), STOP_WITHIN_MS);
+    stopReporting();
     await backend.stop();
     process.exit(0);
   }

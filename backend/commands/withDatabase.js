@@ -21,14 +21,15 @@ async function keepingSnapshots(work) {
 }
 
 /** Runs `work` on the database of a running backend, or else starts it for just that long. */
-export async function withDatabase({ mongodbUri, dataDir }, work, { create = false } = {}) {
+export async function withDatabase(config, work, { create = false } = {}) {
+  const { mongodbUri, dataDir } = config;
   if (!create && !mongodbUri && !hasLocalDatabase(dataDir)) {
     throw new SetupError(
       `There is no database in ${dataDir}. Start TamTrade once, or set DATA_DIR.`,
     );
   }
   const uri = mongodbUri ?? (await runningLocalUri(dataDir));
-  const database = await openDatabase({ mongodbUri: uri, dataDir });
+  const database = await openDatabase({ ...config, mongodbUri: uri });
   try {
     return await (mongodbUri ? work() : keepingSnapshots(work));
   } finally {

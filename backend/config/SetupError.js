@@ -3,13 +3,23 @@ export class SetupError extends Error {
   name = 'SetupError';
 }
 
-/** The top of a command: a SetupError ends it with that one message. */
+const FILE_TROUBLE = {
+  ENOSPC: 'The disk is full',
+  EDQUOT: 'The disk quota is used up',
+  EROFS: 'The disk is read-only',
+  EACCES: 'Permission is denied',
+  ENOTDIR: 'A file stands where a folder is needed',
+  EEXIST: 'A file stands where a folder is needed',
+};
+
+/** The top of a command: a SetupError, or trouble with the disk, ends it with one message. */
 export async function runOrExplain(run) {
   try {
     await run();
   } catch (error) {
-    if (!(error instanceof SetupError)) throw error;
-    console.error(error.message);
+    const trouble = FILE_TROUBLE[error.code];
+    if (!trouble && !(error instanceof SetupError)) throw error;
+    console.error(trouble ? `${trouble} (${error.message}).` : error.message);
     process.exitCode = 1;
   }
 }

@@ -6,18 +6,25 @@ import { SetupError } from './SetupError.js';
 
 const BUILT_WEB_APP = fileURLToPath(new URL('../../dist', import.meta.url));
 
-const oneOf = (...values) => z.enum(values, `one of ${values.join(', ')}`).default(values[0]);
-const wholeNumber = (max) =>
-  z.coerce.number(`a whole number from 0 to ${max}`).int().min(0).max(max);
+const oneOf = (...values) =>
+  z
+    .string()
+    .trim()
+    .toLowerCase()
+    .pipe(z.enum(values, `one of ${values.join(', ')}`))
+    .default(values[0]);
+const wholeNumber = (min, max) =>
+  z.coerce.number(`a whole number from ${min} to ${max}`).int().min(min).max(max);
 
 const settings = z.object({
-  PORT: wholeNumber(65535).default(4000),
+  PORT: wholeNumber(0, 65535).default(4000),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().default('./data'),
   MONGODB_URI: z
     .string()
     .regex(/^mongodb(\+srv)?:\/\//, 'an address that starts with mongodb:// or mongodb+srv://')
     .optional(),
+  MONGODB_CACHE_MB: wholeNumber(256, 1_000_000).optional(),
   ROLE: oneOf('all', 'api', 'engine'),
   MARKET_HOURS: oneOf('always', 'set'),
   MARKET_SEED: z.string().optional(),
@@ -26,7 +33,7 @@ const settings = z.object({
   RATE_LIMIT: oneOf('on', 'off'),
   WEB_DIR: z.string().default(BUILT_WEB_APP),
   CORS_ORIGINS: z.string().default(''),
-  TRUST_PROXY: wholeNumber(10).default(0),
+  TRUST_PROXY: wholeNumber(0, 10).default(0),
   LOG_LEVEL: oneOf('warn', 'info', 'debug', 'error', 'silent'),
 });
 
@@ -44,6 +51,7 @@ export function parseConfig(environment) {
     host: data.HOST,
     dataDir: path.resolve(data.DATA_DIR),
     mongodbUri: data.MONGODB_URI,
+    cacheMb: data.MONGODB_CACHE_MB,
     role: data.ROLE,
     marketHours: data.MARKET_HOURS,
     marketSeed: data.MARKET_SEED,

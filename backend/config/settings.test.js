@@ -23,3 +23,8 @@ test('a bad setting is named, with what it may be', () => {
   }
   assert.throws(() => parseConfig({ MONGODB_URI: 'localhost' }), /MONGODB_URI must be an address/);
 });
+
+test('a choice is read in any letter case, and with spaces around it', () => {
+  const { marketHours, demoMasters } = parseConfig({ MARKET_HOURS: 'SET', DEMO_MASTERS: ' Off ' });
+  assert.deepEqual([marketHours, demoMasters], ['set', false]);
+});

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { EventEmitter } from 'node:events';
 import mongoose from 'mongoose';
 import { SetupError } from '../config/SetupError.js';
 
@@ -30,8 +31,15 @@ const PASSING_CODES =
   /^(NotWritablePrimary|NotPrimary|Interrupted|ShutdownInProgress|PrimarySteppedDown)/;
 
 let hasPrimary = false;
+const changes = new EventEmitter();
 
 export const isDatabaseUp = () => hasPrimary;
+
+/** Calls `listener(up)` as the database goes away and comes back. Returns how to stop. */
+export function onDatabaseChange(listener) {
+  changes.on('change', listener);
+  return () => changes.off('change', listener);
+}
 
 /** True of an error that says the database is away or changing primary: worth a retry. */
 export const isDatabaseAway = (error) =>
@@ -64,7 +72,9 @@ export async function connect(uri) {
   // Mongoose's own readyState also turns false when a busy event loop misses a heartbeat.
   hasPrimary = true;
   mongoose.connection.getClient().on('topologyDescriptionChanged', ({ newDescription }) => {
+    const had = hasPrimary;
     hasPrimary = [...newDescription.servers.values()].some((server) => server.isWritable);
+    if (hasPrimary !== had) changes.emit('change', hasPrimary);
   });
 }
 

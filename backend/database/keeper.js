@@ -25,7 +25,7 @@ function stop() {
   setTimeout(() => mongod.kill('SIGKILL'), SHUTDOWN_MS);
 }
 
-// The one message says that mongod has started well. Before it, an exit is a failure to report.
-process.once('message', () => (keepAlive = true));
+// The backend says when mongod has started well, and when it is about to shut it down.
+process.on('message', (message) => (keepAlive = message === 'started'));
 process.once('disconnect', stop).on('SIGTERM', stop).on('SIGINT', stop);
 if (process.connected) run();

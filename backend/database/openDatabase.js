@@ -2,8 +2,8 @@ import { connect, disconnect } from './connection.js';
 import { startLocalDatabase } from './localDatabase.js';
 
 /** Connects to MONGODB_URI, or else starts the local database. Resolves with how to close it. */
-export async function openDatabase({ mongodbUri, dataDir }, report) {
-  const local = mongodbUri ? null : await startLocalDatabase(dataDir, report);
+export async function openDatabase({ mongodbUri, dataDir, cacheMb }, report) {
+  const local = mongodbUri ? null : await startLocalDatabase(dataDir, { report, cacheMb });
   const close = async () => {
     await disconnect();
     await local?.stop();

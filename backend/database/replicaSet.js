@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import mongoose from 'mongoose';
 import { SetupError } from '../config/SetupError.js';
 
-const { MongoClient } = mongoose.mongo;
+const { MongoClient, MongoNetworkError } = mongoose.mongo;
 const USERNAME = 'tamtrade';
 const AUTHENTICATION_FAILED = 18;
 const NOT_YET_INITIALIZED = 94;
@@ -51,13 +51,27 @@ export async function prepareReplicaSet({ port, password }) {
   const { client, hasUser } = await connectForSetup({ port, password });
   try {
     const admin = client.db('admin');
-    const deadline = Date.now() + ELECTION_MS;
+    const deadline = performance.now() + ELECTION_MS;
     while (!(await admin.command({ hello: 1 })).isWritablePrimary) {
-      if (Date.now() > deadline) throw new SetupError('The local MongoDB did not become primary.');
+      if (performance.now() > deadline)
+        throw new SetupError('The local MongoDB did not become primary.');
       await configure(admin, port);
       await sleep(50);
     }
     if (!hasUser) await admin.command({ createUser: USERNAME, pwd: password, roles: ['root'] });
+  } finally {
+    await client.close();
+  }
+}
+
+/** True if mongod is shutting down, which it shows by hanging up. */
+export async function askToShutDown(access) {
+  const client = new MongoClient(localUri(access), { serverSelectionTimeoutMS: 500 });
+  try {
+    await client.db('admin').command({ shutdown: 1, force: true, timeoutSecs: 0 });
+    return true;
+  } catch (error) {
+    return error instanceof MongoNetworkError;
   } finally {
     await client.close();
   }

@@ -1,3 +1,5 @@
+import { keepIdsAfter } from '../models/ids.js';
+
 const SLOW_SPEED = 0.5;
 const WORTH_SAYING_MS = 5000;
 const FURTHEST_AHEAD_OF_ENGINE_MS = 60_000;
@@ -32,6 +34,7 @@ export function createMarketClock(log) {
     /** Takes in a time that the engine has stored. It overrules a clock that ran ahead only here. */
     follow(stored) {
       if (read() < stored || time - stored > FURTHEST_AHEAD_OF_ENGINE_MS) time = stored;
+      keepIdsAfter(stored);
     },
   };
 }
