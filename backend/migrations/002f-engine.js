@@ -1,7 +1,13 @@
+import { packMarket } from '../services/market/packedMarket.js';
+
 // A format-1 tick did not keep the high that triggered a trailing stop. Any price is far under this.
 const UNKNOWN_HIGH = 1e9;
 
 export async function up(db) {
+  const states = db.collection('marketstates');
+  const state = await states.findOne({ quotes: { $exists: true } });
+  if (state) await states.replaceOne({ _id: state._id }, packMarket({ ...state, payouts: [] }));
+
   // The book is built from the orders themselves at every start.
   await db.collection('bookchanges').deleteMany({});
 

@@ -13,15 +13,24 @@ const marketStateSchema = new mongoose.Schema(
     dayEndsAt: Date,
     // False until the first start has made all that a new installation needs.
     ready: Boolean,
-    quotes: [Object],
-    index: Object,
+    // The price model's fields, as services/market/packedMarket.js packs them.
+    ticking: Buffer,
+    traded: Boolean,
     candles: Object,
+    lastSessions: [Object],
+    companies: Object,
+    newsCount: Number,
+    news: [Object],
+    dividends: [Object],
+    // Dividends that some holder may still be owed.
+    payouts: [Object],
     // The high-water marks of trailing stops, by symbol.
     marks: Object,
     // The names of the jobs and tasks that keep failing.
     setAside: [String],
     // The seed and the model's state. Never published.
     hidden: Object,
+    hiddenTicking: Buffer,
   },
   { versionKey: false, minimize: false },
 );

@@ -4,9 +4,18 @@ import mongoose from 'mongoose';
 import { isDatabaseUp } from '../database/connection.js';
 import { newId } from '../models/ids.js';
 import { Bulletin } from '../models/Bulletin.js';
+import { MarketState } from '../models/MarketState.js';
 import { FACTS } from './facts.js';
 
 const REOPEN_AFTER_MS = 250;
+
+// A tick is heard as the change to the market's own document, and so is not stored a second time.
+const HEARD = {
+  $or: [
+    { 'ns.coll': Bulletin.collection.name, operationType: 'insert' },
+    { 'ns.coll': MarketState.collection.name, operationType: { $in: ['insert', 'update'] } },
+  ],
+};
 
 function known(fact) {
   if (!FACTS.has(fact)) throw new Error(`${fact} is not in the list of facts`);
@@ -52,9 +61,9 @@ export async function createBus({ log }) {
 
   async function openStream() {
     const { operationTime } = await mongoose.connection.db.command({ ping: 1 });
-    stream = mongoose.connection.db
-      .collection(Bulletin.collection.name)
-      .watch([{ $match: { operationType: 'insert' } }], { startAtOperationTime: operationTime });
+    stream = mongoose.connection.db.watch([{ $match: HEARD }], {
+      startAtOperationTime: operationTime,
+    });
   }
 
   async function listen() {
@@ -64,7 +73,10 @@ export async function createBus({ log }) {
           await openStream();
           emit('factsMissed');
         }
-        for await (const change of stream) deliver(change.fullDocument);
+        for await (const { ns, fullDocument, updateDescription } of stream) {
+          if (ns.coll === Bulletin.collection.name) deliver(fullDocument);
+          else emit('marketStored', fullDocument ?? updateDescription.updatedFields);
+        }
       } catch (err) {
         if (closed) break;
         log.debug({ err }, 'The change stream broke');
@@ -79,14 +91,18 @@ export async function createBus({ log }) {
 
   async function transactionOn(session, work) {
     let bulletin;
+    let market;
     const result = await session.withTransaction(async () => {
       requireDatabase();
       bulletin = bulletinOf([]);
-      const publish = (fact, payload = {}) => bulletin.facts.push({ fact: known(fact), payload });
-      const value = await work(session, publish);
+      const value = await work(session, (fact, payload = {}) => {
+        if (fact === 'marketStored') market = payload;
+        else bulletin.facts.push({ fact: known(fact), payload });
+      });
       if (bulletin.facts.length) await Bulletin.collection.insertOne(bulletin, { session });
       return value;
     });
+    if (market) emit('marketStored', market);
     if (bulletin.facts.length) deliver(bulletin);
     return result;
   }
@@ -101,6 +117,9 @@ export async function createBus({ log }) {
       names.forEach((fact) => events.on(fact, listener));
       return () => names.forEach((fact) => events.off(fact, listener));
     },
+
+    /** Tells this process alone. */
+    tellHere: (fact, payload) => emit(known(fact), payload),
 
     /** For news of something already stored, so this process need not wait for the bulletin to be. */
     async publish(fact, payload = {}) {

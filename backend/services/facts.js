@@ -12,7 +12,8 @@ export const FACTS = new Set([
   'tasksOwed', // { queues }
 
   // The market
-  'marketMoved', // the market's public state
+  'marketStored', // the fields of its document that changed, secret ones too
+  'marketMoved', // the market's public state, which this process now holds
   'dayRolled',
   'stepAsked', // { id, move }
   'stepTaken', // { id, at } or { id, refusal }

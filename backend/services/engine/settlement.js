@@ -3,7 +3,9 @@
 
 import { positionOf } from '../../../rules/desk/portfolio.js';
 import { isUnfilled } from '../../../rules/orders/conditions.js';
-import { Order, UNFILLED_ORDERS } from '../../models/Order.js';
+import { isOverdue } from '../../../rules/orders/validity.js';
+import { BY_SYMBOL, Order, UNFILLED_ORDERS } from '../../models/Order.js';
+import { groupBy } from '../groupBy.js';
 import { batchesByLane, changeAllItCan } from '../ledger/batches.js';
 import { laneOf } from '../ledger/lanes.js';
 import { isPriceAlert, raisePriceAlerts } from '../priceAlerts.js';
@@ -84,28 +86,32 @@ const onDueOrders =
     );
   };
 
+/** A change to a position bears on the other sells and exits on it. */
+async function loadSellsBeside(desk, orders) {
+  const onPositions = orders.filter(({ portfolioId, symbol }) => {
+    const portfolio = desk.portfolio(portfolioId);
+    return portfolio?.unfilled > 1 && positionOf(portfolio, symbol);
+  });
+  const $or = [...groupBy(onPositions, ({ symbol }) => symbol)].map(([symbol, group]) => ({
+    portfolioId: { $in: group.map(({ portfolioId }) => portfolioId) },
+    symbol,
+    side: 'sell',
+    ...UNFILLED_ORDERS,
+  }));
+  if ($or.length > 0) await desk.storage.loadOrders({ $or }, BY_SYMBOL);
+}
+
 export const settlementHandlers = {
   priceAlerts: raisePriceAlerts,
 
   settle: onDueOrders(async (desk, orders, { due, prices }) => {
     desk.quoteOf = (symbol) => prices[symbol];
-    // Not only the due orders: a change to a position bears on the sells and exits on it.
-    const onPositions = orders.filter(({ portfolioId, symbol }) => {
-      const portfolio = desk.portfolio(portfolioId);
-      return portfolio?.unfilled > 1 && positionOf(portfolio, symbol);
-    });
-    if (onPositions.length > 0) {
-      const owners = onPositions.map(({ portfolioId }) => portfolioId);
-      await desk.storage.loadUnfilled(owners, [
-        ...new Set(onPositions.map(({ symbol }) => symbol)),
-      ]);
-    }
+    await loadSellsBeside(desk, orders);
     desk.settle(due);
   }),
 
   // The owner may have cancelled or extended one in the meantime.
   expire: onDueOrders((desk, orders, { at }) => {
-    const overdue = (order) => isUnfilled(order) && order.expiresAt && order.expiresAt <= at;
-    for (const order of orders) if (overdue(order)) desk.expire(order);
+    for (const order of orders) if (isUnfilled(order) && isOverdue(order, at)) desk.expire(order);
   }),
 };

@@ -5,9 +5,13 @@
 // 4. The tick and all that it owes are stored together, then published, then settled.
 
 import { endingDay, rolledState } from '../../../rules/roll.js';
+import { Task } from '../../models/Task.js';
 import { storeTasks } from '../ledger/tasks.js';
 import { admitChanges, forgetChanges, loadOrderBook } from './admission.js';
 import { expiryTasks, SETTLEMENT, settlementTasks } from './settlement.js';
+
+// What one transaction can store with a tick. Any more wait for the next.
+const MOST_TRIGGERED = 250_000;
 
 export async function createTicker({ config, market, engine }, { store, hooks, tasks, failures }) {
   const { calendar } = market;
@@ -23,6 +27,7 @@ export async function createTicker({ config, market, engine }, { store, hooks, t
     await hooks.dayEnd(endingDay(previous));
 
     const next = rolledState(previous, { source, calendar });
+    if (!(await Task.exists({ queue: 'dividends' }))) next.payouts = [];
     await store.save(next, async (session, publish) => {
       await source.store(previous, next, session);
       publish('dayRolled');
@@ -31,10 +36,21 @@ export async function createTicker({ config, market, engine }, { store, hooks, t
 
   async function publishTick(prices, at) {
     const previous = store.state;
+    // A dividend goes to whoever held the share before this tick.
+    if (prices.dividends.length > 0) await engine.settled();
     const { changeIds, overdue } = await admitChanges(book, at);
     const due = calendar.isOpen(at) ? [...overdue, ...book.trigger(prices.quotes)] : overdue;
+    due.splice(MOST_TRIGGERED).forEach(book.add);
     const seq = previous.seq + 1;
-    const next = { ...prices, seq, now: at, marks: book.marks(), setAside: [...failures.setAside] };
+    const dividends = prices.dividends.map((dividend) => ({ ...dividend, tickSeq: seq, at }));
+    const next = {
+      ...prices,
+      seq,
+      now: at,
+      marks: book.marks(),
+      payouts: [...previous.payouts, ...dividends],
+      setAside: [...failures.setAside],
+    };
 
     if (tasks.isIdle(SETTLEMENT.copies)) inCrowd.clear();
     const owed = [...settlementTasks(due, next, inCrowd), ...(await hooks.tasksOfTick(next))];
@@ -53,7 +69,7 @@ export async function createTicker({ config, market, engine }, { store, hooks, t
       book = await loadOrderBook(market, store.state.marks);
     }
     // Worked out first, so that a scripted quote that is refused has changed nothing.
-    const prices = publish && source.tick(store.state, at, script?.quotes);
+    const prices = publish && source.tick(store.state, at, script);
     if (config.marketMode === 'scripted') await store.save({ now: at });
     await hooks.beforeTick(at);
     if (prices) await publishTick(prices, at);

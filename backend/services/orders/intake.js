@@ -1,8 +1,12 @@
+import { positionOf } from '../../../rules/desk/portfolio.js';
 import { Refusal } from '../../../rules/refusal.js';
+import { changeAllItCan } from '../ledger/batches.js';
 import { laneOf, PORTFOLIO_LANES } from '../ledger/lanes.js';
 import { stillThere } from '../ledger/portfolios.js';
 
 const ORDERS_PER_BATCH = 200;
+
+const ownerOf = ({ ownerId }) => ownerId;
 
 /** Returns the order that already has the draft's key, the new order, or the Refusal. */
 function placeOnce(desk, placed, { ownerId, draft }) {
@@ -19,16 +23,35 @@ function placeOnce(desk, placed, { ownerId, draft }) {
   }
 }
 
+/** So that a refusal can name the open sell that holds the shares. */
+async function loadSellsInTheWay(desk, requests) {
+  const sells = requests.filter(({ ownerId, draft }) => {
+    const portfolio = desk.portfolio(ownerId);
+    return draft.side === 'sell' && portfolio && positionOf(portfolio, draft.symbol)?.heldQty > 0;
+  });
+  const symbols = sells.map(({ draft }) => draft.symbol);
+  if (sells.length > 0) await desk.storage.loadUnfilled(sells.map(ownerOf), symbols);
+}
+
+/** Gives each request its `outcome`, which stands once the transaction has committed. */
 async function placeAll(desk, requests) {
   const keyed = requests.filter(({ draft }) => draft.key);
   const earlier = keyed.length
     ? await desk.storage.findByKeys(
-        keyed.map(({ ownerId }) => ownerId),
+        keyed.map(ownerOf),
         keyed.map(({ draft }) => draft.key),
       )
     : [];
   const placed = new Map(earlier.map((order) => [`${order.portfolioId} ${order.key}`, order]));
-  return requests.map((request) => placeOnce(desk, placed, request));
+  await loadSellsInTheWay(desk, requests);
+  for (const request of requests) request.outcome = placeOnce(desk, placed, request);
+}
+
+function answer(requests, failure) {
+  for (const { outcome, resolve, reject } of requests) {
+    if (failure || outcome instanceof Refusal) reject(failure ?? outcome);
+    else resolve(outcome);
+  }
 }
 
 /**
@@ -38,18 +61,25 @@ async function placeAll(desk, requests) {
 export function createOrderIntake({ ledger }) {
   const lanes = PORTFOLIO_LANES.map(() => ({ waiting: [], busy: false }));
 
+  async function placeBatch(batch) {
+    const left = await changeAllItCan(ledger, batch, ownerOf, placeAll);
+    answer(batch.filter((request) => !left.some((own) => own.includes(request))));
+    // A portfolio that is locked waits by itself, while the lane's other orders go on.
+    for (const own of left) {
+      ledger
+        .change(ownerOf(own[0]), (desk) => placeAll(desk, own))
+        .then(
+          () => answer(own),
+          (error) => answer(own, error),
+        );
+    }
+  }
+
   async function workOff(lane) {
     lane.busy = true;
     while (lane.waiting.length > 0) {
       const batch = lane.waiting.splice(0, ORDERS_PER_BATCH);
-      const owners = batch.map(({ ownerId }) => ownerId);
-      const outcomes = await ledger
-        .change(owners, (desk) => placeAll(desk, batch))
-        .catch((error) => batch.map(() => error));
-      batch.forEach(({ resolve, reject }, index) => {
-        const outcome = outcomes[index];
-        (outcome instanceof Error ? reject : resolve)(outcome);
-      });
+      await placeBatch(batch).catch((error) => answer(batch, error));
     }
     lane.busy = false;
   }

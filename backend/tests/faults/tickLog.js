@@ -1,26 +1,36 @@
-import { Bulletin } from '../../models/Bulletin.js';
+import mongoose from 'mongoose';
+import { pricesOf } from '../../services/marketView.js';
+import { MarketState, MARKET_ID } from '../../models/MarketState.js';
+import { unpackMarket } from '../../services/market/packedMarket.js';
 
-/** Every market state that was ever published. Bulletins last a minute, so `collect` often. */
+/** Every market state that is stored from the first `collect` on, read back from the oplog. */
 export function createTickLog() {
-  const seen = new Set();
   const states = [];
+  let stored;
+  let position;
 
   return {
     states,
 
     async collect() {
-      const filter = { 'facts.fact': 'marketMoved' };
-      const unseen = (await Bulletin.collection.distinct('_id', filter)).filter(
-        (id) => !seen.has(id),
-      );
-      const options = { readConcern: { level: 'majority' } };
-      for await (const bulletin of Bulletin.collection.find({ _id: { $in: unseen } }, options)) {
-        seen.add(bulletin._id);
-        const { version, seq, at, quotes } = bulletin.facts.find(
-          ({ fact }) => fact === 'marketMoved',
-        ).payload;
-        const prices = Object.fromEntries(quotes.map(({ symbol, last }) => [symbol, last]));
-        states.push({ version, seq, at, prices });
+      const { db } = mongoose.connection;
+      const { operationTime } = await db.command({ ping: 1 });
+      const readConcern = { level: 'majority' };
+      const newest = await MarketState.collection.findOne({ _id: MARKET_ID }, { readConcern });
+      position ??= { startAtOperationTime: operationTime };
+      stored ??= newest;
+
+      const changes = db.collection(MarketState.collection.name).watch([], position);
+      try {
+        while (stored.version < newest.version) {
+          const { _id, updateDescription } = await changes.next();
+          position = { resumeAfter: _id };
+          stored = { ...stored, ...updateDescription.updatedFields };
+          const { version, seq, at, quotes } = unpackMarket(stored);
+          states.push({ version, seq, at, prices: pricesOf(quotes) });
+        }
+      } finally {
+        await changes.close();
       }
     },
   };
