@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { readFileSync, statSync } from 'node:fs';
+import fs, { cpSync, readFileSync, renameSync, statSync } from 'node:fs';
 import net from 'node:net';
 import path from 'node:path';
 import { after, describe, test } from 'node:test';
@@ -7,6 +7,7 @@ import mongoose from 'mongoose';
 import { listen } from '../config/ports.js';
 import { VERSION } from '../config/version.js';
 import { mongodPidIn } from '../database/mongodProcess.js';
+import { diagnose } from '../database/trouble.js';
 import {
   bodyOf,
   createClient,
@@ -58,6 +59,14 @@ test('no mongod to be had gets one clear message', async () => {
   assertOneMessage(result, /Install MongoDB 8.0 .* or set MONGODB_URI/);
 });
 
+test('a DATA_DIR that cannot be a folder gets one clear message', async () => {
+  const DATA_DIR = path.join(import.meta.filename, 'data');
+  assertOneMessage(
+    await runCommand({ ...env, DATA_DIR }),
+    /A file stands where a folder is needed/,
+  );
+});
+
 describe('one data folder, through its life', () => {
   const anonymous = createClient(() => backend.url);
   const healthIs = (status) =>
@@ -90,6 +99,17 @@ describe('one data folder, through its life', () => {
     }
   });
 
+  test('grant on a copy of the running folder changes only the copy', async () => {
+    const DATA_DIR = path.join(folder, 'copy');
+    // Held still, so that the copy is of one instant.
+    const mongod = mongodPidIn(env.DATA_DIR);
+    process.kill(mongod, 'SIGSTOP');
+    cpSync(env.DATA_DIR, DATA_DIR, { recursive: true });
+    process.kill(mongod, 'SIGCONT');
+    assert.equal((await runCommand({ ...env, DATA_DIR }, 'grant', 'ann')).code, 0);
+    assert.equal((await eventually(async () => bodyOf(await ann.get('/profile')))).role, 'user');
+  });
+
   test('grant reaches a token that the running server has already seen', async () => {
     assert.equal((await ann.post('/admin/market/step', {})).status, 403);
     assertOneMessage(await runCommand(env, 'grant', 'bob'), /Nobody has the username "bob"/);
@@ -103,6 +123,26 @@ describe('one data folder, through its life', () => {
     await eventually(async () =>
       bodyOf(await ann.post('/orders', { symbol: 'PTT', side: 'buy', type: 'market', qty: 100 })),
     );
+    assert.match(backend.stderr, /^.*MongoDB has stopped.*\n.*The database is back.*\n$/);
+  });
+
+  test('a moved folder is named in the log and in the 503, until it is put back', async () => {
+    const [mongod, elsewhere] = [mongodPidIn(env.DATA_DIR), path.join(folder, 'elsewhere')];
+    backend.stderr = '';
+    renameSync(env.DATA_DIR, elsewhere);
+    // Left alone, it would fail by itself at its next checkpoint.
+    process.kill(mongod, 'SIGKILL');
+    await eventually(async () =>
+      /data folder has been moved/.test((await anonymous.get('/health')).body.message),
+    );
+    renameSync(elsewhere, env.DATA_DIR);
+    await healthIs(200);
+    assert.match(backend.stderr, /^.*has been moved or deleted.*\n(.*is back.*\n)?$/);
+  });
+
+  test('a full disk is named', (context) => {
+    context.mock.method(fs, 'statfsSync', () => ({ bavail: 3, bsize: 4096 }));
+    assert.match(diagnose(env.DATA_DIR).message, /The disk that holds .* is full/);
   });
 
   test('kill -9 leaves no mongod, and the next start copes with its port being taken', async (context) => {
@@ -115,6 +155,11 @@ describe('one data folder, through its life', () => {
 
   test('SIGINT stops the backend and its database cleanly', async () => {
     assert.equal(await backend.stop('SIGINT'), 0);
+    // Not by a signal, which on Windows would kill it.
+    assert.match(
+      readFileSync(inData('mongod.log'), 'utf8'),
+      /via shutdown command[^]*"exitCode":0/,
+    );
     assert.equal(mongodPidIn(env.DATA_DIR), null);
   });
 

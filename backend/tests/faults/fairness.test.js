@@ -1,0 +1,71 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import mongoose from 'mongoose';
+import jobs from '../../jobs/index.js';
+import { settlementTasks } from '../../services/engine/settlement.js';
+import { useMarket } from '../orders/support.js';
+
+const turns = [];
+let engine;
+jobs.push({
+  name: 'Planted',
+  start: (ctx) => (engine = ctx.engine),
+  tasks: {
+    planted: (ctx, { payload }) => ctx.ledger.change(payload.id, () => turns.push(payload.master)),
+  },
+});
+
+const market = useMarket();
+const TICK = { at: new Date(0), quotes: [{ symbol: 'PTT', last: 40_00, volume: 0 }] };
+// Ids that end alike share a lane.
+const due = (name, source, id = name) => ({
+  id,
+  owner: `${name}-00`,
+  revision: 0,
+  symbol: 'PTT',
+  source,
+});
+const queuesOf = (tasks) =>
+  tasks.map(({ queue, payload }) => [queue, payload.due.map(({ id }) => id)]);
+
+test('own orders settle apart from copies, and never overtake their owner’s copies', () => {
+  const inCrowd = new Set();
+  const first = [due('ann', 'copy'), due('bob', 'copy'), due('bob', 'manual', 'bob’s own')];
+  assert.deepEqual(queuesOf(settlementTasks(first, TICK, inCrowd)), [
+    ['settle:own:0', ['bob', 'bob’s own']],
+    ['settle:copies:0', ['ann']],
+  ]);
+  const second = [due('ann', 'manual'), due('cat', 'manual')];
+  assert.deepEqual(queuesOf(settlementTasks(second, TICK, inCrowd)), [
+    ['settle:own:0', ['cat']],
+    ['settle:copies:0', ['ann']],
+  ]);
+});
+
+test('440 portfolios of one lane with 500 due orders each make 440 small tasks', () => {
+  const entries = Array.from({ length: 440 * 500 }, (_, id) => due(id % 440, 'manual', id));
+  const tasks = settlementTasks(entries, TICK);
+  assert.equal(tasks.length, 440);
+  assert.ok(tasks.every((task) => mongoose.mongo.BSON.calculateObjectSize(task) < 100_000));
+});
+
+test('in a lane, a request overtakes the engine’s waiting work', async () => {
+  const { lanes } = market.api.ctx;
+  const order = [];
+  const run = (name, urgent) => lanes.run(0, { urgent }, () => order.push(name));
+  await Promise.all([run('copies', false), run('more copies', false), run('request', true)]);
+  assert.deepEqual(order, ['request', 'copies', 'more copies']);
+});
+
+test('Masters take turns, however much one of them is owed', async () => {
+  const { id } = await market.trader();
+  const task = (master) => ({
+    kind: 'planted',
+    queue: `copies:${master}:0`,
+    payload: { id, master },
+  });
+  await engine.owe([...Array(30).fill('large'), 'small'].map(task));
+  await market.api.step();
+  assert.equal(turns.length, 31);
+  assert.ok(turns.indexOf('small') < 15, turns.join());
+});
