@@ -7,8 +7,12 @@ import { withInstallation } from './database/installation.js';
 import { migrate } from './database/migrate.js';
 import { openDatabase } from './database/openDatabase.js';
 import { createHttpApp } from './middleware/httpApp.js';
+import { serveLive } from './middleware/liveSocket.js';
 import health from './routes/health.js';
 import routes from './routes/index.js';
+import { createAuthenticator } from './services/accounts/authenticator.js';
+import { createReceiptStore } from './services/accounts/receipts.js';
+import { relayFacts } from './services/live/relayFacts.js';
 
 const FINISH_REQUESTS_MS = 1000;
 // Longer than a proxy's usual minute, so that the proxy is the one to close an idle connection.
@@ -42,10 +46,17 @@ export async function startBackend(config, report = () => {}) {
     const ctx = await createContext(await withInstallation(config), createLog(config));
     started.push(() => ctx.close());
 
-    const app = createHttpApp(ctx, config.role === 'engine' ? health : routes);
+    const authenticate = createAuthenticator(ctx);
+    const parts = { authenticate, receipts: createReceiptStore() };
+    const app = createHttpApp(ctx, config.role === 'engine' ? health : routes, parts);
     const server = http.createServer(SERVER_OPTIONS, app);
     const port = await listen(server, config);
     started.push(() => closeServer(server));
+    if (config.role !== 'engine') {
+      const live = serveLive(server, ctx, authenticate);
+      relayFacts(ctx, live);
+      started.push(live.close);
+    }
     return { ctx, url: urlOf(config.host, port), stop };
   } catch (error) {
     await stop();

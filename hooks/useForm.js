@@ -1,8 +1,11 @@
 import { useRef, useState } from 'react';
+import { changedFields } from '../rules/changedFields';
 
 /** A form's values and refusals. A refusal shows beside its field until that field is edited. */
 export default function useForm(initialValues) {
-  const [values, setValues] = useState(initialValues);
+  const [opened] = useState(initialValues);
+  const [values, setValues] = useState(opened);
+  const changes = changedFields(opened, values);
   const [errors, setErrors] = useState({});
   const [error, setError] = useState(null);
   const [busy, setBusy] = useState(false);
@@ -20,14 +23,14 @@ export default function useForm(initialValues) {
     setError(null);
   }
 
-  /** Resolves to whether `send` went through. */
+  /** Resolves to whether `send(values, changes)` went through. An edit sends only the changes. */
   async function submit(send) {
     if (sending.current) return false;
     sending.current = true;
     setBusy(true);
     clearErrors();
     try {
-      await send(values);
+      await send(values, changes);
       return true;
     } catch (refusal) {
       // A refusal is plain data. Anything else is a bug, and must not pass for one.
@@ -48,7 +51,9 @@ export default function useForm(initialValues) {
   });
 
   return {
+    opened,
     values,
+    changed: Object.keys(changes).length > 0,
     set,
     setValues,
     field,

@@ -1,12 +1,15 @@
 import { useEffect, useRef } from 'react';
 import useIsLive from './useIsLive';
+import useKeptFresh from './useKeptFresh';
 
-/** Polls while the screen can be seen, and catches up at once when it comes back into view. */
-export default function useLiveQuery(useQuery, arg, intervalMs, options) {
+/** A query that is up to date while its screen can be seen, and catches up when it comes back. */
+export default function useLiveQuery(useQuery, arg, ...rest) {
+  const options = rest.find((item) => typeof item === 'object');
   const live = useIsLive();
-  const query = useQuery(arg, { pollingInterval: live ? intervalMs : 0, ...options });
+  const query = useQuery(arg, options);
   const { refetch, isUninitialized } = query;
   const wasLive = useRef(live);
+  useKeptFresh(query, live && !isUninitialized);
 
   useEffect(() => {
     if (live && !wasLive.current && !isUninitialized) refetch();

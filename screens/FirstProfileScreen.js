@@ -13,7 +13,7 @@ import Field from '../components/ui/Field';
 import Stack from '../components/ui/Stack';
 import useForm from '../hooks/useForm';
 import { useCreateProfileMutation } from '../store/profileApi';
-import { chooseLanguage, endSession } from '../store/sessionActions';
+import { chooseLanguage, endSession, fetchProfile } from '../store/sessionActions';
 import { spacing } from '../styles/theme';
 
 export default function FirstProfileScreen() {
@@ -21,8 +21,14 @@ export default function FirstProfileScreen() {
   const dispatch = useDispatch();
   const form = useForm({ displayName: '' });
   const [createProfile] = useCreateProfileMutation();
+
   const submit = () =>
-    form.submit((values) => createProfile({ ...values, locale: i18n.language }).unwrap());
+    form.submit(async (values) => {
+      const { error } = await createProfile({ ...values, locale: i18n.language });
+      // It was made meanwhile, perhaps on another device.
+      if (error?.code === 'profileExists') await dispatch(fetchProfile()).unwrap();
+      else if (error) throw error;
+    });
 
   return (
     <WelcomeLayout

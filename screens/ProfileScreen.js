@@ -23,10 +23,7 @@ import {
   useGetProfileQuery,
   useUpdateProfileMutation,
 } from '../store/profileApi';
-import { sessionEnded } from '../store/session';
 import { endSession } from '../store/sessionActions';
-
-const POLL_MS = 10_000;
 
 export default function ProfileScreen({ navigation }) {
   const { t } = useTranslation();
@@ -34,8 +31,8 @@ export default function ProfileScreen({ navigation }) {
   const dispatch = useDispatch();
   const toast = useToast();
   const profile = useProfile();
-  const profileQuery = useLiveQuery(useGetProfileQuery, undefined, POLL_MS);
-  const portfolio = useLiveQuery(useGetPortfolioQuery, undefined, POLL_MS);
+  const profileQuery = useLiveQuery(useGetProfileQuery);
+  const portfolio = useLiveQuery(useGetPortfolioQuery);
   const [updateProfile] = useUpdateProfileMutation();
   const [resetPortfolio] = useResetPortfolioMutation();
   const [deleteAccount] = useDeleteAccountMutation();
@@ -58,7 +55,6 @@ export default function ProfileScreen({ navigation }) {
 
   async function remove() {
     await deleteAccount().unwrap();
-    dispatch(sessionEnded());
     toast(t('account.deletion.done'));
   }
 
@@ -100,8 +96,8 @@ export default function ProfileScreen({ navigation }) {
       />
       <ConfirmedRow icon="delete-outline" texts="account.deletion" action={remove} />
 
-      <DisplayNameSheet visible={sheet === 'name'} onClose={closeSheet} />
-      <PasswordSheet visible={sheet === 'password'} onClose={closeSheet} />
+      {sheet === 'name' && <DisplayNameSheet onClose={closeSheet} />}
+      {sheet === 'password' && <PasswordSheet onClose={closeSheet} />}
     </Screen>
   );
 }

@@ -63,7 +63,7 @@ export default function SignInScreen() {
           ))}
         </Stack>
       </Stack>
-      <SignInSheet visible={open} onClose={() => setOpen(false)} />
+      {open && <SignInSheet onClose={() => setOpen(false)} />}
     </WelcomeLayout>
   );
 }

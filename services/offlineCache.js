@@ -1,6 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-const PREFIX = 'tamtrade.cache:';
+const FAMILY = 'tamtrade.cache';
+// Raise it when a screen comes to need a field that older answers lack.
+const VERSION = 2;
+const PREFIX = `${FAMILY}.${VERSION}:`;
 const MAX_ENTRIES = 60;
 // Prices arrive every second; the disk need not hear of each one.
 const WRITE_DELAY_MS = 2000;
@@ -10,9 +13,9 @@ const entries = new Map();
 const unwritten = new Set();
 let timer = null;
 
-const report = (error) => console.warn('The offline cache could not be saved', error);
+const report = (error) => console.warn('The offline cache is not available', error);
 const storedKeys = async () =>
-  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
+  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(FAMILY));
 
 function flush() {
   const kept = [...unwritten].filter((key) => entries.has(key));
@@ -26,14 +29,29 @@ function flush() {
   AsyncStorage.multiSet(pairs).catch(report);
 }
 
+function readEntry([storedKey, text]) {
+  try {
+    const entry = storedKey.startsWith(PREFIX) && JSON.parse(text);
+    return entry.savedAt && entry.data != null ? entry : null;
+  } catch {
+    return null;
+  }
+}
+
+/** Drops what another version saved, and what cannot be read. */
+async function load() {
+  entries.clear();
+  const pairs = await AsyncStorage.multiGet(await storedKeys());
+  const stored = pairs.map((pair) => ({ key: pair[0], entry: readEntry(pair) }));
+  const usable = stored.filter(({ entry }) => entry);
+  usable.sort((a, b) => a.entry.savedAt - b.entry.savedAt);
+  for (const { key, entry } of usable) entries.set(key.slice(PREFIX.length), entry);
+  const unusable = stored.filter(({ entry }) => !entry).map(({ key }) => key);
+  if (unusable.length > 0) await AsyncStorage.multiRemove(unusable);
+}
+
 export const offlineCache = {
-  async load() {
-    const pairs = await AsyncStorage.multiGet(await storedKeys());
-    const stored = pairs.map(([key, text]) => [key.slice(PREFIX.length), JSON.parse(text)]);
-    stored.sort(([, a], [, b]) => a.savedAt - b.savedAt);
-    entries.clear();
-    for (const [key, entry] of stored) entries.set(key, entry);
-  },
+  load: () => load().catch(report),
 
   /** {data, savedAt}, or undefined. */
   read: (key) => entries.get(key),
@@ -55,6 +73,8 @@ export const offlineCache = {
     timer = null;
     entries.clear();
     unwritten.clear();
-    await AsyncStorage.multiRemove(await storedKeys());
+    await storedKeys()
+      .then((keys) => keys.length > 0 && AsyncStorage.multiRemove(keys))
+      .catch(report);
   },
 };

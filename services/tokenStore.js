@@ -1,9 +1,10 @@
 import * as SecureStore from 'expo-secure-store';
 
-const KEY = 'tamtrade.token';
+const secret = (key) => ({
+  read: () => SecureStore.getItemAsync(key),
+  write: (text) => SecureStore.setItemAsync(key, text),
+  clear: () => SecureStore.deleteItemAsync(key),
+});
 
-export const tokenStore = {
-  read: () => SecureStore.getItemAsync(KEY),
-  write: (token) => SecureStore.setItemAsync(KEY, token),
-  clear: () => SecureStore.deleteItemAsync(KEY),
-};
+export const tokenStore = secret('tamtrade.token');
+export const unrevokedStore = secret('tamtrade.unrevoked');

@@ -1,8 +1,9 @@
-const KEY = 'tamtrade.token';
-
 // A browser has no keychain.
-export const tokenStore = {
-  read: async () => localStorage.getItem(KEY),
-  write: async (token) => localStorage.setItem(KEY, token),
-  clear: async () => localStorage.removeItem(KEY),
-};
+const secret = (key) => ({
+  read: async () => localStorage.getItem(key),
+  write: async (text) => localStorage.setItem(key, text),
+  clear: async () => localStorage.removeItem(key),
+});
+
+export const tokenStore = secret('tamtrade.token');
+export const unrevokedStore = secret('tamtrade.unrevoked');

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-import { newId } from '../backend/models/ids.js';
 import { openPortfolio } from '../rules/desk/portfolio.js';
 import { nameKeyOf } from '../rules/displayName.js';
 import { Refusal } from '../rules/refusal.js';
@@ -13,13 +11,13 @@ export function addAccount(world, { username, password }) {
   if (accountNamed(world, username)) {
     throw new Refusal('usernameTaken', { status: 409, field: 'username' });
   }
-  const account = { _id: newId(), username, password };
+  const account = { _id: world.newId(), username, password };
   world.accounts.set(account._id, account);
   return account;
 }
 
 export function openSession(world, accountId) {
-  const token = randomUUID();
+  const token = world.newId();
   world.tokens.set(token, accountId);
   return token;
 }

@@ -1,18 +1,8 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
+import { TOPICS } from '../rules/live/topics';
 import { baseQuery } from './baseQuery';
 
-export const TAGS = [
-  'Portfolio',
-  'Orders',
-  'Alerts',
-  'Follows',
-  'Masters',
-  'Profile',
-  'Points',
-  'Tournaments',
-  'Strategies',
-  'Watchlist',
-];
+export const TAGS = [...TOPICS, 'Alerts'];
 
 /** Each feature adds its endpoints with `injectEndpoints`. */
 export const api = createApi({

@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createAction, createSlice } from '@reduxjs/toolkit';
 
 const ONLINE = { offline: false, savedAt: null, checkedAt: null };
 
@@ -17,3 +17,4 @@ export const connectionSlice = createSlice({
 });
 
 export const { connectionLost, connectionRestored } = connectionSlice.actions;
+export const answerLost = createAction('connection/answerLost');

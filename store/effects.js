@@ -1,74 +1,92 @@
 import { createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
-import { send } from '../services/client';
+import { serverAnswers } from '../services/client';
 import { offlineCache } from '../services/offlineCache';
+import { revocations } from '../services/revocations';
 import { tokenStore } from '../services/tokenStore';
 import { resetPageAddress } from '../services/webPage';
 import { api } from './api';
-import { connectionLost, connectionRestored } from './connection';
-import { portfolioApi } from './portfolioApi';
-import { forgetPreferences } from './preferences';
+import { answerLost, connectionLost, connectionRestored } from './connection';
+import { ownerChanged, ownerDeleted, preferencesChanged, savePreferences } from './preferences';
 import { profileApi } from './profileApi';
 import { profileReceived, sessionEnded, sessionStarted } from './session';
 import { chooseLanguage } from './sessionActions';
 
 const PROBE_EVERY_MS = 2000;
-const { getProfile, createProfile, updateProfile } = profileApi.endpoints;
-const selectPortfolio = portfolioApi.endpoints.getPortfolio.select();
+const { getProfile, updateProfile } = profileApi.endpoints;
 
-const serverAnswers = () =>
-  send({ url: '/health' }).then(
-    () => true,
-    () => false,
-  );
+// The app goes on from memory, and at worst asks for a sign-in at the next launch.
+const reportStorage = (error) => console.warn('The device’s storage is not available', error);
 
 async function probeUntilOnline(_action, { delay, dispatch, getState }) {
   dispatch(api.internalActions.onOffline());
   while (getState().connection.offline) {
     await delay(PROBE_EVERY_MS);
-    if (await serverAnswers()) dispatch(connectionRestored());
+    if (await serverAnswers({ patient: true })) dispatch(connectionRestored());
     else if (getState().connection.offline) dispatch(connectionLost({ checkedAt: Date.now() }));
   }
   dispatch(api.internalActions.onOnline());
 }
 
+/** Keeps at what the server has yet to hear or to answer. */
+const finishOwed =
+  (changes) =>
+  async (_action, { cancelActiveListeners, delay, dispatch, getState }) => {
+    cancelActiveListeners();
+    const isOwed = () => revocations.areOwed() || changes.areOpen();
+    while (isOwed() && !getState().connection.offline) {
+      await Promise.all([revocations.send(), changes.settle(dispatch)]);
+      if (isOwed()) await delay(PROBE_EVERY_MS);
+    }
+  };
+
 function adoptProfile(_action, { dispatch, getState }) {
-  const { profile } = getState().session;
-  if (!profile) return;
-  dispatch(chooseLanguage(profile.locale));
-  if (!getState().connection.offline) offlineCache.write('/profile', profile);
+  const { session, preferences, connection } = getState();
+  if (!session.profile) return;
+  if (preferences.ownerId !== session.profile.id) dispatch(ownerChanged(session.profile.id));
+  dispatch(chooseLanguage(session.profile.locale));
+  if (!connection.offline) offlineCache.write('/profile', session.profile);
 }
 
-const fillsIn = (state) => selectPortfolio(state).data?.fills;
-
-/** A fill also changes points and orders, which are polled less often than the portfolio. */
-const sawFill = (_action, now, before) => fillsIn(now) > fillsIn(before);
-
-async function forgetUser({ payload }, { dispatch }) {
-  if (!payload?.expired) resetPageAddress();
-  await Promise.all([tokenStore.clear(), offlineCache.clear(), dispatch(forgetPreferences())]);
-  dispatch(api.util.resetApiState());
+async function keepToken({ payload: { token } }, { getOriginalState }) {
+  const { ready } = getOriginalState().session;
+  if (token && ready) await tokenStore.write(token).catch(reportStorage);
 }
 
-/** What follows from a change of connection, profile or session, wherever it came from. */
-export function createEffects() {
-  const { middleware, startListening } = createListenerMiddleware();
+const forgetUser =
+  (changes) =>
+  async ({ payload }, { dispatch }) => {
+    if (!payload?.expired) resetPageAddress();
+    if (payload?.deleted) dispatch(ownerDeleted());
+    await Promise.all([tokenStore.clear().catch(reportStorage), offlineCache.clear()]);
+    changes.forget();
+    dispatch(api.util.resetApiState());
+  };
+
+function startDeviceEffects(startListening, { changes }) {
   startListening({
     predicate: (_action, now, before) => now.connection.offline && !before.connection.offline,
     effect: probeUntilOnline,
   });
+  startListening({ matcher: isAnyOf(sessionStarted, profileReceived), effect: adoptProfile });
+  startListening({ actionCreator: sessionStarted, effect: keepToken });
+  startListening({ actionCreator: sessionEnded, effect: forgetUser(changes) });
   startListening({
-    matcher: isAnyOf(
-      getProfile.matchFulfilled,
-      createProfile.matchFulfilled,
-      updateProfile.matchFulfilled,
-    ),
+    matcher: isAnyOf(answerLost, connectionRestored, sessionStarted, sessionEnded),
+    effect: finishOwed(changes),
+  });
+  startListening({
+    matcher: isAnyOf(preferencesChanged, ownerChanged, ownerDeleted),
+    effect: (_action, { getState }) => savePreferences(getState().preferences).catch(reportStorage),
+  });
+}
+
+/** What follows from a change of connection, profile or session, wherever it came from. */
+export function createEffects(serverLink) {
+  const { middleware, startListening } = createListenerMiddleware();
+  startListening({
+    matcher: isAnyOf(getProfile.matchFulfilled, updateProfile.matchFulfilled),
     effect: ({ payload }, { dispatch }) => dispatch(profileReceived(payload)),
   });
-  startListening({ matcher: isAnyOf(sessionStarted, profileReceived), effect: adoptProfile });
-  startListening({
-    predicate: sawFill,
-    effect: (_action, { dispatch }) => dispatch(api.util.invalidateTags(['Points', 'Orders'])),
-  });
-  startListening({ actionCreator: sessionEnded, effect: forgetUser });
+  if (serverLink) startDeviceEffects(startListening, serverLink);
   return middleware;
 }

@@ -4,25 +4,32 @@ import { createSlice } from '@reduxjs/toolkit';
 const KEY = 'tamtrade.preferences';
 const DEFAULTS = { notifyAlerts: true, notifyOrders: true };
 
+/**
+ * The choices of the user who is signed in (`ownerId`). Those of others who use this device wait in
+ * `others`. The language is the device's, so that the sign-in screen stays readable.
+ */
 export const preferencesSlice = createSlice({
   name: 'preferences',
   initialState: DEFAULTS,
-  reducers: { replaced: (_state, { payload }) => ({ ...DEFAULTS, ...payload }) },
+  reducers: {
+    preferencesLoaded: (_state, { payload }) => ({ ...DEFAULTS, ...payload }),
+    preferencesChanged: (state, { payload }) => ({ ...state, ...payload }),
+    ownerChanged(state, { payload: nextId }) {
+      const { language, ownerId = nextId, others, ...choices } = state;
+      const { [nextId]: own, ...rest } = { ...others, [ownerId]: choices };
+      return { ...DEFAULTS, ...own, language, ownerId: nextId, others: rest };
+    },
+    ownerDeleted: ({ language, others }) => ({ ...DEFAULTS, language, others }),
+  },
 });
 
-const { replaced } = preferencesSlice.actions;
+export const { preferencesLoaded, preferencesChanged, ownerChanged, ownerDeleted } =
+  preferencesSlice.actions;
 
-const save = (preferences) => (dispatch) => {
-  dispatch(replaced(preferences));
-  return AsyncStorage.setItem(KEY, JSON.stringify(preferences));
-};
+export const setPreference = (name, value) => preferencesChanged({ [name]: value });
 
 export const loadPreferences = () => async (dispatch) =>
-  dispatch(replaced(JSON.parse(await AsyncStorage.getItem(KEY))));
+  dispatch(preferencesLoaded(JSON.parse(await AsyncStorage.getItem(KEY))));
 
-export const setPreference = (name, value) => (dispatch, getState) =>
-  dispatch(save({ ...getState().preferences, [name]: value }));
-
-/** Only the language outlives a sign-out, so that the sign-in screen stays readable. */
-export const forgetPreferences = () => (dispatch, getState) =>
-  dispatch(save({ language: getState().preferences.language }));
+export const savePreferences = (preferences) =>
+  AsyncStorage.setItem(KEY, JSON.stringify(preferences));

@@ -1,36 +1,39 @@
 import i18n from '../services/i18n';
 import { offlineCache } from '../services/offlineCache';
+import { revocations } from '../services/revocations';
 import { tokenStore } from '../services/tokenStore';
 import { loadPreferences, setPreference } from './preferences';
 import { profileApi } from './profileApi';
 import { sessionEnded, sessionStarted, tokenFound } from './session';
 
-const { getProfile, signOut } = profileApi.endpoints;
+const STORAGE_PATIENCE_MS = 3000;
 
 export const chooseLanguage = (language) => (dispatch, getState) => {
   if (language !== i18n.language) i18n.changeLanguage(language);
   if (language !== getState().preferences.language) dispatch(setPreference('language', language));
 };
 
-/** Takes what signing in, signing up or resetting a password answered. */
-export const startSession = (session) => (dispatch) => {
-  dispatch(sessionStarted(session));
-  return tokenStore.write(session.token);
-};
+/** Untracked, so that no password is left in the store. Resolves with `{data}` or `{error}`. */
+export const sendPassword = (endpoint, body) =>
+  profileApi.endpoints[endpoint].initiate(body, { track: false });
 
-/** Every older token stops working, so this device moves to the new one. */
-export const changePassword = (passwords) => async (dispatch) => {
-  const request = profileApi.endpoints.changePassword.initiate(passwords, { track: false });
-  await dispatch(startSession(await dispatch(request).unwrap()));
-};
+export const fetchProfile = () =>
+  profileApi.endpoints.getProfile.initiate(undefined, { subscribe: false, forceRefetch: true });
+
+/** Storage that fails or hangs reads as empty, and holds up no launch. */
+const orNothing = (reading) =>
+  new Promise((resolve) => {
+    const timer = setTimeout(resolve, STORAGE_PATIENCE_MS);
+    reading.then(resolve, () => resolve()).finally(() => clearTimeout(timer));
+  });
 
 /** At launch. With a saved profile the app opens at once, with or without the server. */
 export const restoreSession = () => async (dispatch, getState) => {
-  const [token] = await Promise.all([
-    tokenStore.read(),
-    offlineCache.load(),
-    dispatch(loadPreferences()),
-  ]);
+  const [token] = await Promise.all(
+    [tokenStore.read(), offlineCache.load(), revocations.load(), dispatch(loadPreferences())].map(
+      orNothing,
+    ),
+  );
   dispatch(chooseLanguage(getState().preferences.language ?? i18n.language));
   if (!token) return dispatch(sessionStarted({ token: null, profile: null }));
 
@@ -38,14 +41,14 @@ export const restoreSession = () => async (dispatch, getState) => {
   if (saved) return dispatch(sessionStarted({ token, profile: saved.data }));
 
   dispatch(tokenFound(token));
-  const { data, error } = await dispatch(getProfile.initiate(undefined, { subscribe: false }));
+  const { data, error } = await dispatch(fetchProfile());
   if (getState().session.ready) return undefined;
   const serverAnswered = data || (error.status >= 400 && error.status < 500);
   return dispatch(sessionStarted({ token: serverAnswered ? token : null, profile: data ?? null }));
 };
 
-/** Signs out of this device even when the server cannot be told. */
-export const endSession = () => async (dispatch, getState) => {
-  if (!getState().connection.offline) await dispatch(signOut.initiate());
+/** Leaves at once. The server is told now, or as soon as it can be reached. */
+export const endSession = () => (dispatch, getState) => {
+  revocations.add(getState().session.token);
   dispatch(sessionEnded());
 };

@@ -3,15 +3,22 @@ import express from 'express';
 import helmet from 'helmet';
 import { Refusal } from '../../rules/refusal.js';
 import { isDatabaseUp } from '../database/connection.js';
+import { bearerToken } from './access.js';
 import { answerErrors } from './answerErrors.js';
 import { mountRoutes } from './mountRoutes.js';
 import { withOpenApi } from './openApi.js';
 import { webApp } from './webApp.js';
 
 // Upgrading requests would break the app on a classroom network, where it is served over HTTP.
-const safeHeaders = helmet({
+const pageHeaders = helmet({
   contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
 });
+
+// A browser never shows the answer to a bearer token as a page. A page's headers would be most of
+// what an alert poll costs in mobile data.
+const dataHeaders = helmet.xContentTypeOptions();
+const safeHeaders = (request, response, next) =>
+  (bearerToken(request) && isApi(request) ? dataHeaders : pageHeaders)(request, response, next);
 
 const isApi = ({ url }) => /^\/api(\/|\?|$)/i.test(url);
 
@@ -25,13 +32,13 @@ function notFound() {
   throw new Refusal('notFound', { status: 404 });
 }
 
-/** The API under /api, and the web app everywhere else. The options are for the stand-in. */
-export function createHttpApp(ctx, routes, { authenticate, isStoreUp = isDatabaseUp } = {}) {
+/** The API under /api, and the web app everywhere else. The stand-in passes its own parts. */
+export function createHttpApp(ctx, routes, { authenticate, receipts, isStoreUp = isDatabaseUp }) {
   const { corsOrigins, trustProxy, webDir } = ctx.config;
   const app = express().disable('x-powered-by').set('trust proxy', trustProxy);
   app.use(safeHeaders);
   if (corsOrigins.length > 0) app.use(cors({ origin: corsOrigins, maxAge: 600 }));
   app.use(requireReady(ctx, isStoreUp));
-  mountRoutes(app, ctx, withOpenApi(routes), authenticate);
+  mountRoutes(app, ctx, withOpenApi(routes), { authenticate, receipts });
   return app.use('/api', notFound).use(webApp(webDir), notFound, answerErrors(ctx.log));
 }

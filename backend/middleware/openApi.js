@@ -20,7 +20,17 @@ function jsonSchemaOf(schema) {
 
 const asJson = (schema) => ({ 'application/json': { schema } });
 
-function parametersOf({ path, params, query }) {
+const IDEMPOTENCY_KEY = {
+  name: 'Idempotency-Key',
+  in: 'header',
+  description: 'A repeat with the same key gets the first answer, and does nothing',
+  schema: { type: 'string' },
+};
+
+const contentOf = ({ answers }) =>
+  answers ? { [answers.type]: { schema: { type: 'string' } } } : asJson({ type: 'object' });
+
+function parametersOf({ method, path, params, query, secret }) {
   const inPath = params ? jsonSchemaOf(params).properties : {};
   const { properties = {}, required = [] } = query ? jsonSchemaOf(query) : {};
   return [
@@ -36,6 +46,7 @@ function parametersOf({ path, params, query }) {
       required: required.includes(name),
       schema,
     })),
+    ...(method === 'get' || secret ? [] : [IDEMPOTENCY_KEY]),
   ];
 }
 
@@ -47,7 +58,7 @@ const operationOf = (route) => ({
   parameters: parametersOf(route),
   requestBody: route.body && { content: asJson(jsonSchemaOf(route.body)) },
   responses: {
-    [successStatusOf(route)]: { description: 'Done', content: asJson({ type: 'object' }) },
+    [successStatusOf(route)]: { description: 'Done', content: contentOf(route) },
     '4XX': { description: 'Refused', content: asJson({ $ref: '#/components/schemas/Refusal' }) },
     503: { description: 'The database is away; try again' },
   },

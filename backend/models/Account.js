@@ -8,6 +8,9 @@ const schema = new mongoose.Schema(
     username: { type: String, required: true, unique: true },
     passwordHash: { type: String, required: true },
     signedInAt: Date,
+    // The Idempotency-Key that created it, and until when a repeat is honoured.
+    signUpKey: String,
+    signUpKeyExpiresAt: Date,
     resetCodeHash: String,
     resetCodeExpiresAt: Date,
   },

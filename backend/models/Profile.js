@@ -8,6 +8,9 @@ const schema = new mongoose.Schema(
     _id: idField,
     displayName: { type: String, required: true },
     nameKey: { type: String, required: true, unique: true },
+    // A simulated Master's name in each language.
+    localNames: Object,
+    bio: String,
     locale: { type: String, enum: LOCALES, default: 'en' },
     role: { type: String, enum: ['user', 'admin'], default: 'user' },
     suspended: { type: Boolean, default: false },

@@ -7,6 +7,7 @@ import {
   signUpBody,
   updateProfileBody,
 } from '../../rules/requests/accounts.js';
+import { idempotencyKeyOf } from '../../rules/requests/orders.js';
 import { signIn, signUp } from '../services/accounts/accounts.js';
 import { changePassword, resetPassword } from '../services/accounts/passwordChanges.js';
 import { createProfile, readProfile, updateProfile } from '../services/accounts/profiles.js';
@@ -17,20 +18,21 @@ export default [
     method: 'post',
     path: '/auth/signup',
     access: 'public',
-    limits: ['address'],
+    limits: ['signUps'],
     summary: 'Create an account and sign in',
     body: signUpBody,
-    handle: (ctx, { body }) => signUp(ctx, body),
+    handle: (ctx, { body, headers }) => signUp(ctx, body, idempotencyKeyOf(headers)),
   },
   {
     method: 'post',
     path: '/auth/signin',
     access: 'public',
-    limits: ['address', 'guesses'],
+    limits: ['guessingAddress', 'guesses'],
+    secret: true,
     summary: 'Sign in',
     body: signInBody,
     status: 200,
-    handle: (ctx, { body }) => signIn(ctx, body),
+    handle: (ctx, { body, isSuspect }) => signIn(ctx, body, { isSuspect }),
   },
   {
     method: 'post',
@@ -44,7 +46,8 @@ export default [
     method: 'post',
     path: '/auth/password',
     access: 'account',
-    limits: ['address', 'guesses'],
+    limits: ['heavy', 'guesses'],
+    secret: true,
     summary: 'Change the password, revoke every token and get a new one',
     body: changePasswordBody,
     status: 200,
@@ -54,7 +57,8 @@ export default [
     method: 'post',
     path: '/auth/reset',
     access: 'public',
-    limits: ['address', 'guesses'],
+    // No limit: a code of 60 bits cannot be guessed, and junk calls must not block the real one.
+    secret: true,
     summary: "Set a new password with an admin's one-time code, and sign in",
     body: resetPasswordBody,
     status: 200,

@@ -14,6 +14,8 @@ export default [
     method: 'delete',
     path: '/account',
     access: 'account',
+    // A receipt would outlive the account.
+    secret: true,
     summary: 'Delete your account and its data for good. Tournament entries stay, anonymised',
     handle: (ctx, { user }) => deleteAccount(ctx, user.id),
   },

@@ -6,21 +6,21 @@ import { useUpdateProfileMutation } from '../../store/profileApi';
 import Field from '../ui/Field';
 import SettingSheet from './SettingSheet';
 
-export default function DisplayNameSheet({ visible, onClose }) {
+export default function DisplayNameSheet({ onClose }) {
   const { t } = useTranslation();
   const toast = useToast();
   const form = useForm({ displayName: useProfile().displayName });
   const [updateProfile] = useUpdateProfileMutation();
 
   const save = () =>
-    form.submit(async (values) => {
-      await updateProfile(values).unwrap();
+    form.submit(async (_values, changes) => {
+      await updateProfile(changes).unwrap();
       onClose();
       toast(t('account.nameSaved'));
     });
 
   return (
-    <SettingSheet title={t('account.changeName')} onSave={save} {...{ form, visible, onClose }}>
+    <SettingSheet title={t('account.changeName')} onSave={save} {...{ form, onClose }}>
       <Field
         label={t('account.displayName')}
         help={t('account.displayNameHelp')}

@@ -1,29 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import useForm from '../../hooks/useForm';
+import useProfile from '../../hooks/useProfile';
 import useToast from '../../hooks/useToast';
-import { changePassword } from '../../store/sessionActions';
+import { sendPassword } from '../../store/sessionActions';
 import Field from '../ui/Field';
 import SettingSheet from './SettingSheet';
 
-const BLANK = { currentPassword: '', newPassword: '' };
-
-export default function PasswordSheet({ visible, onClose }) {
+export default function PasswordSheet({ onClose }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const toast = useToast();
-  const form = useForm(BLANK);
+  const { username } = useProfile();
+  const form = useForm({ currentPassword: '', newPassword: '' });
 
   const save = () =>
     form.submit(async (values) => {
-      await dispatch(changePassword(values));
-      form.setValues(BLANK);
+      await dispatch(sendPassword('changePassword', { username, ...values })).unwrap();
       onClose();
       toast(t('account.passwordSaved'));
     });
 
   return (
-    <SettingSheet title={t('account.changePassword')} onSave={save} {...{ form, visible, onClose }}>
+    <SettingSheet title={t('account.changePassword')} onSave={save} {...{ form, onClose }}>
       <Field
         secure
         label={t('account.currentPassword')}

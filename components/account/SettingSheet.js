@@ -7,6 +7,7 @@ export default function SettingSheet({ form, onSave, children, ...sheet }) {
   const { t } = useTranslation();
   return (
     <Sheet
+      visible
       footer={<Button needsNetwork title={t('common.save')} loading={form.busy} onPress={onSave} />}
       {...sheet}
     >

@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import useForm from '../../hooks/useForm';
-import { profileApi } from '../../store/profileApi';
-import { startSession } from '../../store/sessionActions';
+import { sendPassword } from '../../store/sessionActions';
 import AppText from '../ui/AppText';
 import Banner from '../ui/Banner';
 import Button from '../ui/Button';
@@ -18,7 +17,7 @@ const SENT_FIELDS = {
   resetPassword: ['username', 'code', 'newPassword'],
 };
 
-export default function SignInSheet({ visible, onClose }) {
+export default function SignInSheet({ onClose }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const [mode, setMode] = useState('signIn');
@@ -32,20 +31,18 @@ export default function SignInSheet({ visible, onClose }) {
 
   async function authenticate(values) {
     const body = Object.fromEntries(SENT_FIELDS[mode].map((name) => [name, values[name]]));
-    // Untracked, so that the password is not left in the store.
-    const request = profileApi.endpoints[mode].initiate(body, { track: false });
-    const { data, error } = await dispatch(request);
-    if (data) return dispatch(startSession(data));
+    const { error } = await dispatch(sendPassword(mode, body));
+    if (!error) return;
     if (mode !== 'signIn') throw error;
     const reason = error.status === 401 ? '' : `\n${error.message}`;
-    return form.setError(t('signIn.failed') + reason);
+    form.setError(t('signIn.failed') + reason);
   }
 
   const submit = () => form.submit(authenticate);
 
   return (
     <Sheet
-      visible={visible}
+      visible
       onClose={onClose}
       title={t(`signIn.titles.${mode}`)}
       footer={<Button title={t(`signIn.actions.${mode}`)} onPress={submit} />}

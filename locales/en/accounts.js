@@ -15,7 +15,11 @@ export default {
     displayNameLength: 'Use 3–20 characters',
     displayNameCharacters: 'Use visible characters, on one line',
     displayNameTaken: 'This name is taken',
+    displayNameReserved: 'The app uses this name itself. Choose another.',
 
+    outcomeUnknown:
+      'The server was interrupted while doing this. Check whether it went through before you send it again.',
+    neverArrived: 'This request did not arrive in time, and was not done',
     notFound: 'This could not be found',
     unavailable: 'The server is not available right now. Try again shortly.',
     serverBusy: 'Many people are signing in. Try again shortly.',

@@ -15,6 +15,15 @@ export default {
     screenFailed: 'This screen could not be shown',
     restart: 'Restart the app',
   },
+  connection: {
+    noAnswer:
+      'No answer came, so this may or may not have gone through. The app is finding out, and sending it again will not do it twice.',
+    earlierWentThrough:
+      'Your earlier try had gone through, so this one was not sent. Send it again only if you want this as well.',
+    wentThrough: 'Your last request did go through',
+    neverArrived: 'Your last request did not go through. Please send it again.',
+    notUpdated: 'These figures could not be updated. Trying again…',
+  },
   signIn: {
     tagline: 'Learn the market by following the best',
     promises: {
@@ -28,7 +37,7 @@ export default {
         text: 'Orders that wait for your price and volume',
       },
     },
-    open: 'Sign in',
+    open: 'Sign in or create account',
     noRealMoney: 'All trading is simulated. No real money moves.',
     expired: 'You were signed out. Sign in again to carry on.',
     failed: 'Sign-in failed, try again',

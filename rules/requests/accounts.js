@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { cleanName, nameProblem } from '../displayName.js';
+import { BIO_MAX, cleanName, nameProblem } from '../displayName.js';
+import { plainText } from './fields.js';
 
 // bcrypt ignores whatever follows the first 72 bytes.
 const PASSWORD_MAX_BYTES = 72;
@@ -45,4 +46,6 @@ export const resetPasswordBody = z.object({
 
 export const createProfileBody = z.object({ displayName, locale });
 
-export const updateProfileBody = z.object({ displayName, locale, isMaster: z.boolean() }).partial();
+export const updateProfileBody = z
+  .object({ displayName, locale, bio: plainText(BIO_MAX), isMaster: z.boolean() })
+  .partial();

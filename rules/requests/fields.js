@@ -39,3 +39,21 @@ export const page = z.object({
     .meta({ description: `No page holds more than ${MAX_PAGE_SIZE}` })
     .transform((limit) => Math.min(limit, MAX_PAGE_SIZE)),
 });
+
+// Control characters, half a surrogate pair, and marks that reverse the text around.
+const UNPRINTABLE = /[\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]/gu;
+
+/** A user's own words, on one line and at most `max` code points. Null or a blank text is null. */
+export const plainText = (max) =>
+  z
+    .string()
+    .meta({ maxLength: max })
+    .nullable()
+    .transform(
+      (text) => text?.replace(/\s+/g, ' ').replace(UNPRINTABLE, '').trim().normalize('NFC') || null,
+    )
+    .superRefine((text, context) => {
+      if ([...(text ?? '')].length > max) {
+        context.addIssue({ code: 'too_big', origin: 'string', maximum: max });
+      }
+    });

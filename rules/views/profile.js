@@ -8,6 +8,7 @@ export function profileView({ profile, portfolio, username, now }) {
     authId: profile._id,
     username,
     displayName: profile.displayName,
+    bio: profile.bio ?? null,
     locale: profile.locale,
     role: profile.role,
     isMaster: eligibility.isMaster,

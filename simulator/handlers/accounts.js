@@ -71,8 +71,11 @@ export default {
   },
 
   'patch /profile'(world, { user, body }) {
-    const { displayName = user.displayName, locale = user.locale, isMaster } = body;
-    Object.assign(world.profiles.get(user.id), claimName(world, user.id, displayName), { locale });
+    const { displayName = user.displayName, locale = user.locale, bio = user.bio, isMaster } = body;
+    Object.assign(world.profiles.get(user.id), claimName(world, user.id, displayName), {
+      locale,
+      bio,
+    });
     if (isMaster !== undefined) setOptIn(world, user.id, isMaster);
     return profileOf(world, user.id);
   },

@@ -32,7 +32,7 @@ async function readSignIns(claims) {
 /**
  * Tells whose a token is, from memory once it has been seen. Only live sessions with a profile are
  * remembered: what another process has just created is then found at once, and what it takes away
- * arrives as a 'users' signal.
+ * arrives as a fact.
  */
 export function createAuthenticator({ config, bus }) {
   const claimsByToken = new LRUCache({ max: REMEMBERED });
@@ -44,7 +44,7 @@ export function createAuthenticator({ config, bus }) {
   bus.on('factsMissed', () => sessionsByAccount.clear());
 
   async function load({ accountId, sessionId }) {
-    // Taken before the read: a signal that arrives meanwhile drops this map, and the result with it.
+    // Taken before the read: a fact that arrives meanwhile drops this map, and the result with it.
     const sessions = sessionsByAccount.get(accountId) ?? new Map();
     sessionsByAccount.set(accountId, sessions);
     const { live, profile } = await readSignIn({ accountId, sessionId });

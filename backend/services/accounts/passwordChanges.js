@@ -23,15 +23,17 @@ export const newResetCode = () => ({
 
 /** Sets the password of the account that matches, and signs out all but the calling device. */
 async function replacePassword(ctx, match, newPassword, refusal) {
+  const { username } = (await Account.findOne(match, 'username').lean()) ?? {};
+  if (!username) throw refusal;
   const change = {
-    $set: { passwordHash: await hashPassword(newPassword) },
+    $set: { passwordHash: await hashPassword(newPassword, username) },
     $unset: { resetCodeHash: 1, resetCodeExpiresAt: 1 },
   };
   const { id, token } = await ctx.bus.transaction(async (session, publish) => {
     const account = await Account.findOneAndUpdate(match, change, { session });
     if (!account) throw refusal;
     await Session.deleteMany({ accountId: account.id }, { session });
-    publish('sessionRevoked', { ids: [account.id] });
+    publish('sessionRevoked', { ids: [account.id], newPasswordFor: username });
     return { id: account.id, token: await openSession(ctx.config.tokenKey, account.id, session) };
   });
   return { token, profile: await readProfile(ctx, id) };

@@ -13,12 +13,19 @@ const pool = new Piscina({
   idleTimeout: 30_000,
 });
 
-function run(name, task) {
+// An app that has waited too long asks again. Its repeat keeps the first one's place in the queue.
+const underWay = new Map();
+
+function run(name, task, owner) {
+  const key = JSON.stringify([name, task, owner]);
+  if (underWay.has(key)) return underWay.get(key);
   if (pool.queueSize >= MAX_WAITING) throw new Refusal('serverBusy', { status: 429 });
-  return pool.run(task, { name });
+  const result = pool.run(task, { name }).finally(() => underWay.delete(key));
+  underWay.set(key, result);
+  return result;
 }
 
-export const hashPassword = (password) => run('hash', password);
+export const hashPassword = (password, username) => run('hash', password, username);
 
 /** Takes as long without an account as with one, so that timing does not tell which exist. */
 export async function passwordMatches(account, password) {

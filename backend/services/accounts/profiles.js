@@ -39,12 +39,12 @@ export async function createProfile(ctx, id, { displayName, locale }) {
   return readProfile(ctx, id);
 }
 
-export async function updateProfile(ctx, id, { displayName, locale, isMaster }) {
+export async function updateProfile(ctx, id, { displayName, locale, bio, isMaster }) {
   // The name comes first: it is the part that can be refused, and a refusal changes nothing.
-  if (displayName || locale) {
+  if (displayName || locale || bio !== undefined) {
     await ctx.bus
       .transaction(async (session, publish) => {
-        await Profile.updateOne({ _id: id }, { ...named(displayName), locale }, { session });
+        await Profile.updateOne({ _id: id }, { ...named(displayName), locale, bio }, { session });
         publish('profileChanged', { ids: [id] });
       })
       .catch(refuseClash);

@@ -5,6 +5,7 @@ import { Portfolio } from '../../models/Portfolio.js';
 import { Profile } from '../../models/Profile.js';
 import { Trade } from '../../models/Trade.js';
 import { removeAccount } from '../accounts/accounts.js';
+import { deleteReceipts } from '../accounts/receipts.js';
 import { anonymiseActions } from '../admin/actionLog.js';
 import { stopFollowsBy, stopFollowsOn } from '../copying/stopFollows.js';
 import { deleteWatchlist } from '../market/watchlist.js';
@@ -21,6 +22,7 @@ export const eraseHistory = (id) =>
     Trade.collection.deleteMany({ portfolioId: id }),
     PointEntry.collection.deleteMany({ profileId: id }),
     deleteNavHistory(id),
+    deleteReceipts(id),
   ]);
 
 async function closePortfolio(desk, id) {

@@ -1,0 +1,27 @@
+// What an app has to ask for again after each fact. The topics are in rules/live/topics.js.
+
+/** Told to the users whom the fact names. */
+export const OWN_TOPICS = {
+  portfolioChanged: ['Portfolio', 'Orders', 'Follows', 'Strategies'],
+  orderFilled: ['Points', 'Tournaments'],
+  portfolioReset: ['Profile', 'Masters', 'Tournaments'],
+  noticeGiven: ['Points', 'Strategies', 'PriceAlerts'],
+  followChanged: ['Follows'],
+  followerCountChanged: ['Followers'],
+  alertsRaised: ['Follows'],
+  alertChanged: ['Follows'],
+  masterPaid: ['Points', 'Followers'],
+  optInChanged: ['Profile', 'Masters'],
+  profileChanged: ['Profile'],
+  suspensionChanged: ['Profile'],
+};
+
+/** Told to everyone. */
+export const SHARED_TOPICS = {
+  dayRolled: ['Drifting', 'Portfolio', 'Profile', 'Points'],
+  tournamentSaved: ['Tournaments'],
+  pointRulesChanged: ['Tournaments'],
+};
+
+/** After these, a user's tokens may no longer be good. */
+export const REVOKING_FACTS = ['sessionRevoked', 'accountDeleted'];
