@@ -25,7 +25,7 @@ describe('signing in', () => {
 
   test('a new account picks a name and a language, and its token goes to the keychain only', async () => {
     await launch();
-    await press('Sign in');
+    await press('Sign in or create account');
     await type('Username', 'newcomer');
     await type('Password', 'long enough now');
     fireEvent(screen.getByLabelText('Password'), 'submitEditing');
@@ -47,7 +47,7 @@ describe('signing in', () => {
   test('a 401 returns to Sign-in and forgets the user', async () => {
     await launch(await userWithShares());
     await waitFor(async () =>
-      expect(await AsyncStorage.getAllKeys()).toContain('tamtrade.cache:/portfolio'),
+      expect(await AsyncStorage.getAllKeys()).toContain('tamtrade.cache.2:/portfolio'),
     );
     await fake.setSwitches({ unauthorized: true });
     await screen.findByText(/You were signed out/);

@@ -38,6 +38,8 @@ export function openLiveSocket(onMessage, token) {
     let board = null;
     socket = new WebSocket(`${client.defaults.baseURL.replace(/^http/, 'ws')}/live`);
     socket.onopen = () => socket.send(JSON.stringify({ token }));
+    // A close follows every error.
+    socket.onerror = () => {};
     socket.onclose = tryAgain;
     socket.onmessage = ({ data }) => {
       const message = JSON.parse(data);

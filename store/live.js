@@ -1,6 +1,6 @@
 import { createAction, createSlice } from '@reduxjs/toolkit';
 import { withPrices } from '../rules/live/board';
-import { orderAt, ordersAt, quoteAt, quotesAt } from '../rules/live/repricing';
+import { orderAt, ordersAt, portfolioOn, quoteAt, quotesAt } from '../rules/live/repricing';
 
 export const liveSlice = createSlice({
   name: 'live',
@@ -33,6 +33,7 @@ export const everyPage = (reprice) => (data, board) => {
 export const repricers = {
   getQuotes: quotesAt,
   getQuote: quoteAt,
+  getPortfolio: portfolioOn,
   getOrder: orderAt,
   getOrders: ordersAt,
   getOrderPages: everyPage(ordersAt),

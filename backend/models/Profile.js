@@ -11,6 +11,8 @@ const schema = new mongoose.Schema(
     // A simulated Master's name in each language.
     localNames: Object,
     bio: String,
+    // 'tried' or 'passed', by the id of a practice lesson.
+    lessons: Object,
     locale: { type: String, enum: LOCALES, default: 'en' },
     role: { type: String, enum: ['user', 'admin'], default: 'user' },
     suspended: { type: Boolean, default: false },

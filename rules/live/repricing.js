@@ -3,6 +3,7 @@
 import { toBaht, toSatang } from '../money.js';
 import { trailStopOf } from '../orders/conditions.js';
 import { indexView, quoteDetailView, quoteView } from '../views/market.js';
+import { portfolioAt } from '../views/portfolio.js';
 
 export const quotesAt = (answer, { quotes, index, market }) => ({
   ...answer,
@@ -28,5 +29,5 @@ export function ordersAt(page, board) {
   return items.some((order, place) => order !== page.items[place]) ? { ...page, items } : page;
 }
 
-export const pricesInBaht = ({ quotes }) =>
-  Object.fromEntries(quotes.map(({ symbol, last }) => [symbol, toBaht(last)]));
+export const portfolioOn = (answer, { quotes }) =>
+  portfolioAt(answer, Object.fromEntries(quotes.map(({ symbol, last }) => [symbol, toBaht(last)])));

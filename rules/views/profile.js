@@ -17,6 +17,7 @@ export function profileView({ profile, portfolio, username, now }) {
     eligibility,
     suspended: profile.suspended,
     points: portfolio.points,
+    lessons: profile.lessons ?? {},
     createdAt: profile.createdAt,
   };
 }

@@ -1,3 +1,4 @@
+import { CashRecord } from '../../models/CashRecord.js';
 import { CopyTotals } from '../../models/CopyTotals.js';
 import { Order } from '../../models/Order.js';
 import { PointEntry } from '../../models/PointEntry.js';
@@ -20,6 +21,7 @@ export const eraseHistory = (id) =>
   Promise.all([
     Order.collection.deleteMany({ portfolioId: id }),
     Trade.collection.deleteMany({ portfolioId: id }),
+    CashRecord.collection.deleteMany({ portfolioId: id }),
     PointEntry.collection.deleteMany({ profileId: id }),
     deleteNavHistory(id),
     deleteReceipts(id),

@@ -12,6 +12,7 @@ export const OWN_TOPICS = {
   alertChanged: ['Follows'],
   masterPaid: ['Points', 'Followers'],
   optInChanged: ['Profile', 'Masters'],
+  strategyChanged: ['Strategies'],
   profileChanged: ['Profile'],
   suspensionChanged: ['Profile'],
 };
