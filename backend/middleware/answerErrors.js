@@ -1,5 +1,6 @@
 import { Refusal } from '../../rules/refusal.js';
 import { isDatabaseAway } from '../database/connection.js';
+import { databaseTrouble } from '../database/trouble.js';
 import { translate } from '../services/translate.js';
 import { localeOf } from './locale.js';
 import { sendJson } from './sendJson.js';
@@ -17,11 +18,14 @@ function asRefusal(error) {
 /** Answers every error as `{code, message, field?}`, in the caller's language. */
 export const answerErrors = (log) => (error, request, response, next) => {
   if (response.headersSent) return next(error);
-  const { status, code, field, params } = asRefusal(error);
+  const { status, code, field, params, details } = asRefusal(error);
   if (status === 500) {
     log.error({ err: error, method: request.method, route: request.route?.path }, 'Request failed');
   }
   if (status === 503) response.setHeader('Retry-After', 1);
-  const message = translate(localeOf(request), `errors.${code}`, params);
-  return sendJson(request, response, status, { code, message, field });
+  const message = translate(localeOf(request), `errors.${code}`, {
+    context: databaseTrouble(),
+    ...params,
+  });
+  return sendJson(request, response, status, { code, message, field, ...details });
 };

@@ -11,6 +11,7 @@ import { anonymiseActions } from '../admin/actionLog.js';
 import { stopFollowsBy, stopFollowsOn } from '../copying/stopFollows.js';
 import { deleteWatchlist } from '../market/watchlist.js';
 import { deleteNavHistory } from '../nav/history.js';
+import { removePriceAlertsOf } from '../priceAlerts.js';
 import { removeStrategiesOf } from '../strategies/strategies.js';
 import { anonymiseEntries } from '../tournaments/entries.js';
 import { activeTournamentsOf, rankSmallTournaments } from '../tournaments/standings.js';
@@ -37,6 +38,7 @@ async function closePortfolio(desk, id) {
   await anonymiseEntries(id, session);
   await anonymiseActions(id, session);
   await deleteWatchlist(id, session);
+  await removePriceAlertsOf(id, session);
   await CopyTotals.collection.deleteOne({ _id: id }, { session });
   await Portfolio.collection.deleteOne({ _id: id }, { session });
   // The request erases it too. This covers a crash in between.
