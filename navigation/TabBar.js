@@ -14,7 +14,8 @@ export default function TabBar({ state, navigation, insets }) {
       testID="tab-bar"
       style={[styles.bar, { paddingBottom: insets.bottom + spacing.xs }]}
     >
-      {TABS.map(({ name, icon }, index) => {
+      {state.routes.map(({ name }, index) => {
+        const { icon } = TABS.find((tab) => tab.name === name);
         const current = index === state.index;
         const tone = current ? 'text' : 'dim';
         return (

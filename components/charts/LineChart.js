@@ -101,6 +101,7 @@ export default function LineChart({
   formatY,
   label,
   leastSpan,
+  legend = true,
 }) {
   const format = useFormat();
   const [width, onLayout] = useWidth();
@@ -124,7 +125,7 @@ export default function LineChart({
           />
         )}
       </View>
-      {lines.length > 1 && (
+      {legend && lines.length > 1 && (
         <Row wrap gap={spacing.md} style={styles.legend}>
           {lines.map((line, index) => (
             <Row key={index} gap={6}>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useFormat from '../../hooks/useFormat';
+import useInPractice from '../../hooks/useInPractice';
 import useProfile from '../../hooks/useProfile';
 import { colors, radius, sizes, spacing, tint } from '../../styles/theme';
 import AppText from '../ui/AppText';
@@ -19,6 +20,22 @@ export default function BrandHeader() {
   const navigation = useNavigation();
   const { displayName, points } = useProfile();
   const { top } = useSafeAreaInsets();
+  if (useInPractice()) {
+    return (
+      <Row style={[styles.header, { paddingTop: top + spacing.sm }]}>
+        <AppText
+          variant="heading"
+          tone="gold"
+          role="heading"
+          numberOfLines={1}
+          style={styles.brand}
+        >
+          {t('practice.wallet')}
+        </AppText>
+        <AlertBell />
+      </Row>
+    );
+  }
   return (
     <LinearGradient
       colors={[colors.barTop, tint(colors.ground, 0)]}

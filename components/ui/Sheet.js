@@ -1,7 +1,9 @@
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useCloseOnLeave from '../../hooks/useCloseOnLeave';
+import { SheetMarkContext } from '../../hooks/useInPractice';
 import { colors, radius, sizes, spacing } from '../../styles/theme';
 import AppText from './AppText';
 import Backdrop from './Backdrop';
@@ -12,6 +14,7 @@ import SlideIn from './SlideIn';
 export default function Sheet({ visible, onClose, title, footer, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const mark = useContext(SheetMarkContext);
   useCloseOnLeave(visible, onClose);
   if (!visible) return null;
   return (
@@ -28,6 +31,7 @@ export default function Sheet({ visible, onClose, title, footer, children }) {
       >
         <Backdrop onPress={onClose} />
         <SlideIn from={320} style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+          {mark}
           <Row between style={styles.header}>
             <AppText variant="title" role="heading" aria-level={2} style={styles.title}>
               {title}

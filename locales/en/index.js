@@ -10,6 +10,7 @@ import orders from './orders.js';
 import copying from './copying.js';
 import masters from './masters.js';
 import tournaments from './tournaments.js';
+import practice from './practice.js';
 import admin from './admin.js';
 import strategies from './strategies.js';
 
@@ -25,6 +26,7 @@ export default mergeTexts([
   copying,
   masters,
   tournaments,
+  practice,
   admin,
   strategies,
 ]);
