@@ -12,6 +12,8 @@ export const TABS = [
 export const PUSHED = [
   { name: 'MasterProfile', path: 'masters/:id' },
   { name: 'TickerDetail', path: 'ticker/:symbol' },
+  { name: 'News', path: 'news' },
+  { name: 'RealBroker', path: 'real-broker' },
   { name: 'OrderTicket', path: 'ticket/:symbol' },
   { name: 'Orders', path: 'orders' },
   { name: 'OrderDetail', path: 'orders/:id' },

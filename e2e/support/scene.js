@@ -79,6 +79,8 @@ export async function playScene(api, { hours = 8, minutesApart = 60 } = {}) {
   const paths = {
     Home: '/',
     Market: '/market',
+    News: '/news',
+    RealBroker: '/real-broker',
     TickerDetail: '/ticker/PTT',
     OrderTicket: `/ticket/PTT?${new URLSearchParams({ side: 'buy', qty: 1000, ...dip, ...busy })}`,
     Orders: '/orders',

@@ -5,6 +5,7 @@ import kit from './kit.js';
 import shell from './shell.js';
 import home from './home.js';
 import market from './market.js';
+import news from './news.js';
 import trading from './trading.js';
 import orders from './orders.js';
 import copying from './copying.js';
@@ -21,6 +22,7 @@ export default mergeTexts([
   shell,
   home,
   market,
+  news,
   trading,
   orders,
   copying,
