@@ -22,6 +22,7 @@ import './PointEntry.js';
 import './PointRules.js';
 import './Portfolio.js';
 import './Profile.js';
+import './Receipt.js';
 import './Session.js';
 import './Bulletin.js';
 import './SimulatedMaster.js';

@@ -1,5 +1,7 @@
 // Stand-ins for the native side of each library. Everything above them is the app's real code.
 
+globalThis.WebSocket = jest.requireActual('ws');
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
