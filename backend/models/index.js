@@ -21,6 +21,7 @@ import './Order.js';
 import './PointEntry.js';
 import './PointRules.js';
 import './Portfolio.js';
+import './PriceAlert.js';
 import './Profile.js';
 import './Receipt.js';
 import './Session.js';

@@ -8,6 +8,7 @@ import market from './market.js';
 import masters from './masters.js';
 import orders from './orders.js';
 import practice from './practice.js';
+import priceAlerts from './priceAlerts.js';
 import scriptedMarket from './scriptedMarket.js';
 import strategies from './strategies.js';
 import tournaments from './tournaments.js';
@@ -22,6 +23,7 @@ export default [
   ...masters,
   ...orders,
   ...practice,
+  ...priceAlerts,
   ...scriptedMarket,
   ...strategies,
   ...admin,

@@ -3,6 +3,7 @@ import common from './common.js';
 import accounts from './accounts.js';
 import kit from './kit.js';
 import shell from './shell.js';
+import engine from './engine.js';
 import home from './home.js';
 import market from './market.js';
 import news from './news.js';
@@ -20,6 +21,7 @@ export default mergeTexts([
   accounts,
   kit,
   shell,
+  engine,
   home,
   market,
   news,

@@ -46,6 +46,8 @@ async function tradeAndCopy(send, { admin, master, tournamentId }, user) {
     body: { ...BUY, type: 'limit', limitPrice: 30 },
   });
   await send(user, 'PATCH /orders/:id', { id: order.id, body: { qty: 200 } });
+  await send(user, 'POST /price-alerts', { body: { symbol: 'PTT', condVolumeMin: 1e9 } });
+  await send(user, 'DELETE /price-alerts/:id', (await send(user, 'GET /price-alerts')).items[0]);
 
   for (const trader of [user, master, master]) await send(trader, 'POST /orders', { body: BUY });
   await send(admin, 'POST /admin/market/step', { body: { quotes: [{ symbol: 'PTT', last: 35 }] } });

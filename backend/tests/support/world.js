@@ -13,6 +13,7 @@ const bodiesIn = ({ ann, otherMaster }) => ({
   'PATCH /profile': { locale: 'en' },
   'POST /orders': buy,
   'PATCH /orders/:id': { qty: 200 },
+  'POST /price-alerts': { symbol: 'PTT', condPriceOp: 'gte', condPrice: 99 },
   'POST /follows': {
     masterId: otherMaster.id,
     mode: 'auto',
@@ -71,6 +72,7 @@ export async function buildWorld(api) {
   const strategy = await send(ann, 'PUT /strategies', { enabled: false });
   await send(ann, 'POST /orders');
   const order = await send(ann, 'POST /orders', { type: 'limit', limitPrice: 30 });
+  const priceAlert = await send(ann, 'POST /price-alerts');
   await send(master, 'POST /orders');
   await api.step();
   const [alert] = bodyOf(await ann.get('/alerts')).items;
@@ -82,6 +84,7 @@ export async function buildWorld(api) {
     lessons: 'stop-loss',
     masters: master.id,
     orders: order.id,
+    'price-alerts': priceAlert.id,
     quotes: 'PTT',
     'simulated-masters': master.id,
     strategies: strategy.id,
