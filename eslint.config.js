@@ -27,6 +27,7 @@ const downwards = (layers) =>
 const IMPORT_DIRECTIONS = [
   ...downwards(APP_LAYERS),
   ...downwards(BACKEND_LAYERS),
+  ...downwards(['backend/services/engine', 'backend/services/ledger']),
   { target: APP_LAYERS, from: [...NODE_FOLDERS, 'rules/requests'] },
   { target: SHARED_FOLDERS, from: [...APP_LAYERS, ...NODE_FOLDERS] },
   { target: 'backend', from: [...APP_LAYERS, 'bench', 'e2e', 'fake', 'scripts'] },
