@@ -8,11 +8,9 @@ import Screen from '../components/ui/Screen';
 import useLiveQuery from '../hooks/useLiveQuery';
 import { useGetStrategiesQuery } from '../store/strategiesApi';
 
-const POLL_MS = 10_000;
-
 export default function StrategiesScreen({ navigation }) {
   const { t } = useTranslation();
-  const query = useLiveQuery(useGetStrategiesQuery, undefined, POLL_MS);
+  const query = useLiveQuery(useGetStrategiesQuery);
   const openEditor = (id) => navigation.navigate('StrategyEditor', { id });
 
   return (

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import JoinButton from '../components/tournaments/JoinButton';
-import Leaderboard, { LEADERBOARD_POLL_MS } from '../components/tournaments/Leaderboard';
+import Leaderboard from '../components/tournaments/Leaderboard';
 import OwnPlace from '../components/tournaments/OwnPlace';
 import TournamentFacts from '../components/tournaments/TournamentFacts';
 import QueryState from '../components/ui/QueryState';
@@ -16,7 +16,7 @@ function footerFor(tournament) {
 
 export default function TournamentDetailScreen({ route }) {
   const { t } = useTranslation();
-  const query = useLiveQuery(useGetTournamentQuery, route.params.id, LEADERBOARD_POLL_MS);
+  const query = useLiveQuery(useGetTournamentQuery, route.params.id);
 
   return (
     <Screen title={t('tournaments.detailTitle')} scroll={false} footer={footerFor(query.data)}>

@@ -17,9 +17,11 @@ const strategySchema = new mongoose.Schema(
     nextRunAt: Date,
     lastRunAt: Date,
     lastOutcomes: Array, // [{symbol, side, qty, orderId} or {symbol, side, skipped}]
+    recentActions: Array, // the last few of those, each with its time
+    waiting: Boolean, // its model had too little history at the last run
     lastError: String,
     errorsInARow: Number,
-    signals: Object, // {SYMBOL: side}, as the last run saw them
+    signals: Object, // {SYMBOL: side}, those that last and have been acted on
   },
   { versionKey: false, minimize: false },
 );

@@ -9,6 +9,7 @@ const trainedModelSchema = new mongoose.Schema(
     trainingExamples: Number,
     heldOutExamples: Number,
     accuracy: Number,
+    baseline: Number,
     reach: [{ _id: false, threshold: Number, share: Number }],
   },
   { versionKey: false },

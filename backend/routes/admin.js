@@ -66,6 +66,7 @@ export default [
   {
     method: 'post',
     path: '/admin/users/:profileId/reset-code',
+    secret: true,
     summary: "Issue a one-time code that sets a user's password",
     params: userParams,
     handle: (ctx, { user, params }) => grantResetCode(ctx, user, params.profileId),

@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import useForm from '../../hooks/useForm';
 import useToast from '../../hooks/useToast';
+import { changedFields } from '../../rules/changedFields';
 import { STREAK_DAYS } from '../../rules/desk/points';
 import { parseQuantity } from '../../rules/typedInput';
 import { useSavePointRulesMutation } from '../../store/adminApi';
 import AppText from '../ui/AppText';
 import Banner from '../ui/Banner';
 import Button from '../ui/Button';
+import DiscardGuard from '../ui/DiscardGuard';
 import Field from '../ui/Field';
 import Stack from '../ui/Stack';
 
@@ -19,6 +21,11 @@ const textsOf = (rules) =>
     ...AMOUNTS.map((name) => [name, String(rules[name])]),
     ...RANKS.map((name, index) => [name, String(rules.ranks[index])]),
   ]);
+
+const rulesOf = (texts) => ({
+  ...Object.fromEntries(AMOUNTS.map((name) => [name, parseQuantity(texts[name]).value])),
+  ranks: RANKS.map((name) => parseQuantity(texts[name]).value),
+});
 
 export default function PointRulesForm({ rules }) {
   const { t } = useTranslation();
@@ -34,9 +41,8 @@ export default function PointRulesForm({ rules }) {
     );
     if (unreadable.length > 0) return;
 
-    const amounts = Object.fromEntries(AMOUNTS.map((name) => [name, read(name).value]));
-    const ranks = RANKS.map((name) => read(name).value);
-    if (await form.submit(() => save({ ...amounts, ranks }).unwrap())) toast(t('admin.rulesSaved'));
+    const changes = changedFields(rulesOf(form.opened), rulesOf(form.values));
+    if (await form.submit(() => save(changes).unwrap())) toast(t('admin.rulesSaved'));
   }
 
   const field = (name, label) => (
@@ -50,6 +56,7 @@ export default function PointRulesForm({ rules }) {
       {RANKS.map((name, index) => field(name, t('admin.rules.rank', { rank: index + 1 })))}
       <Banner tone="down" text={form.error} />
       <Button title={t('common.save')} onPress={submit} loading={form.busy} needsNetwork />
+      <DiscardGuard unsaved={form.changed} message={t('admin.discardRules')} />
     </Stack>
   );
 }

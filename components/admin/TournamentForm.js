@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import useForm from '../../hooks/useForm';
 import useToast from '../../hooks/useToast';
@@ -10,6 +11,7 @@ import AppText from '../ui/AppText';
 import Banner from '../ui/Banner';
 import Button from '../ui/Button';
 import DateTimeField from '../ui/DateTimeField';
+import DiscardGuard from '../ui/DiscardGuard';
 import Field from '../ui/Field';
 import Stack from '../ui/Stack';
 import ChipChoice from './ChipChoice';
@@ -32,6 +34,12 @@ export default function TournamentForm({ tournament, now }) {
   const { metric, period, startAt, endAt } = form.values;
   const locked = tournament?.status === 'active';
 
+  // Leaves after the render that has lifted the guard.
+  const [saved, setSaved] = useState(false);
+  useEffect(() => {
+    if (saved) navigation.goBack();
+  }, [saved, navigation]);
+
   function setWindow(nextPeriod, start) {
     form.set('period', nextPeriod);
     form.set('startAt', start);
@@ -49,13 +57,11 @@ export default function TournamentForm({ tournament, now }) {
   }
 
   async function submit() {
-    const saved = await form.submit(({ name, ...values }) =>
-      // The weekly tournament's name follows each reader's language until it is really changed.
-      save({ id: tournament?.id, ...values, ...(name !== tournament?.name && { name }) }).unwrap(),
-    );
-    if (!saved) return;
+    const send = (values, changes) =>
+      save(tournament ? { id: tournament.id, ...changes } : values).unwrap();
+    if (!(await form.submit(send))) return;
     toast(t('admin.tournamentSaved'));
-    navigation.goBack();
+    setSaved(true);
   }
 
   return (
@@ -98,6 +104,7 @@ export default function TournamentForm({ tournament, now }) {
       </AppText>
       <Banner tone="down" text={form.error ?? form.errors.metric} />
       <Button title={t('common.save')} onPress={submit} loading={form.busy} needsNetwork />
+      <DiscardGuard unsaved={form.changed && !saved} message={t('admin.discardTournament')} />
     </Stack>
   );
 }

@@ -5,46 +5,52 @@ import AppText from '../ui/AppText';
 import Banner from '../ui/Banner';
 import Stack from '../ui/Stack';
 
-const OUTCOMES_SHOWN = 3;
 const SIDE_TONES = { buy: 'up', sell: 'down' };
 
-function Outcomes({ outcomes }) {
+function Action({ action: { at, symbol, side, qty, skipped, confidence } }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const ordersFirst = [...outcomes].sort((a, b) => (b.qty ?? 0) - (a.qty ?? 0));
-  const lines = ordersFirst.slice(0, OUTCOMES_SHOWN).map(({ symbol, side, qty, skipped }) =>
+  const parts = [
+    format.dateTime(at),
     skipped
-      ? { tone: 'muted', text: t(`strategies.skipped.${skipped}`, { symbol }) }
-      : {
-          tone: SIDE_TONES[side],
-          text: t(`strategies.ordered.${side}`, { symbol, qty: format.number(qty) }),
-        },
-  );
-  const more = outcomes.length - lines.length;
-  if (more > 0) lines.push({ tone: 'muted', text: t('strategies.moreOutcomes', { more }) });
-  if (lines.length === 0) lines.push({ tone: 'muted', text: t('strategies.noSignal') });
-
-  return lines.map(({ tone, text }) => (
-    <AppText key={text} variant="caption" tone={tone}>
-      {text}
+      ? t(`strategies.skipped.${skipped}`, { symbol })
+      : t(`strategies.ordered.${side}`, { symbol, qty: format.number(qty) }),
+    confidence && t('strategies.confidence', { confidence: confidence.toFixed(2) }),
+  ];
+  return (
+    <AppText variant="caption" tone={skipped ? 'muted' : SIDE_TONES[side]}>
+      {parts.filter(Boolean).join(' · ')}
     </AppText>
-  ));
+  );
+}
+
+function resultOf({ waiting, lastError, lastOutcomes }) {
+  if (lastError) return 'failed';
+  if (waiting) return 'waiting';
+  if (lastOutcomes.length === 0) return 'noSignal';
+  if (lastOutcomes.some(({ orderId }) => orderId)) return 'ordered';
+  return lastOutcomes.every(({ skipped }) => skipped === 'nothingToSell')
+    ? 'nothingToSell'
+    : 'skipped';
 }
 
 export default function LastRun({ strategy }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { lastRunAt, lastOutcomes, lastError, errorsInARow } = strategy;
+  const { lastRunAt, recentActions, lastError, errorsInARow } = strategy;
   const gaveUp = errorsInARow >= ERRORS_TO_SWITCH_OFF;
 
   return (
     <Stack gap={4}>
       <AppText variant="label" tone="muted">
         {lastRunAt
-          ? t('strategies.lastRun', { time: format.dateTime(lastRunAt) })
+          ? t('strategies.lastRun', {
+              time: format.dateTime(lastRunAt),
+              result: t(`strategies.results.${resultOf(strategy)}`),
+            })
           : t('strategies.neverRan')}
       </AppText>
-      {lastError ? (
+      {lastError && (
         <Banner
           tone={gaveUp ? 'down' : 'gold'}
           text={t(gaveUp ? 'strategies.switchedOff' : 'strategies.failing', {
@@ -53,9 +59,10 @@ export default function LastRun({ strategy }) {
             limit: ERRORS_TO_SWITCH_OFF,
           })}
         />
-      ) : (
-        lastRunAt && <Outcomes outcomes={lastOutcomes} />
       )}
+      {recentActions.map((action) => (
+        <Action key={action.at + action.symbol} action={action} />
+      ))}
     </Stack>
   );
 }

@@ -9,8 +9,6 @@ import Figures from '../ui/Figures';
 import Icon from '../ui/Icon';
 import Row from '../ui/Row';
 
-const COIN_FLIP_PCT = 50;
-
 function Results({ model, threshold }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -22,8 +20,8 @@ function Results({ model, threshold }) {
         items={[
           { label: t('strategies.accuracy'), value: format.percent(model.accuracyPct, 1) },
           {
-            label: t('strategies.coinFlip'),
-            value: format.percent(COIN_FLIP_PCT, 1),
+            label: t('strategies.baseline'),
+            value: format.percent(model.baselinePct, 1),
             tone: 'muted',
           },
           {
@@ -61,9 +59,9 @@ export default function ModelCard({ model, threshold, chosen, onChoose }) {
         <Results model={model} threshold={threshold} />
       ) : (
         <Row style={styles.training}>
-          <ActivityIndicator aria-hidden color={colors.accent} />
+          {status === 'training' && <ActivityIndicator aria-hidden color={colors.accent} />}
           <AppText variant="caption" tone="muted">
-            {t('strategies.training')}
+            {t(`strategies.${status}`)}
           </AppText>
         </Row>
       )}

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import useLiveQuery from '../../hooks/useLiveQuery';
 import { THRESHOLD } from '../../rules/strategies/terms';
 import { useGetStrategyModelsQuery } from '../../store/strategiesApi';
 import AppText from '../ui/AppText';
@@ -14,11 +13,12 @@ const POLL_WHILE_TRAINING_MS = 1500;
 export default function ModelFields({ form }) {
   const { t } = useTranslation();
   const { modelVersion, threshold } = form.values;
-  const [trained, setTrained] = useState(false);
-  const interval = trained ? 0 : POLL_WHILE_TRAINING_MS;
-  const query = useLiveQuery(useGetStrategyModelsQuery, undefined, interval);
-  const allReady = Boolean(query.data?.items.every(({ status }) => status === 'ready'));
-  if (allReady !== trained) setTrained(allReady);
+  const [training, setTraining] = useState(true);
+  const query = useGetStrategyModelsQuery(undefined, {
+    pollingInterval: training ? POLL_WHILE_TRAINING_MS : 0,
+  });
+  const anyTraining = query.data?.items.some(({ status }) => status === 'training') ?? true;
+  if (anyTraining !== training) setTraining(anyTraining);
 
   return (
     <>
@@ -48,6 +48,9 @@ export default function ModelFields({ form }) {
         format={(value) => value.toFixed(2)}
         onChange={(value) => form.set('threshold', value)}
       />
+      <AppText variant="caption">
+        {t('strategies.modelActs', { percent: Math.round(threshold * 100) })}
+      </AppText>
     </>
   );
 }

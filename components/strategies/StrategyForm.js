@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { shallowEqual } from 'react-redux';
 import useForm from '../../hooks/useForm';
 import useToast from '../../hooks/useToast';
+import { changedFields } from '../../rules/changedFields';
 import { Refusal } from '../../rules/refusal';
 import { strategyFields, strategyRequest } from '../../rules/strategies/form';
 import { useSaveStrategyMutation } from '../../store/strategiesApi';
@@ -25,8 +25,7 @@ export default function StrategyForm({ strategy }) {
   const navigation = useNavigation();
   const toast = useToast();
   const [save] = useSaveStrategyMutation();
-  const [initial] = useState(() => strategyFields(strategy));
-  const form = useForm(initial);
+  const form = useForm(strategyFields(strategy));
   const { kind, enabled } = form.values;
 
   // Leaves after the render that has lifted the guard.
@@ -43,7 +42,9 @@ export default function StrategyForm({ strategy }) {
   async function submit() {
     let request;
     try {
-      request = { id: strategy?.id, ...strategyRequest(form.values) };
+      request = strategyRequest(form.values);
+      if (strategy)
+        request = { id: strategy.id, ...changedFields(strategyRequest(form.opened), request) };
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       form.setErrors({ [error.field]: t(`errors.${error.code}`, error.params) });
@@ -97,10 +98,7 @@ export default function StrategyForm({ strategy }) {
         value={enabled}
         onChange={(value) => form.set('enabled', value)}
       />
-      <DiscardGuard
-        message={t('strategies.discardMessage')}
-        unsaved={!finished && !shallowEqual(form.values, initial)}
-      />
+      <DiscardGuard message={t('strategies.discardMessage')} unsaved={!finished && form.changed} />
     </Screen>
   );
 }

@@ -11,7 +11,6 @@ import Stack from '../ui/Stack';
 import scoreText from './scoreText';
 
 const PODIUM_SIZE = 3;
-export const LEADERBOARD_POLL_MS = 5000;
 
 // Ranks move between the requests for two pages, so an entrant can arrive in both.
 const rowsOf = (data) => [...new Map(itemsOf(data).map((row) => [row.id, row])).values()];
@@ -20,7 +19,7 @@ export default function Leaderboard({ tournament, header, onRefresh }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { id, metric, status, entrants, me } = tournament;
-  const query = useLiveQuery(useGetLeaderboardInfiniteQuery, id, LEADERBOARD_POLL_MS);
+  const query = useLiveQuery(useGetLeaderboardInfiniteQuery, id);
   const finished = status === 'finished';
 
   function captionOf({ rank, prize }) {

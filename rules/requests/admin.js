@@ -5,13 +5,15 @@ import { id, page } from './fields.js';
 const MAX_POINTS = 100_000;
 const amount = z.int('pointAmount').min(0, 'pointAmount').max(MAX_POINTS, 'pointAmount');
 
-export const pointRulesBody = z.object({
-  trade: amount,
-  tradeDailyCap: amount,
-  copied: amount,
-  streak: amount,
-  ranks: z.array(amount).length(DEFAULT_POINT_RULES.ranks.length),
-});
+export const pointRulesBody = z
+  .object({
+    trade: amount,
+    tradeDailyCap: amount,
+    copied: amount,
+    streak: amount,
+    ranks: z.array(amount).length(DEFAULT_POINT_RULES.ranks.length),
+  })
+  .partial();
 
 export const usersQuery = page.extend({
   q: z

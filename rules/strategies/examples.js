@@ -61,7 +61,10 @@ export function splitExamples(histories, most) {
   };
 }
 
-/** `accuracy` and, for each whole-percent threshold, the share of examples that `reach` it. */
+/**
+ * `accuracy`, the `baseline` that always guessing the commoner direction scores, and for each
+ * whole-percent threshold the share of examples that `reach` it.
+ */
 export function scorePredictions(examples, chancesOfRise) {
   const shareOf = (holds) => mean(chancesOfRise.map((chance, index) => +holds(chance, index)));
   const reach = [];
@@ -70,5 +73,6 @@ export function scorePredictions(examples, chancesOfRise) {
     reach.push({ threshold, share: shareOf((chance) => confidenceOf(chance) >= threshold) });
   }
   const accuracy = shareOf((chance, index) => chance >= 0.5 === examples[index].rose);
-  return { accuracy, reach };
+  const rises = mean(examples.map(({ rose }) => +rose));
+  return { accuracy, baseline: Math.max(rises, 1 - rises), reach };
 }

@@ -1,6 +1,6 @@
 // What a signal orders: { draft } for the desk, or { skipped }, the reason why nothing.
 
-import { availableCash, availableQty, positionOf } from '../desk/portfolio.js';
+import { availableCash, positionOf } from '../desk/portfolio.js';
 import { affordableQty, roundDownToLots } from '../fees.js';
 import { sumOf } from '../lists.js';
 import { mulDivFloor } from '../money.js';
@@ -32,12 +32,10 @@ function sizeBuy({ portfolio, unfilled, quote, maxPosition }) {
   return { draft: { symbol, side: 'buy', type: 'limit', qty, limitPrice } };
 }
 
-/** Sells the owner's own shares. Copied ones are left to follow their Master. */
-function sizeSell({ portfolio, quote: { symbol } }) {
-  const copied = sumOfQty(positionOf(portfolio, symbol)?.copied ?? []);
-  const qty = availableQty(portfolio, symbol) - copied;
-  if (qty <= 0) return { skipped: 'nothingToSell' };
-  return { draft: { symbol, side: 'sell', type: 'market', qty } };
+/** Sells the `shares` that the strategy bought itself, and no others. */
+function sizeSell({ shares: { unsold, free }, quote: { symbol } }) {
+  if (free <= 0) return { skipped: unsold > 0 ? 'sharesHeld' : 'nothingToSell' };
+  return { draft: { symbol, side: 'sell', type: 'market', qty: free } };
 }
 
 export const sizeSignal = (side, situation) => (side === 'buy' ? sizeBuy : sizeSell)(situation);

@@ -8,15 +8,15 @@ import { sizeSignal } from './sizing.js';
 const symbol = 'PTT';
 
 function situation({ cash = 1_000_000_00, held = 0, onOrder = 0, last = 40_00, ...rest }) {
-  const { maxPosition = 100_000_00, heldQty = 0, copied = [] } = rest;
+  const { maxPosition = 100_000_00, shares } = rest;
   const portfolio = openPortfolio('ann', new Date(0), cash);
-  if (held) portfolio.positions.push({ symbol, qty: held, heldQty, copied });
+  if (held) portfolio.positions.push({ symbol, qty: held, heldQty: 0 });
   const unfilled = [
     { symbol, side: 'buy', qty: onOrder },
     { symbol, side: 'sell', qty: 700 },
     { symbol: 'AOT', side: 'buy', qty: 900 },
   ];
-  return { portfolio, unfilled, maxPosition, quote: { symbol, last, prevClose: last } };
+  return { portfolio, unfilled, maxPosition, shares, quote: { symbol, last, prevClose: last } };
 }
 
 const buy = (changes) => sizeSignal('buy', situation(changes));
@@ -38,10 +38,10 @@ test('a buy that cannot be made says why', () => {
   assert.deepEqual(buy({ cash: 4_000_00 }), { skipped: 'noCash' });
 });
 
-test('a sell leaves copied shares, and those that other sells hold', () => {
-  assert.equal(sell({ held: 1000, heldQty: 200, copied: [{ qty: 300 }] }).draft.qty, 500);
-  assert.deepEqual(sell({ held: 300, copied: [{ qty: 300 }] }), { skipped: 'nothingToSell' });
-  assert.deepEqual(sell({}), { skipped: 'nothingToSell' });
+test('a sell takes the strategy’s free shares, or says why it has none', () => {
+  assert.equal(sell({ shares: { unsold: 700, free: 500 } }).draft.qty, 500);
+  assert.deepEqual(sell({ shares: { unsold: 300, free: 0 } }), { skipped: 'sharesHeld' });
+  assert.deepEqual(sell({ shares: { unsold: 0, free: 0 } }), { skipped: 'nothingToSell' });
 });
 
 test('any buy is a valid order that cannot fill past the maximum', () => {

@@ -14,6 +14,8 @@ export const strategyView = (strategy, errorText) => ({
   enabled: strategy.enabled,
   lastRunAt: strategy.lastRunAt,
   lastOutcomes: strategy.lastOutcomes,
+  recentActions: strategy.recentActions,
+  waiting: Boolean(strategy.waiting),
   lastError: strategy.lastError && errorText(strategy.lastError),
   errorsInARow: strategy.errorsInARow,
   createdAt: strategy.createdAt,
@@ -21,15 +23,16 @@ export const strategyView = (strategy, errorText) => ({
 
 const percent = (share) => Math.round(share * 10_000) / 100;
 
-/** `trained` is missing until the model's training has finished. */
-export const modelView = (modelVersion, trained) => ({
+/** `trained` is missing until the model's training has finished, which is `waiting` for history. */
+export const modelView = (modelVersion, { trained, waiting }) => ({
   modelVersion,
-  status: trained ? 'ready' : 'training',
+  status: trained ? 'ready' : waiting ? 'waiting' : 'training',
   ...(trained && {
     trainedAt: trained.trainedAt,
     trainingExamples: trained.trainingExamples,
     heldOutExamples: trained.heldOutExamples,
     accuracyPct: percent(trained.accuracy),
+    baselinePct: percent(trained.baseline),
     reach: trained.reach.map(({ threshold, share }) => ({ threshold, pct: percent(share) })),
   }),
 });

@@ -1,4 +1,4 @@
-import { newResetCode } from '../../backend/services/accounts/passwordChanges.js';
+import { HOUR } from '../../rules/calendar.js';
 import { nameKeyOf } from '../../rules/displayName.js';
 import { prizesOf } from '../../rules/tournaments/entries.js';
 import { planTournament, reviseTournament } from '../../rules/tournaments/schedule.js';
@@ -61,8 +61,8 @@ export default {
     for (const running of where(world.tournaments, { status: 'active' })) {
       running.prizes = prizesOf(running, world.pointRules);
     }
-    world.pointRules = call.body;
-    record(world, call, 'pointRulesSet', { details: call.body });
+    world.pointRules = { ...world.pointRules, ...call.body };
+    record(world, call, 'pointRulesSet', { details: world.pointRules });
     return world.pointRules;
   },
 
@@ -81,7 +81,10 @@ export default {
   'post /admin/users/:profileId/reset-code'(world, call) {
     const { profileId: userId } = call.params;
     const account = requireOne([...world.accounts.values()], { _id: userId }, 'notFound');
-    const issued = newResetCode();
+    const issued = {
+      code: world.newId().slice(-12).toUpperCase(),
+      expiresAt: new Date(+world.market.now() + HOUR),
+    };
     account.resetCode = issued.code;
     record(world, call, 'resetCodeIssued', { userId });
     return issued;

@@ -1,14 +1,21 @@
 import { createHash } from 'node:crypto';
 import { Piscina } from 'piscina';
-import { featuresAt } from '../../../rules/strategies/examples.js';
+import { featuresAt, LOOKBACK } from '../../../rules/strategies/examples.js';
 import { SYMBOLS } from '../../../rules/tickers.js';
 import { TrainedModel } from '../../models/TrainedModel.js';
 import { readCandles } from '../market/candles.js';
 
 const TRAINING_CANDLES = 864;
+const FEWEST_TRAINING_CANDLES = 3 * LOOKBACK;
 
 const checksumOf = (weights) => createHash('sha256').update(JSON.stringify(weights)).digest('hex');
 const isIntact = (stored) => stored.checksum === checksumOf(stored.weights ?? null);
+
+async function canTrain() {
+  const [symbol] = SYMBOLS;
+  const limit = FEWEST_TRAINING_CANDLES;
+  return (await readCandles({ symbols: [symbol], interval: '5m', limit }))[symbol].length === limit;
+}
 
 /** The AI models. Nothing is loaded or trained until someone needs one. */
 export function createModels(ctx) {
@@ -49,20 +56,25 @@ export function createModels(ctx) {
   const load = (modelVersion) => TrainedModel.findById(modelVersion).lean();
 
   return {
-    /** The stored model. If it is missing or damaged, starts its training and returns null. */
+    /** { trained }, if it is stored and intact. Else starts its training, unless that is `waiting`. */
     async prepare(modelVersion) {
       const stored = await load(modelVersion);
-      if (stored && isIntact(stored)) return stored;
+      if (stored && isIntact(stored)) return { trained: stored };
+      if (!(await canTrain())) return { waiting: true };
       train(modelVersion).catch((error) => {
         if (!closed) ctx.log.error({ err: error, modelVersion }, 'Training failed');
       });
-      return null;
+      return {};
     },
 
-    /** {SYMBOL: the chance of a rise after its candles}. Waits for a model that is training. */
+    /**
+     * {SYMBOL: the chance of a rise after its candles}, or null while the market has too little
+     * history. Waits for a model that is training.
+     */
     async predict(modelVersion, candles) {
       const stored = await (trainings.get(modelVersion) ?? load(modelVersion));
-      const model = stored ?? (await train(modelVersion));
+      const model = stored ?? ((await canTrain()) && (await train(modelVersion)));
+      if (!model || candles[SYMBOLS[0]].length <= LOOKBACK) return null;
       if (!isIntact(model)) throw new Error(`The stored model ${modelVersion} is damaged`);
       const rows = Object.values(candles).map((own) => featuresAt(own, own.length - 1));
       const task = { modelVersion, weights: model.weights, rows };

@@ -30,6 +30,7 @@ async function runBatch(desk, batch, at) {
     },
   }));
   await Strategy.collection.bulkWrite(updates, { session, ordered: false });
+  desk.storage.publish('strategyChanged', { ids: [...new Set(owners)] });
 }
 
 /** Runs every strategy that is due by `at`, once, however many runs it has missed. */

@@ -1,4 +1,4 @@
-import { modelSignal, ruleSignal } from '../../../rules/strategies/signals.js';
+import { confidenceOf, modelSignal, ruleSignal } from '../../../rules/strategies/signals.js';
 import { LONGEST_PERIOD } from '../../../rules/strategies/terms.js';
 import { SYMBOLS } from '../../../rules/tickers.js';
 import { isDatabaseAway } from '../../database/connection.js';
@@ -11,6 +11,12 @@ function remembered(memory, key, compute) {
   if (!memory.has(key)) memory.set(key, compute());
   return memory.get(key);
 }
+
+/** {SYMBOL: value}, for the symbols that have one. */
+const bySymbol = (symbols, valueOf) =>
+  Object.fromEntries(
+    symbols.map((symbol) => [symbol, valueOf(symbol)]).filter(([, value]) => value),
+  );
 
 /**
  * Returns `read(strategy)` for one round of runs. Each rule and each model is worked out once for
@@ -25,16 +31,22 @@ export async function openSignalReader({ models, log }) {
     const rule = JSON.stringify(ruleJson);
     const closesOf = (symbol) =>
       remembered(closes, symbol, () => candles[symbol].map(({ close }) => close));
-    return symbols.map((symbol) =>
-      remembered(ruleSignals, symbol + rule, () => ruleSignal(ruleJson, closesOf(symbol))),
-    );
+    return {
+      signals: bySymbol(symbols, (symbol) =>
+        remembered(ruleSignals, symbol + rule, () => ruleSignal(ruleJson, closesOf(symbol))),
+      ),
+    };
   }
 
   async function signalsOfModel({ modelVersion, threshold, symbols }) {
     const chances = await remembered(predictions, modelVersion, () =>
       models.predict(modelVersion, candles),
     );
-    return symbols.map((symbol) => modelSignal(chances[symbol], threshold));
+    if (!chances) return { signals: {}, waiting: true };
+    return {
+      signals: bySymbol(symbols, (symbol) => modelSignal(chances[symbol], threshold)),
+      confidences: bySymbol(symbols, (symbol) => Number(confidenceOf(chances[symbol]).toFixed(3))),
+    };
   }
 
   const reported = new Set();
@@ -42,9 +54,7 @@ export async function openSignalReader({ models, log }) {
   return async function read(strategy) {
     const isModel = strategy.kind === 'ai';
     try {
-      const sides = await (isModel ? signalsOfModel : signalsOfRule)(strategy);
-      const signals = strategy.symbols.map((symbol, index) => [symbol, sides[index]]);
-      return { signals: Object.fromEntries(signals.filter(([, side]) => side)), candleAt };
+      return { ...(await (isModel ? signalsOfModel : signalsOfRule)(strategy)), candleAt };
     } catch (err) {
       // Not the strategy's fault, so it does not count against it.
       if (isDatabaseAway(err)) throw err;

@@ -1,8 +1,7 @@
 // An owner's changes go through the ledger, so that they take turns with the strategy's runs.
 
 import { Refusal } from '../../../rules/refusal.js';
-import { openStrategy, reviseStrategy } from '../../../rules/strategies/lifecycle.js';
-import { withdrawBuys } from '../../../rules/strategies/running.js';
+import { endStrategy, openStrategy, reviseStrategy } from '../../../rules/strategies/lifecycle.js';
 import { newId } from '../../models/ids.js';
 import { Strategy } from '../../models/Strategy.js';
 import { stillThere } from '../ledger/portfolios.js';
@@ -11,21 +10,20 @@ function changeStrategies(ctx, ownerId, work) {
   return ctx.ledger.change(ownerId, (desk) => {
     stillThere(desk.portfolio(ownerId));
     // Writing the portfolio makes a suspension or a save in another process wait its turn too.
-    const portfolio = desk.touch(ownerId);
-    portfolio.strategyEdits = (portfolio.strategyEdits ?? 0) + 1;
+    desk.touch(ownerId);
+    desk.storage.publish('strategyChanged', { ids: [ownerId] });
     return work(desk);
   });
 }
 
-/** Finds the owner's strategy, and cancels the buys that it placed on its present terms. */
-async function stopStrategy(desk, ownerId, id) {
+/** Finds the owner's strategy, and puts their unfilled orders on the desk. */
+async function loadStrategy(desk, ownerId, id) {
   const strategy = await Strategy.collection.findOne(
     { _id: id, ownerId },
     { session: desk.storage.session },
   );
   if (!strategy) throw new Refusal('strategyNotFound', { status: 404 });
-  await desk.storage.loadUnfilled(ownerId, strategy.symbols);
-  withdrawBuys(desk, strategy, 'strategyStopped');
+  await desk.storage.loadUnfilled(ownerId);
   return strategy;
 }
 
@@ -36,8 +34,8 @@ async function blankStrategy({ storage: { session }, now }, ownerId) {
 
 export async function saveStrategy(ctx, ownerId, { id, ...request }) {
   const saved = await changeStrategies(ctx, ownerId, async (desk) => {
-    const before = await (id ? stopStrategy(desk, ownerId, id) : blankStrategy(desk, ownerId));
-    const strategy = reviseStrategy(before, request, desk.now);
+    const before = await (id ? loadStrategy(desk, ownerId, id) : blankStrategy(desk, ownerId));
+    const strategy = reviseStrategy(desk, before, request);
     await Strategy.collection.replaceOne({ _id: strategy._id }, strategy, {
       session: desk.storage.session,
       upsert: true,
@@ -50,7 +48,7 @@ export async function saveStrategy(ctx, ownerId, { id, ...request }) {
 
 export const deleteStrategy = (ctx, ownerId, id) =>
   changeStrategies(ctx, ownerId, async (desk) => {
-    await stopStrategy(desk, ownerId, id);
+    endStrategy(desk, await loadStrategy(desk, ownerId, id));
     await Strategy.collection.deleteOne({ _id: id }, { session: desk.storage.session });
   });
 

@@ -8,6 +8,9 @@ export const stepToNextRun = (api, quotes) =>
 
 /** Waits for the model's training, and then overwrites its stored weights. */
 export async function corruptModel(api, modelVersion) {
-  await eventually(() => api.ctx.models.prepare(modelVersion), { timeout: 90_000, interval: 200 });
+  await eventually(async () => (await api.ctx.models.prepare(modelVersion)).trained, {
+    timeout: 90_000,
+    interval: 200,
+  });
   await TrainedModel.updateOne({ _id: modelVersion }, { weights: [[0.5]] });
 }
