@@ -49,6 +49,8 @@ const portfolioSchema = new mongoose.Schema(
     heldCash: required(unsigned),
     startCash: required(unsigned),
     resetAt: Date,
+    // The index at that moment.
+    startLevel: Number,
     epoch: Number,
     seq: Number,
     unfilled: Number,

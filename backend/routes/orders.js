@@ -25,7 +25,7 @@ export default [
     path: '/portfolio',
     access: 'user',
     summary: 'Your cash, NAV and positions',
-    handle: (ctx, { user }) => readPortfolio(ctx, user.id),
+    handle: (ctx, { user, locale }) => readPortfolio(ctx, user.id, locale),
   },
   {
     method: 'post',

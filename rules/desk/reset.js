@@ -4,8 +4,8 @@ import { OWN } from './origins.js';
 import { freshEpoch, navOf } from './portfolio.js';
 import { releaseOrigin } from './releasing.js';
 
-/** Starts a new epoch with the starting cash. Points and history stay. */
-export function reset(desk, portfolioId) {
+/** Starts a new epoch with the starting cash. Points and history stay. `startLevel` is the index now. */
+export function reset(desk, portfolioId, startLevel = null) {
   const portfolio = desk.touch(portfolioId);
   const { cash, startCash, positions, origins } = portfolio;
   const prices = Object.fromEntries(
@@ -16,6 +16,6 @@ export function reset(desk, portfolioId) {
   cancelAll(desk, portfolioId, 'reset');
   for (const { id } of [...origins]) if (id !== OWN) releaseOrigin(desk, portfolioId, id);
   recordCash(desk, portfolio, { kind: 'reset', amount: startCash - cash, at: desk.now });
-  Object.assign(portfolio, freshEpoch(startCash, desk.now));
+  Object.assign(portfolio, freshEpoch(startCash, desk.now), { startLevel });
   portfolio.epoch += 1;
 }

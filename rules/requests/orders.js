@@ -49,8 +49,9 @@ const statuses = z
   .transform((text) => text.split(',').flatMap((name) => (name === 'unfilled' ? UNFILLED : name)))
   .refine((names) => names.every((name) => ORDER_STATUSES.includes(name)), 'orderStatusUnknown');
 
-export const tradesQuery = page.extend({ symbol: symbol.optional() });
-export const ordersQuery = tradesQuery.extend({ status: statuses.optional() });
+export const symbolPage = page.extend({ symbol: symbol.optional() });
+export const tradesQuery = symbolPage.extend({ side: z.enum(SIDES).optional() });
+export const ordersQuery = symbolPage.extend({ status: statuses.optional() });
 
 /** The order's `key` for this request, if it has one. The prefix keeps it apart from the engine's. */
 export function idempotencyKeyOf(headers) {

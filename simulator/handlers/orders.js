@@ -1,3 +1,4 @@
+import { displayNameIn } from '../../rules/masters/voice.js';
 import { idempotencyKeyOf } from '../../rules/requests/orders.js';
 import { orderView, tradeView } from '../../rules/views/orders.js';
 import { portfolioView } from '../../rules/views/portfolio.js';
@@ -5,18 +6,24 @@ import { stopFollowsOn } from '../copying.js';
 import { previousNav } from '../navs.js';
 import { change, findOne, newestFirst, requireOne, where } from '../world.js';
 
-function portfolioOf(world, { id }) {
+/** `nameOf(masterId)`, which has none for a deleted account. */
+export const namesIn =
+  ({ profiles }, locale) =>
+  (id) =>
+    profiles.has(id) ? displayNameIn(profiles.get(id), locale) : null;
+
+function portfolioOf(world, { user: { id }, locale }) {
   const portfolio = world.portfolios.get(id);
   return portfolioView(portfolio, {
     market: world.market,
     previousNav: previousNav(world, portfolio),
     waiting: where(world.unfilled, { portfolioId: id, status: 'waiting' }),
-    nameOf: (masterId) => world.profiles.get(masterId)?.displayName,
+    nameOf: namesIn(world, locale),
   });
 }
 
-const ownInSymbol = (list, { user, query: { symbol } }) =>
-  where(list, { portfolioId: user.id, ...(symbol && { symbol }) });
+export const ownMatching = (list, { user, query: { symbol, side } }) =>
+  where(list, { portfolioId: user.id, ...(symbol && { symbol }), ...(side && { side }) });
 
 /** A handler that does `work(desk, order, body)` to the caller's order, and answers with it. */
 const onOwnOrder =
@@ -32,14 +39,14 @@ const onOwnOrder =
   };
 
 export default {
-  'get /portfolio': (world, { user }) => portfolioOf(world, user),
+  'get /portfolio': portfolioOf,
 
-  'post /portfolio/reset'(world, { user }) {
+  'post /portfolio/reset'(world, { user, locale }) {
     change(world, (desk) => {
-      desk.reset(user.id);
+      desk.reset(user.id, world.market.state.index.last);
       stopFollowsOn(world, desk, user.id, 'reset');
     });
-    return portfolioOf(world, user);
+    return portfolioOf(world, { user, locale });
   },
 
   'post /orders'(world, { user, body, headers, translate }) {
@@ -51,7 +58,7 @@ export default {
 
   'get /orders'(world, call) {
     const { query, translate } = call;
-    const orders = ownInSymbol(world.orders, call).filter(
+    const orders = ownMatching(world.orders, call).filter(
       ({ status }) => query.status?.includes(status) ?? true,
     );
     return newestFirst(orders, query, (order) => orderView(order, world.market, translate));
@@ -62,5 +69,5 @@ export default {
   'delete /orders/:id': onOwnOrder((desk, order) => desk.cancel(order)),
 
   'get /trades': (world, call) =>
-    newestFirst(ownInSymbol(world.trades, call), call.query, tradeView),
+    newestFirst(ownMatching(world.trades, call), call.query, tradeView),
 };

@@ -1,3 +1,8 @@
-import handlers from '../handlers/orders.js';
+import orders from '../handlers/orders.js';
+import performance from '../handlers/performance.js';
 
-export default { handlers };
+export default {
+  open: () => ({ cashRecords: [] }),
+  handlers: { ...orders, ...performance },
+  afterChange: (world, { journal }) => world.cashRecords.push(...journal.cashRecords),
+};

@@ -1,12 +1,15 @@
+import { stringify } from 'csv-stringify/sync';
 import { ORDER_STATUSES } from '../../../rules/orders/conditions.js';
 import { Refusal } from '../../../rules/refusal.js';
 import { orderView, tradeView } from '../../../rules/views/orders.js';
+import { CSV_OPTIONS, tradeRow } from '../../../rules/views/tradesCsv.js';
 import { Order } from '../../models/Order.js';
 import { Trade } from '../../models/Trade.js';
 import { findPage } from '../paging.js';
 import { translate } from '../translate.js';
 
 const NEWEST_FIRST = { seq: -1 };
+const ROWS_PER_PIECE = 100;
 
 export const presentOrder = (ctx, order, locale) =>
   orderView(order, ctx.market, (key) => translate(locale, key));
@@ -42,7 +45,21 @@ export function listOrders(ctx, portfolioId, query, locale) {
   return findPage(Order, filter, query, { sort: NEWEST_FIRST, view });
 }
 
-export function listTrades(portfolioId, query) {
-  const filter = { portfolioId, ...(query.symbol && { symbol: query.symbol }) };
-  return findPage(Trade, filter, query, { sort: NEWEST_FIRST, view: tradeView });
+export function listTrades(portfolioId, { symbol, side, ...page }) {
+  const filter = { portfolioId, ...(symbol && { symbol }), ...(side && { side }) };
+  return findPage(Trade, filter, page, { sort: NEWEST_FIRST, view: tradeView });
+}
+
+/** Every fill as CSV, in pieces small enough that no other request waits for one. */
+export async function* exportTrades(portfolioId) {
+  yield stringify([], CSV_OPTIONS);
+  const page = { limit: ROWS_PER_PIECE };
+  do {
+    const { items, next } = await findPage(Trade, { portfolioId }, page, {
+      sort: NEWEST_FIRST,
+      view: tradeRow,
+    });
+    yield stringify(items, { ...CSV_OPTIONS, bom: false, header: false });
+    page.cursor = next;
+  } while (page.cursor);
 }

@@ -1,17 +1,15 @@
 import { withDividends } from '../../../rules/desk/dividends.js';
+import { displayNameIn } from '../../../rules/masters/voice.js';
 import { portfolioView } from '../../../rules/views/portfolio.js';
 import { BY_STATUS, Order } from '../../models/Order.js';
-import { Profile } from '../../models/Profile.js';
+import { readMasters } from '../copying/readFollows.js';
 import { requirePortfolio } from '../ledger/portfolios.js';
 import { previousNav } from '../nav/history.js';
 
 /** Returns `nameOf(masterId)` for these Masters. */
-export async function readNames(ids) {
-  const filter = { _id: { $in: ids } };
-  const profiles = ids.length
-    ? await Profile.collection.find(filter, { projection: { displayName: 1 } }).toArray()
-    : [];
-  return (id) => profiles.find(({ _id }) => _id === id)?.displayName;
+export async function readNames(ids, locale) {
+  const masters = ids.length > 0 ? await readMasters(ids) : new Map();
+  return (id) => (masters.has(id) ? displayNameIn(masters.get(id), locale) : null);
 }
 
 const readWaitingSells = ({ _id: portfolioId, unfilled, positions }) =>
@@ -21,12 +19,15 @@ const readWaitingSells = ({ _id: portfolioId, unfilled, positions }) =>
         .toArray()
     : [];
 
-export async function readPortfolio(ctx, id) {
+export async function readPortfolio(ctx, id, locale) {
   const portfolio = await requirePortfolio(id);
   const [lastNav, waiting, nameOf] = await Promise.all([
     previousNav(portfolio),
     readWaitingSells(portfolio),
-    readNames(portfolio.origins.flatMap(({ masterId }) => masterId ?? [])),
+    readNames(
+      portfolio.origins.flatMap(({ masterId }) => masterId ?? []),
+      locale,
+    ),
   ]);
   const { market } = ctx;
   return portfolioView(withDividends(portfolio, market.state.payouts), {
