@@ -11,6 +11,7 @@ import accounts from './accounts.js';
 import copying from './copying.js';
 import market from './market.js';
 import masters from './masters.js';
+import priceAlerts from './priceAlerts.js';
 import trading from './trading.js';
 
-export default [market, accounts, trading, copying, masters];
+export default [market, accounts, trading, priceAlerts, copying, masters];
