@@ -6,9 +6,12 @@ import { listen } from '../backend/config/ports.js';
 import { parseConfig } from '../backend/config/settings.js';
 import { answerErrors } from '../backend/middleware/answerErrors.js';
 import { createHttpApp } from '../backend/middleware/httpApp.js';
+import { serveLive } from '../backend/middleware/liveSocket.js';
 import { urlOf } from '../backend/server.js';
 import { translate } from '../backend/services/translate.js';
+import { TOPICS } from '../rules/live/topics.js';
 import { controlRoutes, obeySwitches } from './controls.js';
+import { createMemoryReceipts } from './receipts.js';
 import { addDemo } from '../simulator/demo.js';
 import { authenticate } from '../simulator/people.js';
 import routes, { PARTS } from './routes.js';
@@ -23,8 +26,10 @@ export async function startFake(settings) {
   world.log = createLog(config);
   if (config.demoMasters) addDemo(world);
 
+  const userOf = (token) => authenticate(world, token);
   const api = createHttpApp(world, [...routes, ...controlRoutes], {
-    authenticate: (token) => authenticate(world, token),
+    authenticate: userOf,
+    receipts: createMemoryReceipts(),
     isStoreUp: () => true,
   });
   // A failure that was asked for is not worth a log line.
@@ -32,8 +37,15 @@ export async function startFake(settings) {
   const app = express().use('/api', obeySwitches(world), answerSwitches).use(api);
   const server = http.createServer({ keepAliveTimeout: 65_000 }, app);
   const port = await listen(server, config);
+  const live = serveLive(server, world, userOf);
+  world.onChange(() => {
+    live.sendBoard();
+    live.tell(TOPICS);
+    live.checkTokens();
+  });
 
   async function stop() {
+    live.close();
     const closed = once(server.close(), 'close');
     server.closeAllConnections();
     await closed;

@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import useFeedNotifications from '../hooks/useFeedNotifications';
 import useFeedPolling from '../hooks/useFeedPolling';
-import useForeground from '../hooks/useForeground';
-import { useGetProfileQuery } from '../store/profileApi';
+import useLiveUpdates from '../hooks/useLiveUpdates';
 import { colors } from '../styles/theme';
 import { linking } from './linking';
 import { loadedScreens } from './loadedScreens';
@@ -14,7 +13,6 @@ import ScreenBoundary from './ScreenBoundary';
 import { PUSHED, TABS } from './screens';
 import TabBar from './TabBar';
 
-const PROFILE_POLL_MS = 20_000;
 const Tab = createBottomTabNavigator();
 const Stack = createStackNavigator();
 const theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.ground } };
@@ -57,7 +55,7 @@ function Tabs() {
 function Background() {
   useFeedPolling();
   useFeedNotifications();
-  useGetProfileQuery(undefined, { pollingInterval: useForeground() ? PROFILE_POLL_MS : 0 });
+  useLiveUpdates();
   return null;
 }
 
