@@ -12,6 +12,7 @@ export { default as RealBroker } from '../screens/RealBrokerScreen';
 export { default as OrderTicket } from '../screens/OrderTicketScreen';
 export { default as Orders } from '../screens/OrdersScreen';
 export { default as OrderDetail } from '../screens/OrderDetailScreen';
+export { default as Performance } from '../screens/PerformanceScreen';
 export { default as Alerts } from '../screens/AlertsScreen';
 export { default as Follows } from '../screens/FollowsScreen';
 export { default as FollowDetail } from '../screens/FollowDetailScreen';

@@ -17,6 +17,7 @@ export const PUSHED = [
   { name: 'OrderTicket', path: 'ticket/:symbol' },
   { name: 'Orders', path: 'orders' },
   { name: 'OrderDetail', path: 'orders/:id' },
+  { name: 'Performance', path: 'performance' },
   { name: 'Alerts', path: 'alerts' },
   { name: 'Follows', path: 'follows' },
   { name: 'FollowDetail', path: 'follows/:id' },

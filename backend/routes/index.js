@@ -7,6 +7,7 @@ import lifecycle from './lifecycle.js';
 import market from './market.js';
 import masters from './masters.js';
 import orders from './orders.js';
+import performance from './performance.js';
 import practice from './practice.js';
 import priceAlerts from './priceAlerts.js';
 import scriptedMarket from './scriptedMarket.js';
@@ -22,6 +23,7 @@ export default [
   ...market,
   ...masters,
   ...orders,
+  ...performance,
   ...practice,
   ...priceAlerts,
   ...scriptedMarket,

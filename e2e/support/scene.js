@@ -93,6 +93,7 @@ export async function playScene(api, { hours = 8, minutesApart = 60 } = {}) {
     Followers: '/followers',
     Tournaments: '/tournaments',
     TournamentDetail: `/tournaments/${contest.id}`,
+    Performance: '/performance',
     Points: '/points',
     Strategies: '/strategies',
     StrategyEditor: `/strategy/${strategy.id}`,

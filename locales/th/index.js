@@ -9,6 +9,7 @@ import market from './market.js';
 import news from './news.js';
 import trading from './trading.js';
 import orders from './orders.js';
+import performance from './performance.js';
 import copying from './copying.js';
 import masters from './masters.js';
 import tournaments from './tournaments.js';
@@ -27,6 +28,7 @@ export default mergeTexts([
   news,
   trading,
   orders,
+  performance,
   copying,
   masters,
   tournaments,
