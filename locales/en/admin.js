@@ -43,7 +43,7 @@ export default {
     },
     discardTournament: 'This tournament has not been saved.',
     discardRules: 'These point rules have not been saved.',
-    narrowSearch: 'Only the first {{count}} matches are shown. Type more to narrow them.',
+    narrowSearch: 'Only the first {{shown}} matches are shown. Type more to narrow them.',
     suspend: {
       button: 'Suspend',
       title: 'Suspend {{name}}?',

@@ -15,6 +15,9 @@ import {
   useSetSuspensionMutation,
 } from '../../store/adminApi';
 
+// A search has one page.
+const SEARCH_RESULTS = 50;
+
 export default function AdminUsersScreen() {
   const { t } = useTranslation();
   const toast = useToast();
@@ -23,6 +26,7 @@ export default function AdminUsersScreen() {
   const [asked, setAsked] = useState(null);
   const [resetCode, setResetCode] = useState(null);
   const query = useFindUsersInfiniteQuery(useDeferredValue(search.trim()));
+  const shown = query.data?.pages[0].items.length;
   const [setSuspension] = useSetSuspensionMutation();
   const [issueResetCode] = useIssueResetCodeMutation();
 
@@ -43,6 +47,9 @@ export default function AdminUsersScreen() {
         header={
           <Field
             label={t('admin.findUser')}
+            help={
+              search && shown >= SEARCH_RESULTS ? t('admin.narrowSearch', { shown }) : undefined
+            }
             icon="magnify"
             value={search}
             onChangeText={setSearch}

@@ -1,5 +1,5 @@
 import { HOUR } from '../../rules/calendar.js';
-import { nameKeyOf } from '../../rules/displayName.js';
+import { searchKeyOf } from '../../rules/foldText.js';
 import { prizesOf } from '../../rules/tournaments/entries.js';
 import { planTournament, reviseTournament } from '../../rules/tournaments/schedule.js';
 import { adminActionView, adminUserView } from '../../rules/views/admin.js';
@@ -69,8 +69,9 @@ export default {
   'get /admin/users'(world, { query }) {
     const { q = '' } = query;
     const isMatch = (profile) =>
-      profile.nameKey.startsWith(nameKeyOf(q)) ||
-      usernameOf(world, profile).startsWith(q.toLowerCase());
+      [profile.nameKey, usernameOf(world, profile)].some((name) =>
+        searchKeyOf(name).startsWith(searchKeyOf(q)),
+      );
     const people = [...world.profiles.values()].filter(({ simulated }) => !simulated);
     return newestFirst(people.filter(isMatch), query, (profile) => presentUser(world, profile));
   },

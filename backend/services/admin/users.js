@@ -1,4 +1,4 @@
-import { nameKeyOf } from '../../../rules/displayName.js';
+import { searchPatternOf } from '../../../rules/foldText.js';
 import { adminUserView } from '../../../rules/views/admin.js';
 import { Account } from '../../models/Account.js';
 import { Profile } from '../../models/Profile.js';
@@ -8,18 +8,21 @@ import { recordAction } from './actionLog.js';
 
 const PEOPLE = { simulated: { $ne: true } };
 
-// A range, not a pattern: it walks the index, and nothing in the text has a special meaning.
+// Anchored, so that it walks only a part of the index.
 const beginningWith = (Model, field, text, limit) =>
   Model.collection
-    .find({ [field]: { $gte: text, $lt: `${text}\u{10ffff}` } }, { sort: { [field]: 1 }, limit })
+    .find(
+      { [field]: new RegExp(`^${searchPatternOf(text).source}`) },
+      { sort: { [field]: 1 }, limit },
+    )
     .project({ _id: 1 })
     .toArray();
 
 /** The first matches of each kind. Typing more narrows them, so there is no second page. */
 async function search(text, limit) {
   const matches = await Promise.all([
-    beginningWith(Profile, 'nameKey', nameKeyOf(text), limit),
-    beginningWith(Account, 'username', text.toLowerCase().replace(/^@/, ''), limit),
+    beginningWith(Profile, 'nameKey', text, limit),
+    beginningWith(Account, 'username', text.replace(/^@/, ''), limit),
   ]);
   const ids = matches.flat().map(({ _id }) => _id);
   const profiles = await Profile.collection.find({ _id: { $in: ids }, ...PEOPLE }).toArray();
