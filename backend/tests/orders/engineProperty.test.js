@@ -7,6 +7,8 @@ import fc from 'fast-check';
 import { DAY } from '../../../rules/calendar.js';
 import { createDesk } from '../../../rules/desk/desk.js';
 import { toBaht } from '../../../rules/money.js';
+import { PRICE_FIELDS } from '../../../rules/orders/validation.js';
+import { isOverdue } from '../../../rules/orders/validity.js';
 import { Refusal } from '../../../rules/refusal.js';
 import { newId } from '../../models/ids.js';
 import { Order } from '../../models/Order.js';
@@ -17,7 +19,6 @@ import { useMarket } from './support.js';
 
 const market = useMarket();
 const SYMBOLS = ['PTT', 'KTB'];
-const PRICE_FIELDS = ['limitPrice', 'condPrice', 'takeProfit', 'stopLoss'];
 
 const event = (weight, kind, fields) => ({
   weight,
@@ -40,6 +41,7 @@ const anyEvent = fc.oneof(
   }),
   event(6, 'cancel'),
   event(3, 'roll'),
+  event(2, 'dividend'),
   event(2, 'restart'),
 );
 
@@ -71,10 +73,20 @@ async function createLife(api) {
   const desk = createDesk({ portfolios, now: now(), quoteOf, calendar, newId });
   const unfilled = () => users.flatMap(({ id }) => desk.unfilledOf(id));
 
-  async function step(body) {
-    desk.now = new Date((await api.step(body)).at);
-    for (const order of unfilled()) if (order.expiresAt <= desk.now) desk.expire(order);
-    desk.fillAll(SYMBOLS.flatMap((symbol) => scanFor(unfilled(), quoteOf(symbol))));
+  async function step({ dividends = [], ...body }) {
+    const paid = dividends.map(({ symbol, perShare }) => ({ symbol, perShare: toBaht(perShare) }));
+    desk.now = new Date((await api.step({ ...body, dividends: paid })).at);
+    for (const order of unfilled()) if (isOverdue(order, desk.now)) desk.expire(order);
+    desk.tickSeq = api.ctx.market.seq;
+    desk.payDividends(dividends.map((paid) => ({ ...paid, tickSeq: desk.tickSeq })));
+    const due = SYMBOLS.flatMap((symbol) => scanFor(unfilled(), quoteOf(symbol)));
+    for (const order of due.sort((a, b) => a.seq - b.seq)) {
+      desk.fill(order, {
+        ...quoteOf(order.symbol),
+        marks: [{ until: Infinity, high: order.peak }],
+      });
+    }
+    for (const armed of unfilled()) armed.peak ??= quoteOf(armed.symbol).last;
   }
 
   async function change({ who, pick }, method, changesFor, inModel) {
@@ -96,7 +108,7 @@ async function createLife(api) {
         ...terms,
         qty,
         symbol,
-        validUntil: calendar.tradingDate(+desk.now + days * DAY),
+        validUntil: terms.untilSold ? null : calendar.tradingDate(+desk.now + days * DAY),
       };
       const { body } = await users[who].post('/orders', inBaht(draft));
       const place = () => (desk.place(users[who].id, draft).peak = quoteOf(symbol).last);
@@ -123,6 +135,7 @@ async function createLife(api) {
         (order) => desk.cancel(order),
       ),
     roll: () => step({ at: calendar.dayEnd(desk.now) }),
+    dividend: ({ pick }) => step({ dividends: [{ symbol: SYMBOLS[pick % 2], perShare: 35 }] }),
     restart: () => api.restart(),
   };
   return { on, desk, users };
@@ -162,7 +175,7 @@ test('the engine gives exactly the fills of a scan, and the books balance', asyn
         (await stored(Trade)).map(tradeFacts),
         modelled(desk.journal.trades).map(tradeFacts),
       );
-      assert.deepEqual(await Portfolio.findById(id).lean(), desk.portfolio(id));
+      assert.deepEqual(await Portfolio.findById(id, '-changeId').lean(), desk.portfolio(id));
       for (const order of orders) statuses.add(order.status);
     }
   };

@@ -5,7 +5,7 @@ export function scanFor(orders, { symbol, last, volume }) {
   return orders.filter((order) => {
     if (order.symbol !== symbol) return false;
     if (order.type === 'market') return true;
-    if (order.limitPrice)
+    if (order.type === 'limit' || order.status === 'open')
       return order.side === 'buy' ? last <= order.limitPrice : last >= order.limitPrice;
     if (order.trailPct)
       return last * 100 <= (order.peak = Math.max(order.peak, last)) * (100 - order.trailPct);
@@ -36,6 +36,9 @@ const pair = { stopLoss: between(72, 79, 50), takeProfit: between(80, 88, 50) };
 export const anyTerms = fc.oneof(
   { weight: 3, arbitrary: shape({ type: is('market'), side }) },
   shape({ type: is('market'), side: is('buy'), ...pair }),
+  shape({ type: is('market'), side: is('buy'), trailPct: anyTrail }),
+  { weight: 2, arbitrary: shape({ ...conditional, ...price, limitPrice: anyPrice }) },
+  shape({ ...conditional, side: is('sell'), ...pair, untilSold: is(true) }),
   shape({ type: is('limit'), side, limitPrice: anyPrice }),
   shape({ ...conditional, ...price }),
   shape({ ...conditional, condVolumeMin: anyVolume }),
