@@ -1,43 +1,49 @@
-import { nanoid } from '@reduxjs/toolkit';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { changesOf, termsOf } from '../rules/ticket/form';
+import { changedFields } from '../rules/changedFields';
+import { isUnfilled } from '../rules/orders/conditions';
+import { formOfOrder, readForm } from '../rules/ticket/form';
+import { draftOf, termsOf } from '../rules/ticket/terms';
 import { useEditOrderMutation, usePlaceOrderMutation } from '../store/ordersApi';
 
-const isRefusal = (error) => error.status >= 400 && error.status < 500;
+const canBecome = (order, { side, type }) =>
+  isUnfilled(order) && order.type !== 'market' && order.side === side && order.type === type;
 
 /**
- * Sends the ticket; `sent` is the order once there is one. A ticket keeps one idempotency key for life,
- * so it places one order at most, whatever is tapped or changed after an answer is lost.
+ * Sends the ticket; `sent` is then { order, outcome }. One ticket places one order at most. If it is changed
+ * after a lost answer, and the first try had gone through, that `earlier` order is what it edits from then on.
  */
-export default function useSendTicket(ticket, { alertId, editId }) {
-  const { t } = useTranslation();
-  // Not crypto.randomUUID, which a browser withholds from a page served over plain HTTP.
-  const [key] = useState(nanoid);
+export default function useSendTicket(ticket, { alertId, followId, editId }) {
   const [sent, setSent] = useState(null);
+  const [earlier, setEarlier] = useState(null);
   const [placeOrder, placing] = usePlaceOrderMutation();
   const [editOrder, editing] = useEditOrderMutation();
   const inFlight = useRef(false);
-  const unanswered = useRef(null);
+  const isUnanswered = useRef(false);
+  const { terms, review } = ticket;
+
+  function request() {
+    if (editId) return editOrder({ id: editId, changes: ticket.changes });
+    if (!earlier) return placeOrder({ terms, alertId, followId });
+    const standing = readForm(formOfOrder(draftOf(earlier)), ticket.setting).draft;
+    return editOrder({ id: earlier.id, changes: changedFields(termsOf(standing), terms) });
+  }
 
   async function send() {
-    const terms = termsOf(ticket.review.draft);
-    // If the lost request did place the order, it now holds the very cash that the check misses.
-    const isRetry = unanswered.current === JSON.stringify(terms);
-    if (Object.keys(ticket.review.problems).length > 0 && !isRetry) return ticket.showProblems();
+    // An order placed by a lost request holds the very cash or shares that the check finds missing.
+    const mayHoldMeans = (isUnanswered.current || earlier) && review.isComplete;
+    if (!ticket.isSendable && !mayHoldMeans) return ticket.showProblems();
     if (inFlight.current) return undefined;
 
     inFlight.current = true;
-    const { data: order, error } = await (editId
-      ? editOrder({ id: editId, changes: changesOf(terms) })
-      : placeOrder({ terms, key, alertId }));
-    if (order) return setSent(order);
+    const { data: order, error } = await request();
+    if (order) return setSent({ order, outcome: editId || earlier ? 'saved' : 'placed' });
 
     inFlight.current = false;
-    if (isRefusal(error)) return ticket.setRefusal(error);
-    unanswered.current = JSON.stringify(terms);
-    return ticket.setRefusal({ message: t('ticket.noAnswer') });
+    isUnanswered.current = error.code === 'noAnswer';
+    if (error.code !== 'earlierWentThrough' || editId) return ticket.setRefusal(error);
+    if (canBecome(error.earlier, terms)) return setEarlier(error.earlier);
+    return setSent({ order: error.earlier, outcome: 'placedEarlier' });
   }
 
-  return { send, sent, busy: placing.isLoading || editing.isLoading };
+  return { send, sent, earlier, busy: placing.isLoading || editing.isLoading };
 }

@@ -6,6 +6,8 @@ const MOST_DIGITS = 15;
 
 const POWERS = { k: 3, m: 6, b: 9, พัน: 3, หมื่น: 4, แสน: 5, ล้าน: 6 };
 const NUMBER = /^([+-]?)([\d, ]*)(?:\.([\d,]*))? ?(k|m|b|พัน|หมื่น|แสน|ล้าน)?$/;
+const PERCENT = /(%|เปอร์เซ็นต์)$/;
+const TIMES = /^[x×*]|(x|×|\*|times|เท่า)$/;
 const GROUPED = /^(\d*|[1-9]\d{0,2}((,\d{3})+|( \d{3})+))$/;
 
 const normalise = (text) =>
@@ -13,7 +15,7 @@ const normalise = (text) =>
     .normalize('NFKC')
     .replace(/[๐-๙]/g, (digit) => digit.charCodeAt(0) - THAI_ZERO)
     .replace(/[\u200b-\u200f\u2060\ufeff]/g, '')
-    .replace(/\u2212/g, '-')
+    .replace(/[\u2212\u2013]/g, '-')
     .toLowerCase()
     .trim();
 
@@ -53,13 +55,19 @@ export const parseMoney = (text) =>
     fractionCode: 'numberTooPrecise',
   });
 
-/** A percentage with up to two decimals and an optional sign: "-2.5%" is -2.5. */
-export function parsePercent(text) {
-  const read = parseScaled(text, {
-    unit: /%$/,
-    decimals: 2,
-    fractionCode: 'numberTooPrecise',
-    signed: true,
-  });
+function parseHundredths(text, options) {
+  const read = parseScaled(text, { decimals: 2, fractionCode: 'numberTooPrecise', ...options });
   return read.code ? read : { value: read.value / 100 };
 }
+
+/** A percentage with up to two decimals and an optional sign: "-2.5%" is -2.5. */
+export const parsePercent = (text) => parseHundredths(text, { unit: PERCENT, signed: true });
+
+/** How many times, with up to two decimals: "2x", "×1.5", "2 เท่า". */
+export const parseTimes = (text) => parseHundredths(text, { unit: TIMES });
+
+export const saysPercent = (text) => PERCENT.test(normalise(text));
+export const saysTimes = (text) => TIMES.test(normalise(text));
+
+/** 1 or -1 for the sign that was typed, and 0 for none. */
+export const typedSign = (text) => ({ '+': 1, '-': -1 })[normalise(text)[0]] ?? 0;

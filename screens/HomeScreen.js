@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import LatestAlert from '../components/copying/LatestAlert';
+import FirstFee from '../components/home/FirstFee';
 import FirstSteps from '../components/home/FirstSteps';
 import NavCard from '../components/home/NavCard';
 import OpenOrders from '../components/home/OpenOrders';
-import PositionRow from '../components/home/PositionRow';
+import Positions from '../components/home/Positions';
 import Shortcuts from '../components/home/Shortcuts';
 import Banner from '../components/ui/Banner';
 import QueryState from '../components/ui/QueryState';
 import Screen from '../components/ui/Screen';
 import SectionTitle from '../components/ui/SectionTitle';
+import useInPractice from '../hooks/useInPractice';
 import useLiveQuery from '../hooks/useLiveQuery';
 import useProfile from '../hooks/useProfile';
 import { useGetOrdersQuery } from '../store/ordersApi';
@@ -20,11 +22,12 @@ const OPEN_ORDERS = { status: 'unfilled', limit: 5 };
 export default function HomeScreen() {
   const { t } = useTranslation();
   const { suspended } = useProfile();
-  const portfolio = useLiveQuery(useGetPortfolioQuery, undefined, 2000);
-  const orders = useLiveQuery(useGetOrdersQuery, OPEN_ORDERS, 4000);
-  const points = useLiveQuery(useGetPointsTodayQuery, undefined, 30_000);
-  const refresh = () => Promise.all([portfolio, orders, points].map((query) => query.refetch()));
-  const positions = portfolio.data?.positions ?? [];
+  const inPractice = useInPractice();
+  const portfolio = useLiveQuery(useGetPortfolioQuery);
+  const orders = useLiveQuery(useGetOrdersQuery, OPEN_ORDERS);
+  const points = useLiveQuery(useGetPointsTodayQuery, undefined, { skip: inPractice });
+  const queries = inPractice ? [portfolio, orders] : [portfolio, orders, points];
+  const refresh = () => Promise.all(queries.map((query) => query.refetch()));
   const hasTraded = portfolio.data?.fills > 0;
 
   return (
@@ -35,14 +38,10 @@ export default function HomeScreen() {
         {(data) => (
           <>
             <NavCard portfolio={data} />
+            <FirstFee portfolio={data} />
             <FirstSteps hasTraded={hasTraded} />
-            <Shortcuts pointsToday={points.data?.today} />
-            {positions.length > 0 && (
-              <SectionTitle title={t('home.positions')} hint={t('home.positionsHint')} />
-            )}
-            {positions.map((position) => (
-              <PositionRow key={position.symbol} position={position} />
-            ))}
+            {!inPractice && <Shortcuts pointsToday={points.data?.today} />}
+            <Positions portfolio={data} />
             <OpenOrders query={orders} hasTraded={hasTraded} />
           </>
         )}

@@ -6,6 +6,7 @@ import OrderFacts from '../components/orders/OrderFacts';
 import OrderProgress from '../components/orders/OrderProgress';
 import { headlineOf, sentenceOf, sideTone } from '../components/orders/orderText';
 import OrderTimeline from '../components/orders/OrderTimeline';
+import SaleResult from '../components/orders/SaleResult';
 import StatusBadge from '../components/orders/StatusBadge';
 import TriggerChart from '../components/orders/TriggerChart';
 import AppText from '../components/ui/AppText';
@@ -18,12 +19,12 @@ import SectionTitle from '../components/ui/SectionTitle';
 import useFormat from '../hooks/useFormat';
 import useLiveQuery from '../hooks/useLiveQuery';
 import { isUnfilled } from '../rules/orders/conditions';
-import { QUOTE_POLL_MS, useGetQuoteQuery } from '../store/marketApi';
-import { ORDER_POLL_MS, useGetOrderQuery } from '../store/ordersApi';
+import { useGetQuoteQuery } from '../store/marketApi';
+import { useGetOrderQuery } from '../store/ordersApi';
 
 function WaitingFor({ order }) {
   const { t } = useTranslation();
-  const { data: quote } = useLiveQuery(useGetQuoteQuery, order.symbol, QUOTE_POLL_MS);
+  const { data: quote } = useLiveQuery(useGetQuoteQuery, order.symbol);
   if (!quote) return null;
   return (
     <>
@@ -51,8 +52,17 @@ function OrderDetail({ order, navigation }) {
           <StatusBadge status={order.status} />
         </Row>
         <AppText tone="muted">{sentenceOf(order, t, format)}</AppText>
+        {order.realizedPnl != null && <SaleResult order={order} />}
       </Card>
       {isUnfilled(order) && <WaitingFor order={order} />}
+      {order.note ? (
+        <>
+          <SectionTitle title={t('ticket.fields.note')} />
+          <Card>
+            <AppText>{order.note}</AppText>
+          </Card>
+        </>
+      ) : null}
       <SectionTitle title={t('orders.timeline.title')} />
       <Card>
         <OrderTimeline events={order.timeline} />
@@ -77,7 +87,7 @@ function OrderDetail({ order, navigation }) {
 
 export default function OrderDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const query = useLiveQuery(useGetOrderQuery, route.params.id, ORDER_POLL_MS);
+  const query = useLiveQuery(useGetOrderQuery, route.params.id);
   const [cancelling, setCancelling] = useState(null);
   const order = query.data;
 

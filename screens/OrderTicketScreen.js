@@ -1,31 +1,28 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { headlineOf, sideTone } from '../components/orders/orderText';
-import AttachedExits from '../components/ticket/AttachedExits';
-import ConditionInputs from '../components/ticket/ConditionInputs';
-import PriceInput from '../components/ticket/PriceInput';
-import QuantityInput from '../components/ticket/QuantityInput';
-import ReadBack from '../components/ticket/ReadBack';
-import SideAndType from '../components/ticket/SideAndType';
+import { headlineOf, sentenceOf } from '../components/orders/orderText';
 import TicketFooter from '../components/ticket/TicketFooter';
-import TicketQuote from '../components/ticket/TicketQuote';
-import ValidityInput from '../components/ticket/ValidityInput';
-import AppText from '../components/ui/AppText';
+import TicketForm from '../components/ticket/TicketForm';
+import TicketHeading from '../components/ticket/TicketHeading';
+import useFillToast from '../components/ticket/useFillToast';
 import Banner from '../components/ui/Banner';
-import Card from '../components/ui/Card';
 import DiscardGuard from '../components/ui/DiscardGuard';
 import LoadingOverlay from '../components/ui/LoadingOverlay';
 import QueryState from '../components/ui/QueryState';
 import Screen from '../components/ui/Screen';
 import useFormat from '../hooks/useFormat';
+import useHasRoom from '../hooks/useHasRoom';
 import useLiveQuery from '../hooks/useLiveQuery';
+import useOrderTicket from '../hooks/useOrderTicket';
 import useSendTicket from '../hooks/useSendTicket';
-import useTicket from '../hooks/useTicket';
 import useToast from '../hooks/useToast';
 import { isUnfilled } from '../rules/orders/conditions';
-import { QUOTE_POLL_MS, useGetQuoteQuery } from '../store/marketApi';
-import { ORDER_POLL_MS, useGetOrderQuery } from '../store/ordersApi';
+import { useGetQuoteQuery } from '../store/marketApi';
+import { useGetOrderQuery } from '../store/ordersApi';
 import { useGetPortfolioQuery } from '../store/portfolioApi';
+
+// A card that has just opened is scrolled to this far below the top, where the quantity stays in view.
+const REVEALED_AT = 190;
 
 /** After a new order: Ticker Detail, in the ticket's place unless that is where it came from. */
 function leaveTicket(navigation, { symbol, editId }) {
@@ -40,66 +37,80 @@ function Ticket({ title, params, quote, portfolio, edited, navigation, onRefresh
   const { t } = useTranslation();
   const format = useFormat();
   const toast = useToast();
-  const { alertId, editId } = params;
-  const ticket = useTicket({ link: { ...params, symbol: quote.symbol }, quote, portfolio, edited });
-  const { side, type } = ticket.form;
-
-  const { send, sent, busy } = useSendTicket(ticket, { alertId, editId });
+  const toastFill = useFillToast(portfolio);
+  const hasRoom = useHasRoom();
+  const scroller = useRef(null);
+  const { alertId, followId, editId } = params;
+  const isCopy = Boolean(alertId ?? followId);
+  const ticket = useOrderTicket({ params, quote, portfolio, edited });
+  const { send, sent, earlier, busy } = useSendTicket(ticket, params);
 
   // In an effect, so that the guard below has stood down first.
-  const finish = useEffectEvent(() => {
-    toast(t(editId ? 'ticket.saved' : 'ticket.placed', { order: headlineOf(sent, t, format) }));
-    leaveTicket(navigation, { symbol: sent.symbol, editId });
+  const finish = useEffectEvent(({ order, outcome }) => {
+    const words = { order: headlineOf(order, t, format), sentence: sentenceOf(order, t, format) };
+    toast(t(`ticket.sent.${outcome}`, words), outcome === 'placedEarlier' ? 'down' : 'up');
+    if (order.kind === 'market') toastFill(order);
+    leaveTicket(navigation, { symbol: order.symbol, editId });
   });
   useEffect(() => {
-    if (sent) finish();
+    if (sent) finish(sent);
   }, [sent]);
 
   const blocker =
     (edited && !isUnfilled(edited) && t('errors.orderFinished')) ||
     (quote.market.stale && t('errors.pricesStale'));
 
+  const footer = (
+    <TicketFooter
+      ticket={ticket}
+      isEdit={Boolean(edited ?? earlier)}
+      withSummary={hasRoom}
+      notice={earlier && t('ticket.stands', { sentence: sentenceOf(earlier, t, format) })}
+      blocker={blocker}
+      onSend={send}
+    />
+  );
+
   return (
-    <Screen
-      title={title}
-      onRefresh={onRefresh}
-      footer={<TicketFooter ticket={ticket} isEdit={!!edited} blocker={blocker} onSend={send} />}
-    >
-      <TicketQuote quote={quote} />
-      {alertId && <Banner tone="accent" icon="content-copy" text={t(`ticket.copying.${side}`)} />}
+    <Screen title={title} onRefresh={onRefresh} footer={footer} scrollRef={scroller}>
+      <TicketHeading
+        ticket={ticket}
+        quote={quote}
+        sideIsFixed={isCopy || Boolean(edited ?? earlier)}
+        typeIsFixed={Boolean(edited ?? earlier)}
+      />
+      {isCopy && (
+        <Banner tone="accent" icon="content-copy" text={t(`ticket.copying.${ticket.form.side}`)} />
+      )}
       {!quote.market.open && <Banner tone="gold" icon="clock-outline" text={t('ticket.closed')} />}
-      {edited ? (
-        <AppText variant="heading" tone={sideTone(side)}>
-          {t(`common.${side}`)} · {t(`orders.kinds.${type}`)}
-        </AppText>
-      ) : (
-        <SideAndType ticket={ticket} sideIsFixed={!!alertId} />
-      )}
-      <QuantityInput ticket={ticket} />
-      {type === 'limit' && (
-        <Card>
-          <PriceInput ticket={ticket} name="limitPrice" />
-        </Card>
-      )}
-      {type === 'conditional' && <ConditionInputs ticket={ticket} />}
-      <ReadBack ticket={ticket} quote={quote} />
-      {type !== 'market' && <ValidityInput ticket={ticket} />}
-      {side === 'buy' && <AttachedExits ticket={ticket} />}
+      <TicketForm
+        ticket={ticket}
+        quote={quote}
+        withSummary={!hasRoom}
+        onReveal={(y) => scroller.current.scrollTo({ y: hasRoom ? y - REVEALED_AT : y })}
+      />
       <LoadingOverlay visible={busy} />
       <DiscardGuard unsaved={!sent && ticket.isWorthKeeping} message={t('ticket.unsent')} />
     </Screen>
   );
 }
 
-export default function OrderTicketScreen({ navigation, route: { params } }) {
-  const { t } = useTranslation();
-  const { symbol, editId } = params;
-  const title = t(editId ? 'ticket.editTitle' : 'ticket.title');
-  const quote = useLiveQuery(useGetQuoteQuery, symbol, QUOTE_POLL_MS);
-  const portfolio = useLiveQuery(useGetPortfolioQuery, undefined, ORDER_POLL_MS);
-  const edited = useLiveQuery(useGetOrderQuery, editId, ORDER_POLL_MS, { skip: !editId });
+/** The order to edit, which another device may have changed since it was cached. */
+function useFreshOrder(id) {
+  const query = useLiveQuery(useGetOrderQuery, id, { skip: !id, refetchOnMountOrArgChange: true });
+  const [cachedAt] = useState(query.fulfilledTimeStamp);
+  const isFresh = query.fulfilledTimeStamp !== cachedAt;
+  return isFresh ? query : { ...query, data: undefined, currentData: undefined };
+}
 
-  const queries = editId ? [quote, portfolio, edited] : [quote, portfolio];
+function LoadedTicket({ params, navigation }) {
+  const { t } = useTranslation();
+  const title = t(params.editId ? 'ticket.editTitle' : 'ticket.title');
+  const quote = useLiveQuery(useGetQuoteQuery, params.symbol);
+  const portfolio = useLiveQuery(useGetPortfolioQuery);
+  const edited = useFreshOrder(params.editId);
+
+  const queries = params.editId ? [quote, portfolio, edited] : [quote, portfolio];
   const refresh = () => Promise.all(queries.map((query) => query.refetch()));
   const awaited = queries.find((query) => !query.currentData);
   if (awaited) {
@@ -112,8 +123,6 @@ export default function OrderTicketScreen({ navigation, route: { params } }) {
 
   return (
     <Ticket
-      // Other parameters are another order, with its own form and idempotency key.
-      key={JSON.stringify(params)}
       title={title}
       params={params}
       quote={quote.data}
@@ -123,4 +132,9 @@ export default function OrderTicketScreen({ navigation, route: { params } }) {
       onRefresh={refresh}
     />
   );
+}
+
+export default function OrderTicketScreen({ navigation, route: { params } }) {
+  // Other parameters are another order, with its own form.
+  return <LoadedTicket key={JSON.stringify(params)} params={params} navigation={navigation} />;
 }

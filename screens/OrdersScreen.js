@@ -5,31 +5,37 @@ import CancelOrderDialog from '../components/orders/CancelOrderDialog';
 import OrderActions from '../components/orders/OrderActions';
 import OrderRow from '../components/orders/OrderRow';
 import EmptyState from '../components/ui/EmptyState';
+import IconButton from '../components/ui/IconButton';
 import PagedList from '../components/ui/PagedList';
 import Screen from '../components/ui/Screen';
 import Segmented from '../components/ui/Segmented';
 import useLiveQuery from '../hooks/useLiveQuery';
 import { isUnfilled } from '../rules/orders/conditions';
-import { QUOTE_POLL_MS, useGetQuotesQuery } from '../store/marketApi';
-import { ORDER_POLL_MS, useGetOrderPagesInfiniteQuery } from '../store/ordersApi';
+import { useGetQuotesQuery } from '../store/marketApi';
+import { useGetOrderPagesInfiniteQuery, useGetOrdersQuery } from '../store/ordersApi';
 import { spacing } from '../styles/theme';
 
-// A poll reads every loaded page again, so the long histories are polled seldom.
-const HISTORY_POLL_MS = 15_000;
+const TABS = { open: 'unfilled', filled: 'filled', cancelled: 'cancelled,rejected,expired' };
+const ANY_ORDER = { limit: 1 };
 
-const TABS = {
-  open: { status: 'unfilled', pollMs: ORDER_POLL_MS },
-  filled: { status: 'filled', pollMs: HISTORY_POLL_MS },
-  cancelled: { status: 'cancelled,rejected,expired', pollMs: HISTORY_POLL_MS },
-};
+/** "No orders yet" is only for someone who has never placed one. */
+function Nothing({ tab, navigation }) {
+  const { t } = useTranslation();
+  const isNewcomer = useGetOrdersQuery(ANY_ORDER).data?.items.length === 0;
+  return (
+    <EmptyState
+      icon="clipboard-text-outline"
+      title={isNewcomer ? t('home.noOrders') : t(`orders.empty.${tab}`)}
+      text={t(`orders.emptyHelp.${tab}`)}
+      action={t('orders.openMarket')}
+      onAction={() => navigation.navigate('Market')}
+    />
+  );
+}
 
 function OrderList({ tab, navigation, onCancel }) {
-  const { t } = useTranslation();
-  const { status, pollMs } = TABS[tab];
-  const orders = useLiveQuery(useGetOrderPagesInfiniteQuery, { status }, pollMs);
-  const quotes = useLiveQuery(useGetQuotesQuery, undefined, QUOTE_POLL_MS, {
-    skip: tab !== 'open',
-  });
+  const orders = useLiveQuery(useGetOrderPagesInfiniteQuery, { status: TABS[tab] });
+  const quotes = useLiveQuery(useGetQuotesQuery, undefined, { skip: tab !== 'open' });
 
   const renderOrder = ({ item: order }) => (
     <OrderRow
@@ -45,15 +51,7 @@ function OrderList({ tab, navigation, onCancel }) {
     <PagedList
       query={orders}
       renderItem={renderOrder}
-      empty={
-        <EmptyState
-          icon="clipboard-text-outline"
-          title={t(`orders.empty.${tab}`)}
-          text={t(`orders.emptyHelp.${tab}`)}
-          action={t('orders.openMarket')}
-          onAction={() => navigation.navigate('Market')}
-        />
-      }
+      empty={<Nothing tab={tab} navigation={navigation} />}
     />
   );
 }
@@ -64,8 +62,16 @@ export default function OrdersScreen({ navigation }) {
   const [cancelling, setCancelling] = useState(null);
   const tabs = Object.keys(TABS).map((value) => ({ value, label: t(`orders.tabs.${value}`) }));
 
+  const toAlerts = (
+    <IconButton
+      icon="bell-ring-outline"
+      label={t('alerting.title')}
+      onPress={() => navigation.navigate('PriceAlerts')}
+    />
+  );
+
   return (
-    <Screen title={t('orders.title')} scroll={false}>
+    <Screen title={t('orders.title')} right={toAlerts} scroll={false}>
       <Segmented
         label={t('orders.title')}
         options={tabs}

@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useFormat from '../../hooks/useFormat';
 import AppText from '../ui/AppText';
+import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Change from '../ui/Change';
 import Divider from '../ui/Divider';
@@ -13,7 +15,8 @@ import NavChart from './NavChart';
 export default function NavCard({ portfolio }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { nav, dayChange, dayChangePct, cash, availableCash } = portfolio;
+  const navigation = useNavigation();
+  const { nav, dayChange, dayChangePct, cash, availableCash, fills } = portfolio;
   return (
     <Card lead>
       <View>
@@ -39,7 +42,7 @@ export default function NavCard({ portfolio }) {
           </AppText>
         </Row>
       </View>
-      <NavChart portfolio={portfolio} />
+      {fills > 0 && <NavChart portfolio={portfolio} />}
       <Divider />
       <KeyValue testID="cash" label={t('home.cash')} value={format.baht(cash)} />
       {availableCash !== cash && (
@@ -47,6 +50,15 @@ export default function NavCard({ portfolio }) {
           label={t('home.available')}
           hint={t('home.availableHint')}
           value={format.baht(availableCash)}
+        />
+      )}
+      {fills > 0 && (
+        <Button
+          small
+          variant="secondary"
+          icon="chart-box-outline"
+          title={t('home.performance')}
+          onPress={() => navigation.navigate('Performance')}
         />
       )}
     </Card>

@@ -33,6 +33,14 @@ export default function OpenOrders({ query, hasTraded }) {
       <QueryState query={query}>
         {({ items }) => (items.length > 0 ? items.map(rowOf) : none)}
       </QueryState>
+      {query.data?.next && (
+        <MenuRow
+          icon="dots-horizontal"
+          tone="muted"
+          label={t('home.moreOrders', { shown: query.data.items.length })}
+          onPress={() => navigation.navigate('Orders')}
+        />
+      )}
     </>
   );
 }

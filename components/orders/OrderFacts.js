@@ -5,7 +5,7 @@ import { toBaht, toSatang } from '../../rules/money';
 import { isUnfilled } from '../../rules/orders/conditions';
 import Card from '../ui/Card';
 import KeyValue from '../ui/KeyValue';
-import { kindOf } from './orderText';
+import { kindNameOf, sourceOf } from './orderText';
 
 function settlementOf(order, format) {
   const { gross, net } = orderTotals(order.side, order.qty, toSatang(order.fillPrice));
@@ -18,20 +18,21 @@ function settlementOf(order, format) {
   };
 }
 
-const waitingFactsOf = (order, format) => ({
+const waitingFactsOf = (order, t, format) => ({
+  requestedQty: order.coveredQty !== order.qty && format.number(order.qty),
   highWater: order.highWater && format.baht(order.highWater),
   heldCash: order.heldCash && format.baht(order.heldCash),
-  expiresAt: format.dateTime(order.expiresAt),
+  expiresAt: order.expiresAt ? format.dateTime(order.expiresAt) : t('orders.neverExpires'),
 });
 
 export default function OrderFacts({ order }) {
   const { t } = useTranslation();
   const format = useFormat();
   const facts = {
-    type: t(`orders.kinds.${kindOf(order)}`),
-    source: t(`orders.sources.${order.source}`),
+    type: kindNameOf(order, t),
+    source: sourceOf(order, t),
     ...(order.status === 'filled' && settlementOf(order, format)),
-    ...(isUnfilled(order) && waitingFactsOf(order, format)),
+    ...(isUnfilled(order) && waitingFactsOf(order, t, format)),
   };
 
   return (

@@ -2,24 +2,31 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import useFormat from '../../hooks/useFormat';
 import { toBaht, toSatang } from '../../rules/money';
-import { draftOf } from '../../rules/ticket/form';
 import { progressOf } from '../../rules/ticket/progress';
-import { quoteFromApi } from '../../rules/ticket/review';
+import { draftOf, highWaterFromApi, quoteFromApi } from '../../rules/ticket/terms';
 import AppText from '../ui/AppText';
 import ProgressBar from '../ui/ProgressBar';
 import Row from '../ui/Row';
 import Stack from '../ui/Stack';
 
+/** "1M of 1M" would read as met, so volumes that round alike are written in full. */
+function volumeFormatFor(step, quote, format) {
+  const lookAlike = !step.met && format.volume(step.volume) === format.volume(quote.volume);
+  return lookAlike ? format.number : format.volume;
+}
+
 function Step({ step, quote }) {
   const { t } = useTranslation();
   const format = useFormat();
   const isVolume = step.name === 'volume';
-  const target = isVolume ? format.volume(step.volume) : format.price(toBaht(step.price));
+  const volume = volumeFormatFor(step, quote, format);
+  const target = isVolume ? volume(step.volume) : format.price(toBaht(step.price));
   const label = `${t(`orders.levels.${step.name}`)} ${step.rising === false ? '≤' : '≥'} ${target}`;
-  const now = isVolume ? format.volume(quote.volume) : format.price(quote.last);
+  const now = isVolume ? volume(quote.volume) : format.price(toBaht(quote.last));
   const left = isVolume
     ? t('orders.progress.reached', { now, percent: Math.floor(step.share * 100) })
     : t('orders.progress.away', { now, move: format.percent(Math.abs(step.movePct)) });
+  const tone = step.isStop ? 'down' : step.met ? 'up' : 'teal';
 
   return (
     <Stack gap={4}>
@@ -27,11 +34,11 @@ function Step({ step, quote }) {
         <AppText variant="label" numeric>
           {label}
         </AppText>
-        <AppText variant="caption" tone={step.met ? 'up' : 'muted'} style={styles.state}>
+        <AppText variant="caption" tone={step.met ? tone : 'muted'} style={styles.state}>
           {step.met ? t('orders.progress.met', { now }) : left}
         </AppText>
       </Row>
-      <ProgressBar value={step.share} tone={step.met ? 'up' : 'teal'} label={label} />
+      <ProgressBar value={step.share} tone={tone} label={label} />
     </Stack>
   );
 }
@@ -39,13 +46,16 @@ function Step({ step, quote }) {
 /** What an unfilled order is waiting for, and how near the live quote is to each part of it. */
 export default function OrderProgress({ order, quote }) {
   const { t } = useTranslation();
-  const highWater = toSatang(Math.max(order.highWater ?? 0, quote.last));
-  const steps = progressOf(draftOf(order), quoteFromApi(quote), highWater);
+  const judgedOn = quoteFromApi(quote);
+  const steps = progressOf(draftOf(order), judgedOn, {
+    highWater: highWaterFromApi(order, quote),
+    from: order.placedPrice && toSatang(order.placedPrice),
+  });
 
   return (
     <Stack gap={10}>
       {steps.map((step) => (
-        <Step key={step.name} step={step} quote={quote} />
+        <Step key={step.name} step={step} quote={judgedOn} />
       ))}
       {steps.length !== 1 && (
         <AppText variant="caption" tone="dim">

@@ -4,11 +4,12 @@ import useFormat from '../../hooks/useFormat';
 import { isUnfilled } from '../../rules/orders/conditions';
 import { cardSurface, spacing } from '../../styles/theme';
 import AppText from '../ui/AppText';
+import Change from '../ui/Change';
 import Row from '../ui/Row';
 import Stack from '../ui/Stack';
 import Touchable from '../ui/Touchable';
 import OrderProgress from './OrderProgress';
-import { headlineOf, kindOf, sentenceOf, sideTone } from './orderText';
+import { headlineOf, kindNameOf, lifeOf, sentenceOf, sideTone, sourceOf } from './orderText';
 import StatusBadge from './StatusBadge';
 
 function Outcome({ order, quote }) {
@@ -26,15 +27,21 @@ function Outcome({ order, quote }) {
   );
 }
 
+/** A fill needs no badge, since its row says so. A sale shows its profit in that place. */
+function Standing({ order: { status, realizedPnl } }) {
+  if (status !== 'filled') return <StatusBadge status={status} />;
+  return realizedPnl == null ? null : <Change kind="baht" variant="strong" value={realizedPnl} />;
+}
+
 /** With a live `quote`, an unfilled order shows its progress. `children` are its actions. */
 export default function OrderRow({ order, quote, onPress, children }) {
   const { t } = useTranslation();
   const format = useFormat();
   const details = [
-    t(`orders.kinds.${kindOf(order)}`),
-    order.source !== 'manual' && t(`orders.sources.${order.source}`),
+    order.exit ? t(`orders.result.${order.exit}`) : kindNameOf(order, t),
+    order.source !== 'manual' && sourceOf(order, t),
     isUnfilled(order)
-      ? t('orders.until', { day: format.day(order.expiresAt), time: format.time(order.expiresAt) })
+      ? lifeOf(order, t, format)
       : format.dateTime(order.timeline[order.timeline.length - 1].at),
   ];
 
@@ -46,13 +53,18 @@ export default function OrderRow({ order, quote, onPress, children }) {
             <AppText variant="strong" tone={sideTone(order.side)} style={styles.title}>
               {headlineOf(order, t, format)}
             </AppText>
-            <StatusBadge status={order.status} />
+            <Standing order={order} />
           </Row>
           <AppText variant="caption" tone="dim">
             {details.filter(Boolean).join(' · ')}
           </AppText>
         </Stack>
         <Outcome order={order} quote={quote} />
+        {order.note ? (
+          <AppText variant="caption" tone="dim" numberOfLines={2}>
+            {`“${order.note}”`}
+          </AppText>
+        ) : null}
       </Touchable>
       {children ? <View style={styles.actions}>{children}</View> : null}
     </View>

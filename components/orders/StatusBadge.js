@@ -1,8 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import Badge from '../ui/Badge';
-import { STATUS_TONES } from './orderText';
+
+const TONES = {
+  waiting: 'gold',
+  open: 'teal',
+  filled: 'up',
+  cancelled: 'dim',
+  rejected: 'down',
+  expired: 'dim',
+};
 
 export default function StatusBadge({ status }) {
   const { t } = useTranslation();
-  return <Badge label={t(`orders.status.${status}`)} tone={STATUS_TONES[status]} />;
+  return <Badge label={t(`orders.status.${status}`)} tone={TONES[status]} />;
 }

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import useFormat from '../../hooks/useFormat';
-import { toBaht, toSatang } from '../../rules/money';
-import { hasExitPrices } from '../../rules/orders/conditions';
-import { draftOf } from '../../rules/ticket/form';
-import { levelsOf } from '../../rules/ticket/progress';
+import { toBaht } from '../../rules/money';
+import { exitArmedBy, fillRangeOf, levelsOf } from '../../rules/ticket/progress';
+import { draftOf, highWaterFromApi, quoteFromApi } from '../../rules/ticket/terms';
 import { useGetCandlesQuery } from '../../store/marketApi';
 import LineChart from '../charts/LineChart';
 
@@ -11,17 +10,17 @@ const LEVEL_TONES = {
   limit: 'gold',
   price: 'gold',
   stopLoss: 'down',
-  trailStop: 'down',
+  trailing: 'down',
   takeProfit: 'up',
 };
 
 function levelsToDraw(order, quote) {
   const draft = draftOf(order);
-  const levels = levelsOf(draft, toSatang(Math.max(order.highWater ?? 0, quote.last)));
-  const attached = order.side === 'buy' && hasExitPrices(order);
-  return attached
-    ? [...levels, ...levelsOf({ ...draft, side: 'sell', type: 'conditional' })]
-    : levels;
+  const exit = exitArmedBy(draft);
+  return [
+    ...levelsOf(draft, highWaterFromApi(order, quote)),
+    ...(exit ? levelsOf(exit, fillRangeOf(draft, quoteFromApi(quote)).high) : []),
+  ];
 }
 
 function Chart({ symbol, quote, levels }) {

@@ -1,28 +1,47 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MAX_VALIDITY_DAYS } from '../../rules/orders/validity';
-import { attachExits } from '../../rules/ticket/shortcuts';
-import Card from '../ui/Card';
+import { EXIT_KINDS } from '../../rules/ticket/form';
+import { attachExit } from '../../rules/ticket/shortcuts';
 import SwitchRow from '../ui/SwitchRow';
-import PriceInput from './PriceInput';
+import Choice from './Choice';
+import ExitInputs from './ExitInputs';
+import TicketCard from './TicketCard';
 
-export default function AttachedExits({ ticket }) {
+/** `onOpen(y)` is called with the card's place once it has grown, to bring its fields into view. */
+export default function AttachedExits({ ticket, onOpen }) {
   const { t } = useTranslation();
-  const { form, review, change } = ticket;
+  const { form, change } = ticket;
+  const isOpening = useRef(false);
+
+  function toggle(isOn) {
+    isOpening.current = isOn;
+    change(attachExit(form, isOn ? 'bracket' : null));
+  }
+
+  function onLayout({ nativeEvent }) {
+    if (isOpening.current) onOpen(nativeEvent.layout.y);
+    isOpening.current = false;
+  }
 
   return (
-    <Card>
+    <TicketCard testID="ticket-exits" onLayout={onLayout}>
       <SwitchRow
         label={t('ticket.attach')}
-        help={t('ticket.attachHelp', { days: MAX_VALIDITY_DAYS })}
-        value={form.attach}
-        onChange={(attach) => change(attachExits(form, attach, review.price))}
+        help={t('ticket.attachHelp')}
+        value={form.attach !== null}
+        onChange={toggle}
       />
-      {form.attach && (
+      {form.attach !== null && (
         <>
-          <PriceInput ticket={ticket} name="stopLoss" from={review.price} />
-          <PriceInput ticket={ticket} name="takeProfit" from={review.price} />
+          <Choice
+            ticket={ticket}
+            name="attach"
+            values={EXIT_KINDS}
+            onChange={(kind) => change(attachExit(form, kind))}
+          />
+          <ExitInputs ticket={ticket} kind={form.attach} />
         </>
       )}
-    </Card>
+    </TicketCard>
   );
 }

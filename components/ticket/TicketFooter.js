@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import useFormat from '../../hooks/useFormat';
 import { toBaht } from '../../rules/money';
+import Spot from '../practice/Spot';
 import Banner from '../ui/Banner';
 import Button from '../ui/Button';
 import Figures from '../ui/Figures';
 import Stack from '../ui/Stack';
+import Summary from './Summary';
 
 const FIGURES = { gross: 'total', fee: 'fee', net: 'net' };
 
 /** The live total, fee and net, which stay in view above the button. */
-export default function TicketFooter({ ticket, isEdit, blocker, onSend }) {
+export default function TicketFooter({ ticket, isEdit, withSummary, notice, blocker, onSend }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { form, review, failure } = ticket;
@@ -22,15 +24,23 @@ export default function TicketFooter({ ticket, isEdit, blocker, onSend }) {
 
   return (
     <Stack gap={8}>
+      <Banner text={notice} />
+      {withSummary && <Summary ticket={ticket} />}
       <Banner tone="down" text={blocker || failure} />
-      <Figures items={figures} />
-      <Button
-        needsNetwork
-        variant={isEdit ? 'primary' : form.side}
-        title={t(`ticket.send.${isEdit ? 'edit' : form.side}`)}
-        disabled={!!blocker}
-        onPress={onSend}
-      />
+      <Spot name="ticket-fee">
+        <Figures items={figures} />
+      </Spot>
+      <Spot name="ticket-send">
+        {' '}
+        <Button
+          needsNetwork
+          testID="ticket-send"
+          variant={isEdit ? 'primary' : form.side}
+          title={t(`ticket.send.${isEdit ? 'edit' : form.side}`)}
+          disabled={!!blocker}
+          onPress={onSend}
+        />
+      </Spot>
     </Stack>
   );
 }

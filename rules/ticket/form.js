@@ -1,44 +1,31 @@
-// An order has three shapes on the ticket: the `form` holds text as typed, the `draft` is what the
-// rules check (satang), and `terms` are what the API speaks (baht).
+// The ticket's `form` holds text as typed and the choices made. `qty` and `validity` stay null until the
+// user picks them, and follow the kind of order till then, so looking at another kind changes nothing.
 
 import { BOARD_LOT } from '../fees.js';
-import { bahtText, countText, toBaht, toSatang } from '../money.js';
-import { hasExitPrices, isExit, isTrailing } from '../orders/conditions.js';
-import { PRICE_FIELDS, TERMS } from '../orders/validation.js';
-import { parseMoney, parsePercent, parseQuantity, parseVolume } from '../typedInput.js';
+import { kindOf } from '../orders/kinds.js';
+import { TRAIL_PCT } from '../orders/validation.js';
+import { latestValidDate } from '../orders/validity.js';
+import { printField, readField, TYPED_FIELDS } from './fields.js';
+import { USUAL_STOP_PCT } from './prices.js';
+import { exitArmedBy, fillRangeOf } from './progress.js';
+import { qtyForRisk } from './sizing.js';
 
-const MONEY = { parse: parseMoney, print: bahtText };
-const TYPED_FIELDS = {
-  qty: { parse: parseQuantity, print: countText },
-  limitPrice: MONEY,
-  condPrice: MONEY,
-  condVolumeMin: { parse: parseVolume, print: countText },
-  takeProfit: MONEY,
-  stopLoss: MONEY,
-  trailPct: { parse: parsePercent, print: String },
-};
 export const CHOICES = {
   side: ['buy', 'sell'],
   type: ['market', 'limit', 'conditional'],
   condPriceOp: ['lte', 'gte'],
   condJoin: ['and', 'or'],
 };
-const REQUIRED = ['qty', 'limitPrice', 'trailPct'];
+const REQUIRED = ['qty', 'risk', 'limitPrice', 'trailPct'];
 
+/** The kinds under the Conditional tab. The first becomes a stop-limit `withLimit`. */
 const FIELDS_OF_KIND = {
-  conditions: ['condPrice', 'condVolumeMin'],
-  pair: ['stopLoss', 'takeProfit'],
-  trail: ['trailPct'],
+  conditional: ['condPrice', 'condVolumeMin'],
+  bracket: ['stopLoss', 'takeProfit'],
+  trailing: ['trailPct'],
 };
 export const CONDITIONAL_KINDS = Object.keys(FIELDS_OF_KIND);
-
-function convertPrices(order, convert) {
-  const present = PRICE_FIELDS.filter((field) => order[field] != null);
-  return { ...order, ...Object.fromEntries(present.map((name) => [name, convert(order[name])])) };
-}
-
-export const draftOf = (terms) => convertPrices(terms, toSatang);
-export const termsOf = (draft) => convertPrices(draft, toBaht);
+export const EXIT_KINDS = ['bracket', 'trailing'];
 
 /** A draft from a screen's parameters, which are text when they come from a link on the web. */
 export function draftOfLink(params) {
@@ -46,61 +33,128 @@ export function draftOfLink(params) {
   for (const [field, values] of Object.entries(CHOICES)) {
     if (values.includes(params[field])) draft[field] = params[field];
   }
-  for (const field of Object.keys(TYPED_FIELDS)) draft[field] = readField(params, field).value;
+  for (const [field, { parse }] of Object.entries(TYPED_FIELDS)) {
+    draft[field] = parse(params[field]).value;
+  }
   return draft;
 }
 
-/** The body of an edit, in which a term that is no longer wanted is cleared by null. */
-export const changesOf = (terms) =>
-  Object.fromEntries(TERMS.map((field) => [field, terms[field] ?? null]));
-
-export const printField = (field, value) => (value == null ? '' : TYPED_FIELDS[field].print(value));
-export const readField = (form, field) => TYPED_FIELDS[field].parse(form[field]);
-
-export function formOf(draft) {
-  const side = draft.side ?? 'buy';
+export function formOf(given) {
+  const draft = { ...given, side: given.side ?? 'buy', type: given.type ?? 'market' };
+  const [kind, armed] = [kindOf(draft), exitArmedBy(draft)];
   const typed = Object.keys(TYPED_FIELDS).map((field) => [field, printField(field, draft[field])]);
   return {
     ...Object.fromEntries(typed),
-    qty: printField('qty', draft.qty ?? BOARD_LOT),
-    qtyIsChosen: draft.qty != null,
+    qty: draft.qty == null ? null : printField('qty', draft.qty),
+    trailPct: printField('trailPct', draft.trailPct ?? USUAL_STOP_PCT),
     symbol: draft.symbol,
-    side,
-    type: draft.type ?? 'market',
-    kind: isExit(draft) ? (isTrailing(draft) ? 'trail' : 'pair') : 'conditions',
+    side: draft.side,
+    type: kind === 'limit' ? kind : draft.type,
+    kind: EXIT_KINDS.includes(kind) ? kind : 'conditional',
+    withLimit: kind === 'stopLimit',
     condPriceOp: draft.condPriceOp ?? 'lte',
     condJoin: draft.condJoin ?? 'and',
-    attach: side === 'buy' && hasExitPrices(draft),
-    validUntil: draft.validUntil ?? null,
+    attach: armed && kindOf(armed),
+    byRisk: false,
+    validity: null,
+    note: draft.note ?? '',
+    relative: {},
+    suggested: [],
   };
 }
 
-/** The typed fields on show. Text left in the others is kept, but is no part of the order. */
-export function fieldsOf({ side, type, kind, attach }) {
-  return [
-    'qty',
-    ...(type === 'limit' ? ['limitPrice'] : []),
-    ...(type === 'conditional' ? FIELDS_OF_KIND[kind] : []),
-    ...(side === 'buy' && attach ? FIELDS_OF_KIND.pair : []),
-  ];
+/** An order that stands has made every choice. An exit shows what it would really sell. */
+export const formOfOrder = (order) => ({
+  ...formOf({ ...order, qty: order.coveredQty || order.qty }),
+  validity: order.untilSold ? 'untilSold' : (order.validUntil ?? 'day'),
+});
+
+/** Only a sell can be an exit. */
+export const kindOnShow = ({ side, kind }) => (side === 'sell' ? kind : 'conditional');
+export const isExitForm = (form) =>
+  form.type === 'conditional' && EXIT_KINDS.includes(kindOnShow(form));
+export const attachedTo = (form) => (form.side === 'buy' ? form.attach : null);
+export const isSizedByRisk = (form) => form.byRisk && attachedTo(form) !== null;
+
+/** 'day', 'untilSold' or a date. An exit is there to protect, so unless told it lasts until sold. */
+export function validityOf(form, { calendar, now }) {
+  if (form.type === 'market') return 'day';
+  if (isExitForm(form)) return form.validity ?? 'untilSold';
+  return form.validity === 'untilSold' ? latestValidDate(calendar, now) : (form.validity ?? 'day');
 }
 
-/** The draft as far as it can be read, and { field: { code } } for what cannot. */
-export function readForm(form) {
+function ownFieldsOf(form) {
+  if (form.type !== 'conditional') return form.type === 'limit' ? ['limitPrice'] : [];
+  const withLimit = form.withLimit && !isExitForm(form);
+  return [...FIELDS_OF_KIND[kindOnShow(form)], ...(withLimit ? ['limitPrice'] : [])];
+}
+
+const attachedFieldsOf = (form) => FIELDS_OF_KIND[attachedTo(form)] ?? [];
+
+/** The typed fields on show. Text left in the others is kept, but is no part of the order. */
+export const fieldsOf = (form) => [
+  ...ownFieldsOf(form),
+  'qty',
+  ...(isSizedByRisk(form) ? ['risk'] : []),
+  ...attachedFieldsOf(form),
+];
+
+const qtyTextOf = (form, means) =>
+  form.qty ?? printField('qty', (isExitForm(form) && means?.owned) || BOARD_LOT);
+
+/**
+ * The `draft` as far as it can be read, and `problems`, { field: { code } }, for what cannot. `bases` are
+ * what each field's percentage or multiple is measured from, and `range` is where the order should fill.
+ */
+export function readForm(form, setting) {
+  const { quote, means, usualVolume, highWater } = setting;
   const draft = { symbol: form.symbol, side: form.side, type: form.type };
-  const problems = {};
-  const fields = fieldsOf(form);
+  const texts = { ...form, qty: qtyTextOf(form, means) };
+  const [problems, bases] = [{}, {}];
 
-  for (const field of fields) {
-    const { value, code } = readField(form, field);
-    if (!code) draft[field] = value;
-    else if (code !== 'numberMissing' || REQUIRED.includes(field)) problems[field] = { code };
+  function read(field, base) {
+    bases[field] = base;
+    const { value, code } = readField(texts, field, base);
+    if (code && (code !== 'numberMissing' || REQUIRED.includes(field))) problems[field] = { code };
+    return value;
   }
-  const exitIsBlank = !hasExitPrices(draft) && !problems.stopLoss && !problems.takeProfit;
-  if (fields.includes('stopLoss') && exitIsBlank) problems.stopLoss = { code: 'exitPriceRequired' };
+  function take(field, value) {
+    if (value != null && value !== '') draft[field] = value;
+  }
 
+  for (const field of ownFieldsOf(form)) {
+    take(
+      field,
+      read(field, field === 'condVolumeMin' ? usualVolume : draft.condPrice || quote.last),
+    );
+  }
   if (draft.condPrice != null) draft.condPriceOp = form.condPriceOp;
   if (draft.condPrice != null && draft.condVolumeMin != null) draft.condJoin = form.condJoin;
-  if (form.type !== 'market' && form.validUntil) draft.validUntil = form.validUntil;
-  return { draft, problems };
+
+  // Wherever in its range the buy fills, its stop must lie below and its target above.
+  const range = fillRangeOf(draft, quote, highWater);
+  for (const field of attachedFieldsOf(form)) {
+    take(field, read(field, field === 'takeProfit' ? range.high : range.low));
+  }
+  const isBlank = (field) => field in bases && draft[field] == null && !problems[field];
+  if (isBlank('stopLoss') && isBlank('takeProfit')) {
+    problems.stopLoss = { code: 'exitPriceRequired' };
+  }
+
+  if (isSizedByRisk(form)) {
+    const risk = read('risk');
+    const isReady = risk != null && !(draft.trailPct > TRAIL_PCT.max);
+    const { qty = BOARD_LOT, problem } = isReady ? qtyForRisk(draft, risk, range, setting) : {};
+    draft.qty = qty;
+    texts.qty = printField('qty', qty);
+    if (problem) problems.risk = problem;
+  } else {
+    take('qty', read('qty'));
+  }
+
+  const validity = validityOf(form, setting);
+  if (validity === 'untilSold') draft.untilSold = true;
+  else if (validity !== 'day') draft.validUntil = validity;
+  take('note', form.note.trim());
+  return { draft, problems, bases, range, qtyText: texts.qty };
 }

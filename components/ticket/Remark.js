@@ -1,0 +1,19 @@
+import { StyleSheet } from 'react-native';
+import AppText from '../ui/AppText';
+import Icon from '../ui/Icon';
+import Row from '../ui/Row';
+
+export default function Remark({ icon, tone = 'muted', text, testID }) {
+  return (
+    <Row align="flex-start" testID={testID}>
+      <Icon name={icon} size={18} tone={tone} />
+      <AppText variant="caption" tone={tone} style={styles.text}>
+        {text}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flex: 1 },
+});

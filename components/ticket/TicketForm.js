@@ -1,0 +1,45 @@
+import AttachedExits from './AttachedExits';
+import ComingEvents from './ComingEvents';
+import ConditionInputs from './ConditionInputs';
+import FillLimit from './FillLimit';
+import Likelihood from './Likelihood';
+import NoteInput from './NoteInput';
+import QuantityInput from './QuantityInput';
+import ReadBack from './ReadBack';
+import Summary from './Summary';
+import TicketCard from './TicketCard';
+import TicketField from './TicketField';
+import ValidityInput from './ValidityInput';
+
+/** The ticket in the order that one decides: at what price, how many, for how long, and what then. */
+export default function TicketForm({ ticket, quote, withSummary, onReveal }) {
+  const { side, type } = ticket.form;
+  const { isComplete, protects } = ticket.review;
+
+  return (
+    <>
+      {type !== 'market' && (
+        <TicketCard>
+          {type === 'limit' ? (
+            <TicketField ticket={ticket} name="limitPrice" />
+          ) : (
+            <ConditionInputs ticket={ticket} />
+          )}
+          {isComplete && <Likelihood ticket={ticket} />}
+        </TicketCard>
+      )}
+      <QuantityInput ticket={ticket} />
+      {withSummary && (
+        <TicketCard lead>
+          <Summary ticket={ticket} />
+        </TicketCard>
+      )}
+      {type !== 'market' && <ValidityInput ticket={ticket} />}
+      {side === 'buy' && <AttachedExits ticket={ticket} onOpen={onReveal} />}
+      <ComingEvents ticket={ticket} />
+      {type === 'conditional' && !protects && <FillLimit ticket={ticket} />}
+      <NoteInput ticket={ticket} />
+      {isComplete && <ReadBack ticket={ticket} quote={quote} />}
+    </>
+  );
+}
