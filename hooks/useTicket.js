@@ -63,6 +63,8 @@ export default function useTicket(open, setting, { isEdit = false } = {}) {
     isSendable: Object.keys(review.problems).length === 0,
     /** Why the last try did not go through, for beside the button: its field may be out of view. */
     failure: refusal?.message ?? (tried ? firstError : undefined),
+    /** An order from another ticket, whose lost answer was found when this one was sent. */
+    otherOrder: refusal?.earlier,
     /** A plain new order takes a moment to enter again. Anything more is worth a question. */
     isWorthKeeping: Object.keys(changes).some((name) => isEdit || !QUICK_TO_RETYPE.includes(name)),
     showProblems: () => setTried(true),

@@ -9,7 +9,6 @@ import Shortcuts from '../components/home/Shortcuts';
 import Banner from '../components/ui/Banner';
 import QueryState from '../components/ui/QueryState';
 import Screen from '../components/ui/Screen';
-import SectionTitle from '../components/ui/SectionTitle';
 import useInPractice from '../hooks/useInPractice';
 import useLiveQuery from '../hooks/useLiveQuery';
 import useProfile from '../hooks/useProfile';

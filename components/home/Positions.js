@@ -7,7 +7,7 @@ import KeyValue from '../ui/KeyValue';
 import SectionTitle from '../ui/SectionTitle';
 import PositionRow from './PositionRow';
 
-function TotalRisk({ portfolio: { positions, atRisk, unprotectedValue, nav } }) {
+function TotalRisk({ portfolio: { atRisk, unprotectedValue, nav } }) {
   const { t } = useTranslation();
   const format = useFormat();
   const share = format.percent((atRisk * 100) / nav, 1);

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import useFormat from '../../hooks/useFormat';
 import { toBaht } from '../../rules/money';
+import { sentenceOf } from '../orders/orderText';
 import Spot from '../practice/Spot';
 import Banner from '../ui/Banner';
 import Button from '../ui/Button';
@@ -14,7 +15,10 @@ const FIGURES = { gross: 'total', fee: 'fee', net: 'net' };
 export default function TicketFooter({ ticket, isEdit, withSummary, notice, blocker, onSend }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { form, review, failure } = ticket;
+  const { form, review, otherOrder } = ticket;
+  const failure = otherOrder
+    ? t('ticket.otherStands', { sentence: sentenceOf(otherOrder, t, format) })
+    : ticket.failure;
 
   const figures = Object.entries(FIGURES).map(([part, name]) => ({
     label: t(`orders.facts.${name}`),

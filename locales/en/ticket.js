@@ -133,6 +133,8 @@ export default {
       placedEarlier: 'Your first try went through, without your later changes: {{sentence}}',
     },
     stands: 'Your first try went through: {{sentence}} Save to change it to the order below.',
+    otherStands:
+      'Your earlier order did go through: {{sentence}} This one is not sent yet. Send it if you want both.',
     filled: {
       buy: 'Bought {{qty}} {{symbol}} at {{price}}, fee {{fee}}',
       sell: 'Sold {{qty}} {{symbol}} at {{price}}: {{profit}}',
