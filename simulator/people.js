@@ -54,5 +54,6 @@ export function addProfile(world, id, { displayName, startCash, ...fields }) {
     ...name,
     ...fields,
   });
-  world.portfolios.set(id, openPortfolio(id, createdAt, startCash));
+  const startLevel = world.market.state.index.last;
+  world.portfolios.set(id, { ...openPortfolio(id, createdAt, startCash), startLevel });
 }

@@ -33,7 +33,11 @@ export async function createProfile(ctx, id, { displayName, locale }) {
   await ctx.bus
     .transaction(async (session) => {
       await Profile.create([{ _id: id, ...named(displayName), locale, createdAt }], { session });
-      await Portfolio.collection.insertOne(openPortfolio(id, createdAt), { session });
+      const startLevel = ctx.market.state.index.last;
+      await Portfolio.collection.insertOne(
+        { ...openPortfolio(id, createdAt), startLevel },
+        { session },
+      );
     })
     .catch(refuseClash);
   return readProfile(ctx, id);
