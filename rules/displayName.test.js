@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import en from '../locales/en/index.js';
+import th from '../locales/th/index.js';
 import { cleanName, nameKeyOf, nameProblem } from './displayName.js';
 
 const problemOf = (text) => nameProblem(cleanName(text));
@@ -8,7 +10,7 @@ test('a name is 3 to 20 code points after trimming and composing', () => {
   for (const name of ['  abc ', 'น้ำ', '🐂'.repeat(20), 'e\u0301'.repeat(20)]) {
     assert.equal(problemOf(name), null, name);
   }
-  for (const name of [' ab ', '🐂🐂', 'a'.repeat(21)]) {
+  for (const name of [' ab ', 'a\u200b\u200b\u2060', '🐂🐂', 'a'.repeat(21)]) {
     assert.equal(problemOf(name), 'displayNameLength', name);
   }
 });
@@ -28,6 +30,8 @@ test('a name is visible and on one line', () => {
 
 test('names clash across case, width and invisible characters, but not across tone marks', () => {
   const clashes = [
+    ['Big  Bull', 'big bull'],
+    ['น้ำแดง', 'น\u0e4d\u0e49\u0e32เเดง'],
     ['Straße', 'STRASSE'],
     ['Ｂｕｌｌ', 'bull'],
     ['B\u200dull\ufe0f', 'Bull'],
@@ -35,4 +39,14 @@ test('names clash across case, width and invisible characters, but not across to
   ];
   for (const [one, other] of clashes) assert.equal(nameKeyOf(one), nameKeyOf(other));
   assert.notEqual(nameKeyOf('ข้าว'), nameKeyOf('ข่าว'));
+});
+
+test('nobody can take what the app shows in place of a name', () => {
+  const shown = [en, th].flatMap((texts) => [
+    texts.tournaments.deletedEntrant,
+    texts.copying.formerMaster,
+  ]);
+  for (const name of [...shown, 'DELETED  ACCOUNT', 'DeletedAccount']) {
+    assert.equal(problemOf(name), 'displayNameReserved', name);
+  }
 });

@@ -27,6 +27,7 @@ export default function SignInScreen() {
   const [open, setOpen] = useState(false);
   return (
     <WelcomeLayout
+      sheet={open && <SignInSheet onClose={() => setOpen(false)} />}
       footer={
         <>
           <Banner text={expired && t('signIn.expired')} />
@@ -63,7 +64,6 @@ export default function SignInScreen() {
           ))}
         </Stack>
       </Stack>
-      {open && <SignInSheet onClose={() => setOpen(false)} />}
     </WelcomeLayout>
   );
 }

@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+import { searchPatternOf } from '../../rules/foldText.js';
+import { up as foldNames } from '../migrations/002e-accounts.js';
 import { Account } from '../models/Account.js';
 import { Portfolio } from '../models/Portfolio.js';
+import { Profile } from '../models/Profile.js';
 import { issueResetCode } from '../services/accounts/passwordChanges.js';
 import { bodyOf, startTestBackend } from './support/index.js';
 
@@ -158,4 +161,32 @@ test('a reset code works once, for its own account, within its hour, however it 
   const late = await issueResetCode(bob.id);
   await Account.updateOne({ _id: bob.id }, { resetCodeExpiresAt: new Date(Date.now() - 1) });
   assert.deepEqual(refusalOf(await reset(bob, late.code)), wrong);
+});
+
+test('a bio is plain text on one line, at most 160 characters, and a blank one clears it', async () => {
+  const ann = await api.newUser();
+  const save = (bio) => ann.patch('/profile', { bio });
+  assert.equal((await save(' <b>ถือยาว</b>\n\u202eปันผล ')).body.bio, '<b>ถือยาว</b> ปันผล');
+  assert.equal((await save('🐂'.repeat(160))).status, 200);
+  const { status, body } = await save('a'.repeat(161));
+  assert.deepEqual([status, body.field, body.message], [400, 'bio', 'Too long: at most 160']);
+  assert.equal((await ann.patch('/profile', { locale: 'en' })).body.bio, '🐂'.repeat(160));
+  assert.equal((await save(' ')).body.bio, null);
+});
+
+test('upgrading keeps look-alike names that were accepted, and admits no further one', async () => {
+  const names = ['Old  Bull', 'Old   Bull'];
+  const users = [await api.newUser(), await api.newUser()];
+  for (const [place, displayName] of names.entries()) {
+    const nameKey = displayName.toLowerCase();
+    await Profile.updateOne({ _id: users[place].id }, { displayName, nameKey });
+  }
+  for (let run = 0; run < 2; run += 1) await foldNames(Profile.db.db);
+  const found = await Profile.find({ nameKey: searchPatternOf('oldbull') }).sort('_id');
+  assert.deepEqual(
+    found.map(({ displayName }) => displayName),
+    names,
+  );
+  const third = await (await api.newUser()).patch('/profile', { displayName: 'old bull' });
+  assert.equal(third.body.code, 'displayNameTaken');
 });

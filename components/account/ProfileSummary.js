@@ -21,11 +21,15 @@ export default function ProfileSummary({ profile, portfolio }) {
     <>
       <Stack gap={4} style={styles.identity}>
         <Avatar name={profile.displayName} size={96} ring={profile.isMaster ? 'gold' : undefined} />
-        <AppText variant="title" align="center">
+        <AppText variant="title" align="center" style={styles.fitting}>
           {profile.displayName}
         </AppText>
-        <Row wrap>
-          <AppText variant="caption" tone="dim">{`@${profile.username}`}</AppText>
+        <Row wrap style={styles.fitting}>
+          <AppText
+            variant="caption"
+            tone="dim"
+            style={styles.fitting}
+          >{`@${profile.username}`}</AppText>
           {profile.isMaster && <Badge icon="crown" tone="gold" label={t('account.master')} />}
         </Row>
       </Stack>
@@ -36,4 +40,8 @@ export default function ProfileSummary({ profile, portfolio }) {
   );
 }
 
-const styles = StyleSheet.create({ identity: { alignItems: 'center' } });
+const styles = StyleSheet.create({
+  identity: { alignItems: 'center' },
+  // A name with no space in it has to break somewhere.
+  fitting: { justifyContent: 'center', maxWidth: '100%' },
+});

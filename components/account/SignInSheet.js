@@ -10,6 +10,7 @@ import Field from '../ui/Field';
 import LoadingOverlay from '../ui/LoadingOverlay';
 import Segmented from '../ui/Segmented';
 import Sheet from '../ui/Sheet';
+import InScreenModal from './InScreenModal';
 
 const SENT_FIELDS = {
   signIn: ['username', 'password'],
@@ -43,6 +44,7 @@ export default function SignInSheet({ onClose }) {
   return (
     <Sheet
       visible
+      Host={InScreenModal}
       onClose={onClose}
       title={t(`signIn.titles.${mode}`)}
       footer={<Button title={t(`signIn.actions.${mode}`)} onPress={submit} />}

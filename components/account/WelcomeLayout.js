@@ -4,17 +4,22 @@ import { spacing } from '../../styles/theme';
 import Glow from '../ui/Glow';
 
 /** The page behind the two screens that come before the tabs. */
-export default function WelcomeLayout({ children, footer }) {
+export default function WelcomeLayout({ children, footer, sheet }) {
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <View style={[styles.fill, { paddingTop: top, paddingBottom: bottom }]}>
+    <View style={styles.fill}>
       <Glow />
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        aria-hidden={Boolean(sheet)}
+        style={[styles.fill, { marginTop: top, marginBottom: bottom }]}
+      >
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
         <View style={styles.footer}>{footer}</View>
       </KeyboardAvoidingView>
+      {sheet}
     </View>
   );
 }

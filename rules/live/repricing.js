@@ -1,7 +1,7 @@
 // Answers of the API, brought up to the prices of a newer board.
 
 import { toBaht, toSatang } from '../money.js';
-import { trailStopOf } from '../orders/conditions.js';
+import { trailStopOf } from '../orders/kinds.js';
 import { indexView, quoteDetailView, quoteView } from '../views/market.js';
 import { portfolioAt } from '../views/portfolio.js';
 
