@@ -13,6 +13,8 @@ export { default as OrderTicket } from '../screens/OrderTicketScreen';
 export { default as Orders } from '../screens/OrdersScreen';
 export { default as OrderDetail } from '../screens/OrderDetailScreen';
 export { default as Performance } from '../screens/PerformanceScreen';
+export { default as PriceAlerts } from '../screens/PriceAlertsScreen';
+export { default as NewPriceAlert } from '../screens/NewPriceAlertScreen';
 export { default as Alerts } from '../screens/AlertsScreen';
 export { default as Follows } from '../screens/FollowsScreen';
 export { default as FollowDetail } from '../screens/FollowDetailScreen';

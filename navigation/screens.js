@@ -18,6 +18,8 @@ export const PUSHED = [
   { name: 'Orders', path: 'orders' },
   { name: 'OrderDetail', path: 'orders/:id' },
   { name: 'Performance', path: 'performance' },
+  { name: 'PriceAlerts', path: 'price-alerts' },
+  { name: 'NewPriceAlert', path: 'price-alerts/:symbol' },
   { name: 'Alerts', path: 'alerts' },
   { name: 'Follows', path: 'follows' },
   { name: 'FollowDetail', path: 'follows/:id' },

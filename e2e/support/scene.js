@@ -83,6 +83,8 @@ export async function playScene(api, { hours = 8, minutesApart = 60 } = {}) {
     RealBroker: '/real-broker',
     TickerDetail: '/ticker/PTT',
     OrderTicket: `/ticket/PTT?${new URLSearchParams({ side: 'buy', qty: 1000, ...dip, ...busy })}`,
+    PriceAlerts: '/price-alerts',
+    NewPriceAlert: '/price-alerts/PTT',
     Orders: '/orders',
     OrderDetail: `/orders/${waiting.id}`,
     Masters: '/masters',

@@ -10,6 +10,7 @@ import news from './news.js';
 import trading from './trading.js';
 import orders from './orders.js';
 import performance from './performance.js';
+import ticket from './ticket.js';
 import copying from './copying.js';
 import masters from './masters.js';
 import tournaments from './tournaments.js';
@@ -29,6 +30,7 @@ export default mergeTexts([
   trading,
   orders,
   performance,
+  ticket,
   copying,
   masters,
   tournaments,
