@@ -11,14 +11,14 @@ import IconButton from './IconButton';
 import Row from './Row';
 import SlideIn from './SlideIn';
 
-export default function Sheet({ visible, onClose, title, footer, children }) {
+export default function Sheet({ visible, onClose, title, footer, children, Host = Modal }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const mark = useContext(SheetMarkContext);
   useCloseOnLeave(visible, onClose);
   if (!visible) return null;
   return (
-    <Modal
+    <Host
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -44,7 +44,7 @@ export default function Sheet({ visible, onClose, title, footer, children }) {
           {footer ? <View style={styles.content}>{footer}</View> : null}
         </SlideIn>
       </KeyboardAvoidingView>
-    </Modal>
+    </Host>
   );
 }
 
