@@ -1,82 +1,113 @@
-import { newId } from '../backend/models/ids.js';
 import { bangkokDate } from '../rules/calendar.js';
-import { copyKeysOf, hearsOf, isFollowing, openAlert, signalOf } from '../rules/copying/alerts.js';
-import { endFollow, haltAtLossLimit, tellMasterGone } from '../rules/copying/follows.js';
-import { autoCopy } from '../rules/copying/placeCopy.js';
-import { reachedLossLimit } from '../rules/copying/protections/lossLimit.js';
+import { copyKeysOf, fillOf, hearsOf, openAlert } from '../rules/copying/alerts.js';
+import { copyInOrder } from '../rules/copying/autoCopy.js';
+import { tellOfCopies, tellOfNewFollowers } from '../rules/copying/digest.js';
+import {
+  closeAccounts,
+  endFollow,
+  loseMaster,
+  releasedFollows,
+  suspendFollow,
+} from '../rules/copying/ending.js';
+import { marketFor } from '../rules/copying/marks.js';
+import { guardLossLimit, lossLimitIsDue } from '../rules/copying/protections/lossLimit.js';
+import { navOf } from '../rules/desk/portfolio.js';
 import { followerCount } from './navs.js';
 import { change, findOne, removeWhere, where } from './world.js';
 
 export const keyedOrdersOf = (world, alert) =>
-  where(world.orders, { portfolioId: alert.followerId }).filter((order) =>
-    copyKeysOf(alert).includes(order.key),
-  );
+  copyKeysOf(alert).flatMap((key) => world.keyedCopies.get(alert.followerId + key) ?? []);
 
-/** Stores a new or changed follow, or with `removed` takes it away. */
-export function storeFollow(world, follow, { removed = false } = {}) {
-  const { _id, masterId } = follow;
-  const stored = findOne(world.follows, { _id });
-  if (removed) removeWhere(world.follows, { _id });
-  else if (stored) Object.assign(stored, follow);
-  else world.follows.push(follow);
+export const findFollow = (world, fields) =>
+  findOne(world.follows, fields) ?? findOne(world.pastFollows, fields);
 
+function storeFollow(world, { before, after }) {
+  const { _id, masterId } = after;
+  if (after.endedAt) removeWhere(world.follows, { _id });
+  const list = after.endedAt ? world.pastFollows : world.follows;
+  const at = list.findIndex((follow) => follow._id === _id);
+  list[at < 0 ? list.length : at] = after;
+
+  if (!before) world.untoldFollows.add(_id);
   const date = bangkokDate(world.market.now());
   world.followerDays.push({ masterId, date, count: followerCount(world, masterId) });
-  return follow;
 }
 
-/** Returns whether the copy has to wait for an earlier one to settle. */
-function copyWaits(world, alert) {
-  const follow = findOne(world.follows, { _id: alert.followId });
-  if (!isFollowing(follow, alert) || follow.mode !== 'auto') return false;
-  const copy = { follow, signal: alert, keyedOrders: keyedOrdersOf(world, alert) };
-  const { note, waits } = change(world, (desk) =>
-    autoCopy(desk, { ...copy, prices: world.market.prices() }),
-  );
-  alert.note = note;
-  return Boolean(waits);
-}
-
-/** Alerts the Followers of a tick's fills, and places the automatic copies in order. */
-export function copyFills(world, fills) {
-  const alerts = fills.flatMap((fill) =>
-    where(world.follows, { masterId: fill.portfolioId, active: true })
-      .filter((follow) => hearsOf(follow, fill))
-      .map((follow) => openAlert(newId(), follow, signalOf(fill))),
-  );
-  world.alerts.push(...alerts);
-
-  for (const alert of [...world.copiesOwed.splice(0), ...alerts]) {
-    const isBehind = findOne(world.copiesOwed, { followId: alert.followId });
-    if (isBehind || copyWaits(world, alert)) world.copiesOwed.push(alert);
+/** Keeps the follows that a desk has changed, and then the accounts of those that it has closed. */
+export function storeFollows(world, desk) {
+  const store = () => desk.journal.follows.splice(0).forEach((one) => storeFollow(world, one));
+  store();
+  for (const origin of releasedFollows(desk)) {
+    const facts = { master: desk.portfolio(origin.masterId), market: marketFor(world.market) };
+    closeAccounts(desk, findFollow(world, { _id: origin.id }), origin, facts);
   }
+  store();
 }
 
-export function haltLosingFollows(world) {
+function alertsOf(world, trade) {
+  const follows = where(world.follows, { masterId: trade.portfolioId, active: true });
+  if (follows.length === 0) return [];
+  const master = world.portfolios.get(trade.portfolioId);
+  const fill = fillOf(trade, navOf(master, world.market.prices()));
+  return follows
+    .filter((follow) => hearsOf(follow, fill))
+    .map((follow) => openAlert(world.newId(), follow, fill));
+}
+
+/** Alerts the Followers of a tick's trades, and places the automatic copies that are owed. */
+export function copyFills(world, trades) {
+  const alerts = trades.flatMap((trade) => alertsOf(world, trade));
+  world.alerts.push(...alerts);
+  const owed = [...world.copiesOwed, ...where(alerts, { automatic: true })].map((alert) => ({
+    followerId: alert.followerId,
+    fill: alert,
+    keyedOrders: keyedOrdersOf(world, alert),
+  }));
+  if (owed.length === 0) return;
+
+  const outcome = change(world, (desk) => copyInOrder(desk, owed, world.market.prices()));
+  for (const { fill: alert, note } of outcome.skipped) alert.note = note;
+  world.copiesOwed = outcome.waiting.map(({ fill }) => fill);
+}
+
+export function guardLossLimits(world) {
   const prices = world.market.prices();
+  const due = world.follows.filter((follow) =>
+    lossLimitIsDue(follow, world.portfolios.get(follow.followerId), prices),
+  );
+  if (due.length === 0) return;
+  change(world, (desk) => due.forEach((follow) => guardLossLimit(desk, follow, prices)));
+}
+
+export function giveDailyNotices(world, { at }) {
+  if (world.follows.length + world.pastFollows.length === 0) return;
+  const newcomers = world.follows.filter(
+    ({ _id, active }) => active && world.untoldFollows.has(_id),
+  );
+  world.untoldFollows.clear();
   change(world, (desk) => {
-    for (const follow of where(world.follows, { active: true })) {
-      const portfolio = desk.portfolio(follow.followerId);
-      if (follow.pausedBy !== 'lossLimit' && reachedLossLimit(follow, portfolio, prices)) {
-        storeFollow(world, haltAtLossLimit(desk, follow));
-      }
+    desk.now = at;
+    for (const id of world.portfolios.keys()) {
+      tellOfCopies(desk, id);
+      tellOfNewFollowers(desk, id, where(newcomers, { masterId: id }).length);
     }
   });
 }
 
-export function unfollow(world, desk, follow, { sell = false } = {}) {
-  const sells = endFollow(desk, follow, { sell });
-  storeFollow(world, follow, { removed: true });
-  return sells;
-}
-
 /** `reason` is 'reset', 'optedOut', 'suspended' or 'deleted'. */
 export function stopFollowsOn(world, desk, masterId, reason) {
-  for (const follow of where(world.follows, { masterId })) {
-    if (follow.active) tellMasterGone(desk, follow, reason);
-    if (reason === 'deleted') unfollow(world, desk, follow);
-    else if (follow.active) storeFollow(world, { ...follow, active: false, stopReason: reason });
+  for (const follow of where(world.follows, { masterId })) loseMaster(desk, follow, reason);
+}
+
+/** Stops a suspended user's follows, or with `remove` ends them. */
+export function stopFollowsBy(world, desk, followerId, { remove = false } = {}) {
+  for (const follow of where(world.follows, { followerId })) {
+    (remove ? endFollow : suspendFollow)(desk, follow);
   }
+}
+
+export function clearMasterNote(world, order) {
+  for (const alert of where(world.alerts, { masterOrderId: order._id })) delete alert.masterNote;
 }
 
 export function setOptIn(world, id, optedIn) {

@@ -1,8 +1,9 @@
 import { copyFill } from '../services/copying/copyFill.js';
+import { giveDailyNotices } from '../services/copying/dailyNotices.js';
 import { fanOut } from '../services/copying/fanOut.js';
 import { watchLossLimits } from '../services/copying/lossLimits.js';
+import { clearAlertNotes } from '../services/copying/masterNotes.js';
 import { stopMasterFollows } from '../services/copying/stopFollows.js';
-import { storeTasks } from '../services/ledger/tasks.js';
 import { pruneFeeds } from '../services/feed/prune.js';
 
 let lossLimits;
@@ -15,15 +16,19 @@ export default {
   stop: () => lossLimits?.stop(),
   afterTick: () => lossLimits.check(),
 
-  // Owed as a task, so that a large delete does not hold up the day's roll.
+  // Owed as tasks, so that they do not hold up the day's roll.
   dayEnd: (ctx, { at }) =>
-    ctx.engine.transaction((session, publish) =>
-      storeTasks([{ kind: 'pruneFeeds', queue: 'pruneFeeds', payload: { at } }], {
-        tickSeq: ctx.market.seq,
-        session,
-        publish,
-      }),
-    ),
+    ctx.engine.owe([
+      { kind: 'dailyNotices', queue: 'dailyNotices', payload: {} },
+      { kind: 'pruneFeeds', queue: 'pruneFeeds', payload: { at } },
+    ]),
 
-  tasks: { masterFills: fanOut, copyFill, stopFollows: stopMasterFollows, pruneFeeds },
+  tasks: {
+    masterFills: fanOut,
+    copyFill,
+    stopFollows: stopMasterFollows,
+    clearMasterNote: clearAlertNotes,
+    dailyNotices: giveDailyNotices,
+    pruneFeeds,
+  },
 };

@@ -1,31 +1,36 @@
 import mongoose from 'mongoose';
+import { unsigned } from './amounts.js';
 import { idField } from './ids.js';
 
-const schema = new mongoose.Schema(
-  {
-    _id: idField,
-    followerId: { type: String, required: true },
-    masterId: { type: String, required: true },
-    mode: { type: String, enum: ['alert', 'auto'], required: true },
-    allocationPct: { type: Number, required: true },
-    perTradeCap: { type: Number, required: true },
-    lossLimit: Number,
-    sellOnLossLimit: Boolean,
-    budget: Number,
-    maxPriceMoveBps: Number,
-    keepOwnShares: Boolean,
-    active: { type: Boolean, required: true },
-    stopReason: String,
-    pausedBy: { type: String, enum: ['owner', 'lossLimit'] },
-    sinceTick: { type: Number, required: true },
-    mirrored: {
-      type: [{ _id: false, symbol: String, qty: Number, note: String }],
-      default: undefined,
-    },
-    createdAt: { type: Date, required: true },
-  },
-  { versionKey: false },
-);
+// rules/copying/follows.js has its states, and stakes.js and marks.js what its return rests on.
+export const followFields = {
+  _id: idField,
+  followerId: { type: String, required: true },
+  masterId: { type: String, required: true },
+  mode: { type: String, enum: ['alert', 'auto'], required: true },
+  // Either these two or `amount`, which is what it began with.
+  allocationPct: Number,
+  perTradeCap: Number,
+  amount: Number,
+  lossLimit: Number,
+  sellOnLossLimit: Boolean,
+  limitActedOn: Boolean,
+  budget: Number,
+  investedBeforeBudget: unsigned,
+  maxPriceMoveBps: Number,
+  keepOwnShares: Boolean,
+  active: { type: Boolean, required: true },
+  stopReason: String,
+  paused: Boolean,
+  halted: Boolean,
+  sinceTick: { type: Number, required: true },
+  mirrored: [{ _id: false, symbol: String, qty: Number, orderId: String, note: String }],
+  stakes: [Object],
+  start: Object,
+  createdAt: { type: Date, required: true },
+};
+
+const schema = new mongoose.Schema(followFields, { versionKey: false });
 
 schema.index({ followerId: 1, masterId: 1 }, { unique: true });
 // Holds all that alerting needs, so a Master's Followers are read from the index alone.

@@ -40,6 +40,7 @@ export default [
     summary: 'Copy an alert: the suggested quantity at market, or with edited order fields',
     params: idParams,
     body: copyAlertBody,
+    repeatable: true,
     async handle(ctx, { user, params, body, headers, locale }) {
       const request = { edits: body, requestKey: idempotencyKeyOf(headers) };
       return presentOrder(ctx, await copyAlert(ctx, user.id, params.id, request), locale);

@@ -1,10 +1,32 @@
-import { followBody, followChangesBody, unfollowQuery } from '../../rules/requests/copying.js';
+import {
+  buySameBody,
+  followBody,
+  followChangesBody,
+  followQuery,
+  followsQuery,
+  fundsBody,
+  unfollowQuery,
+} from '../../rules/requests/copying.js';
 import { idParams, page } from '../../rules/requests/fields.js';
+import { readComparison } from '../services/copying/comparison.js';
 import { readFollowers } from '../services/copying/followerCounts.js';
-import { createFollow, removeFollow, updateFollow } from '../services/copying/follows.js';
+import {
+  buyMastersHolding,
+  changeFunds,
+  createFollow,
+  removeFollow,
+  updateFollow,
+} from '../services/copying/follows.js';
 import { requireFollow } from '../services/copying/followStore.js';
-import { listFollows, presentFollow } from '../services/copying/readFollows.js';
+import {
+  listFollows,
+  listMastersHoldings,
+  presentFollow,
+} from '../services/copying/readFollows.js';
 import { listAlerts } from '../services/feed/alerts.js';
+import { presentOrder } from '../services/orders/orders.js';
+
+const anyFollow = ({ user, params }) => requireFollow(user.id, params.id, { orPast: true });
 
 export default [
   {
@@ -20,8 +42,8 @@ export default [
     method: 'get',
     path: '/follows',
     access: 'user',
-    summary: 'Your follows, each with what it holds and has earned',
-    query: page,
+    summary: 'Your follows or past follows, each with what it holds and has earned',
+    query: followsQuery,
     handle: (ctx, { user, query, locale }) => listFollows(ctx, user.id, query, locale),
   },
   {
@@ -30,8 +52,49 @@ export default [
     access: 'user',
     summary: 'One follow',
     params: idParams,
-    handle: async (ctx, { user, params, locale }) =>
-      presentFollow(ctx, await requireFollow(user.id, params.id), locale),
+    query: followQuery,
+    async handle(ctx, { user, params, query, locale }) {
+      const orPast = query.status === 'any';
+      return presentFollow(ctx, await requireFollow(user.id, params.id, { orPast }), locale);
+    },
+  },
+  {
+    method: 'get',
+    path: '/follows/:id/comparison',
+    access: 'user',
+    summary: "A follow's return beside the Master's and the index's, and why they differ",
+    params: idParams,
+    limits: ['heavy'],
+    handle: async (ctx, call) => readComparison(ctx, await anyFollow(call)),
+  },
+  {
+    method: 'get',
+    path: '/follows/:id/holdings',
+    access: 'user',
+    summary: 'What the Master holds, each with a quantity for you',
+    params: idParams,
+    handle: async (ctx, call) => listMastersHoldings(ctx, await anyFollow(call), call.locale),
+  },
+  {
+    method: 'post',
+    path: '/follows/:id/buys',
+    access: 'trader',
+    summary: "Buy one of the Master's holdings for this follow, as suggested or with order fields",
+    params: idParams,
+    body: buySameBody,
+    handle: async (ctx, { user, params, body, locale }) =>
+      presentOrder(ctx, await buyMastersHolding(ctx, user.id, params.id, body), locale),
+  },
+  {
+    method: 'post',
+    path: '/follows/:id/funds',
+    access: 'trader',
+    summary: "Add to a follow's amount, or take out with a negative one",
+    params: idParams,
+    body: fundsBody,
+    status: 200,
+    handle: async (ctx, { user, params, body, locale }) =>
+      presentFollow(ctx, await changeFunds(ctx, user.id, params.id, body.amountThb), locale),
   },
   {
     method: 'get',
@@ -41,7 +104,7 @@ export default [
     params: idParams,
     query: page,
     async handle(ctx, { user, params, query, locale }) {
-      const follow = await requireFollow(user.id, params.id);
+      const follow = await anyFollow({ user, params });
       return listAlerts(ctx, user.id, { followId: follow._id, page: query, locale });
     },
   },

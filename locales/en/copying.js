@@ -16,11 +16,29 @@ export default {
     alertExpired: 'This alert has expired',
     copyDiffers: 'A copy must be of the same share and side as the alert',
     nothingToCopy: 'Your settings give less than one lot for this trade. Enter a quantity',
+    oneSizing: 'Give an allocation and a cap, or else an amount, but not both',
+    amountNeedsAuto: 'Matching a portfolio with an amount needs auto-copy',
+    notWithAmount:
+      'This setting does not apply to a follow that matches a portfolio with an amount',
+    amountFreed: 'This follow’s cash was returned to you. Follow again with a new amount',
+    followHasNoAmount: 'This follow uses a share of your cash for each trade, so it has no funds',
+    fundsZero: 'Enter an amount other than 0',
+    fundsTooMuch: 'You can take out {{most}} THB at most, after the fees for selling',
+    followStopped: 'This follow has stopped. Resume it first',
+    masterHoldsNone: 'The Master no longer holds this share',
+    lossLimitHalted: 'This follow has reached its loss limit. Raise the limit and resume it first',
+    budgetPassed:
+      'Only {{left}} THB of this follow’s budget is left. Buy less, or raise the budget',
+    priceGuardPassed:
+      'This follow pays {{price}} THB at most. Use a limit order, or raise its maximum price move',
   },
-  reasons: { lossLimit: 'The follow reached its loss limit' },
+  reasons: {
+    lossLimit: 'The follow reached its loss limit',
+    fundsOut: 'You took its cash out of the follow',
+  },
   notices: {
     lossLimitReached:
-      'Copying {{masterName}} has stopped: it reached your loss limit of {{limit}} THB',
+      'Copying {{masterName}} has reached your loss limit of {{limit}} THB, and buys nothing more',
     lossLimitSold:
       'Copying {{masterName}} has stopped at your loss limit of {{limit}} THB, and its shares are being sold',
     masterReset:
@@ -28,11 +46,23 @@ export default {
     masterLeft:
       '{{masterName}} is no longer a Master, so your follow has stopped. You keep your shares',
     masterDeleted: 'A Master you followed deleted their account. You keep your shares',
+    copyDigest_one:
+      'Auto-copy made {{count}} trade in the last trading day: {{buys}} bought, {{sells}} sold',
+    copyDigest_other:
+      'Auto-copy made {{count}} trades in the last trading day: {{buys}} bought, {{sells}} sold',
+    newFollowers_one: 'You have {{count}} new Follower',
+    newFollowers_other: 'You have {{count}} new Followers',
+    ownSharesKept:
+      'Auto-copy now sells only the shares that it bought. To let it sell yours too, switch off “Keep my own shares” in the follow',
   },
   notes: {
     tooSmall: 'too small',
     noHolding: 'no holding',
+    ownShares: 'you hold only shares of your own',
     sharesHeld: 'shares already on sale',
+    atWeight: 'already at their weight',
+    fundsUsed: 'the follow’s cash is used up',
+    overCap: 'one lot costs more than your cap',
     paused: 'paused',
     priceMoved: 'price moved too far',
     lossLimit: 'loss limit reached',
@@ -49,16 +79,23 @@ export default {
   noteAdvice: {
     tooSmall: 'Your share of this trade is under one lot of 100. You can still copy it by hand.',
     noHolding: 'You hold none of this share that this follow may sell.',
+    ownShares: 'Auto-copy leaves them alone. “Copy now” sells the same fraction of them.',
+    fundsUsed: 'Add funds to the follow to keep up with this Master.',
     sharesHeld: 'Your shares are in another sell order.',
     paused: 'Resume the follow to copy automatically again.',
     priceMoved: 'The price rose more than you allow above the Master’s.',
-    lossLimit: 'Raise the limit and resume the follow to copy automatically again.',
+    lossLimit: 'This follow buys nothing until you raise its loss limit and resume it.',
     budgetUsed: 'Raise the budget, or wait until a sale frees some of it.',
   },
   alerts: {
     title: 'Alerts',
     followFirst: 'Follow a Master to get alerts',
-    none: 'No alerts yet',
+    newestOnly: {
+      pending: 'These are the newest {{max}} pending orders.',
+      notices: 'These are the newest {{max}} notices.',
+    },
+    openFollow: 'Open the follow',
+    masterNote: '“{{text}}”',
     unread: '{{unread}} unread',
     tabs: { all: 'All', trades: 'Trades', pending: 'Pending', notices: 'Notices' },
     empty: {
@@ -86,7 +123,13 @@ export default {
       sell: 'Sold {{qty}} shares at {{price}}, {{percent}}% of their position',
       sellOut: 'Sold all {{qty}} shares at {{price}}',
     },
-    status: { copied: 'Copied', dismissed: 'Dismissed', expired: 'Expired' },
+    status: {
+      copied: 'Copied',
+      placed: 'Order placed',
+      failed: 'Not filled',
+      dismissed: 'Dismissed',
+      expired: 'Expired',
+    },
     timeLeft: '{{time}} left',
     theirPrice: 'Their price',
     priceNow: 'Now ({{move}})',
@@ -111,6 +154,11 @@ export default {
       alert: 'You get an alert for each trade, and 15 minutes to copy it.',
       auto: 'Each trade is copied for you, at the next price.',
     },
+    way: 'How much to copy',
+    ways: { allocation: '% of cash each trade', amount: 'Match their portfolio' },
+    amountThb: 'Match their portfolio with',
+    amountHelp:
+      'Set aside from your {{cash}} available. It buys their holdings now, at their weights.',
     allocationPct: 'Allocation of cash',
     perTradeCapThb: 'Per-trade cap',
     nextBuy:
@@ -120,14 +168,15 @@ export default {
     on: 'On',
     off: 'Off',
     lossLimitThb: 'Loss limit',
-    lossLimitThbHelp: 'Copying stops once this follow has lost this much, unsold losses included.',
+    lossLimitThbHelp:
+      'Buying stops once this follow has lost this much, unsold losses included. Their sells are still copied.',
     sellOnLossLimit: 'Sell at the loss limit',
     sellOnLossLimitHelp:
       'The copied shares are sold at market. A price gap can make the loss larger.',
     budgetThb: 'Total budget',
     budgetThbHelp: 'The most that this follow may have invested at one time.',
     maxPriceMovePct: 'Maximum price move',
-    maxPriceMovePctHelp: 'Auto-copy skips a buy whose price is this far above the Master’s.',
+    maxPriceMovePctHelp: 'No buy is made at a price further than this above the Master’s.',
     keepOwnShares: 'Keep my own shares',
     keepOwnSharesHelp: 'A copied sell leaves alone the shares that you bought yourself.',
     mirror: 'Start with their holdings',
@@ -136,8 +185,12 @@ export default {
     how: {
       title: 'How it works',
       buys: 'Each buy uses your allocation of the cash available at that moment, up to the cap, in whole lots of 100.',
+      buys_amount:
+        'After each of their trades, that share is brought to their weight of this follow’s value, to the nearest lot of 100.',
+      sells_amount:
+        'Proceeds and dividends stay in the follow, and nothing else can spend its cash. You can add or take out funds at any time.',
       sells:
-        'When they sell part of a position, you sell the same fraction of yours, shares you bought yourself included unless you protect them. When they sell out, so do you.',
+        'When they sell part of a position, you sell the same fraction of your copied shares. When they sell out, so do you.',
       sells_alert:
         'When they sell part of a position, the alert suggests selling the same fraction of yours.',
       closed: 'Copying goes on while the app is closed. Notifications come only while it is open.',
@@ -148,6 +201,7 @@ export default {
     start: { alert: 'Start following', auto: 'Start copying' },
     started: { alert: 'You now follow {{masterName}}', auto: 'You now copy {{masterName}}' },
     saved: 'Settings saved',
+    discard: 'What you changed here has not been saved.',
   },
   follows: {
     title: 'My follows',
@@ -157,17 +211,19 @@ export default {
     openMaster: 'Profile of {{masterName}}',
     empty: 'You follow nobody yet',
     emptyText: 'Choose a Master, and see here what copying them has earned you.',
-    gone: 'This follow has ended',
+    gone: 'This follow was not found',
     state: {
       auto: 'Auto-copy',
       alert: 'Alert only',
       paused: 'Paused',
       lossLimit: 'Loss limit',
       stopped: 'Stopped',
+      selling: 'Selling',
+      ended: 'Ended',
     },
     paused: {
       owner: 'Paused. You still get alerts, but nothing is copied, not even sells.',
-      lossLimit: 'Copying stopped at your loss limit. Raise or remove the limit, then resume.',
+      lossLimit: 'Buying stopped at your loss limit. Raise or remove the limit, then resume.',
     },
     stopped: {
       byOwner: 'Paused. You get no alerts from this Master.',
@@ -175,7 +231,38 @@ export default {
       optedOut: 'This trader stepped down as a Master. The shares are yours to keep or sell.',
       suspended: 'This Master was suspended. The shares are yours to keep or sell.',
       followerSuspended: 'This follow stopped when your account was suspended.',
+      unfollowed: 'You unfollowed on {{date}}.',
+      deleted: 'This follow ended on {{date}}, when the Master deleted their account.',
+      followerReset: 'This follow ended on {{date}}, when you reset your portfolio.',
     },
+    selling: 'Its shares are being sold at the next price.',
+    unsold: 'The sale was cancelled, so the shares are yours to keep or sell.',
+    cashFreed: 'Its cash is yours to use again.',
+    tabs: { current: 'Following', past: 'Past' },
+    totals: { current: 'Current follows', past: 'Past follows' },
+    noPast: 'No past follows',
+    noPastText: 'When you unfollow a Master, the follow stays here with its result.',
+    sizeAmount: 'Matching their portfolio with {{amount}}',
+    sizeMatched: 'Matching their portfolio',
+    period: '{{from}} – {{to}}',
+    returnPct: 'Return',
+    returnHint: {
+      allocation:
+        'This follow’s profit as a share of what your whole portfolio was worth when it began.',
+      amount: 'What the amount has earned. Adding or taking out funds does not change it.',
+    },
+    value: 'Value',
+    cash: 'Its cash',
+    dividends: 'Dividends',
+    sections: { overview: 'Overview', holdings: 'Holdings', activity: 'Activity' },
+    details: 'Details',
+    followAgain: 'Follow again',
+    theirHoldings: 'What they hold now',
+    theyHoldNothing: 'This Master holds only cash. You will get an alert when they buy.',
+    theirWeight: '{{weight}} of their portfolio',
+    suggested: '{{qty}} shares for you',
+    alreadyHeld: 'You hold {{qty}}',
+    buySame: 'Buy the same',
     size: '{{allocationPct}}% of cash a trade, up to {{cap}}',
     totalProfit: 'Profit from copying, after fees',
     profitAfterFees: 'Profit after fees',
@@ -185,29 +272,73 @@ export default {
     fees: 'Fees paid',
     invested: 'Invested',
     copies: 'Copies',
-    since: 'Since {{date}}',
-    gap: 'Price gap',
+    since: 'Following since',
+    gap: 'Average price gap',
     gapHint:
       'The average difference between the Master’s price and yours. A copy fills at a later quote, so it can go either way.',
-    gapWorse: 'Worse than theirs',
-    gapBetter: 'Better than theirs',
-    gapNone: 'The same as theirs',
+    gapWorse: '{{gap}} worse',
+    gapBetter: '{{gap}} better',
+    gapNone: 'None',
     usedOf: '{{used}} of {{limit}}',
     holdings: 'Copied holdings',
     holding: '{{qty}} shares at {{cost}}',
     noHoldings: 'You hold no shares through this follow.',
     notMirrored: 'Left out of the starting holdings: {{list}}',
-    activity: 'Copies and skips',
-    noActivity: 'This Master has not traded since you followed.',
+    noActivity: 'No trade of this Master has reached this follow in the last 90 days.',
     pause: 'Pause',
     resume: 'Resume',
+  },
+  comparison: {
+    title: 'You, the Master and the index',
+    lines: { returnPct: 'You', masterReturnPct: 'Master', indexReturnPct: 'Index' },
+    since: 'Since {{date}}',
+    firstDay: 'The chart appears after this follow’s first trading day has ended.',
+    why: 'Why you differ from the Master',
+    points: '{{points}} pts',
+    gap: {
+      feesPct: 'Fees',
+      pricePct: 'Price',
+      sizingPct: 'Sizing',
+      skipsPct: 'Skips',
+      totalPct: 'Difference',
+    },
+    gapHint: {
+      feesPct:
+        'What fees took from your return, less what they took from the Master’s. The ฿50 minimum weighs more on small orders.',
+      pricePct:
+        'A copy fills a moment after the Master’s trade, at a price that may be better or worse.',
+      sizingPct:
+        'The rest: you put a different share of your money into each trade, orders are rounded to lots of 100, or you sold by hand.',
+      skipsPct:
+        'Trades and starting holdings that were not copied. It is positive when they lost the Master money.',
+      totalPct: 'Your return less the Master’s, in percentage points. The four parts add up to it.',
+    },
+  },
+  funds: {
+    action: 'Add or take out funds',
+    title: 'Funds for {{masterName}}',
+    direction: 'Add or take out',
+    directions: { add: 'Add funds', take: 'Take out' },
+    amount: 'Amount',
+    help: {
+      add: 'You have {{available}} available. It buys their holdings at once, at their weights.',
+      addIdle:
+        'You have {{available}} available. It stays as cash, since this follow is not buying now.',
+      take: 'This follow is worth {{value}}, of which {{cash}} is cash.',
+    },
+    willSell: 'This is more than its cash, so a part of every holding is sold at the next price.',
+    done: {
+      add: '{{amount}} added',
+      take: '{{amount}} taken out',
+      sell: 'Selling shares to return {{amount}} to you',
+    },
   },
   unfollow: {
     action: 'Unfollow',
     title: 'Unfollow {{masterName}}?',
     withShares:
       'Your copied shares are worth {{value}}. Keep them as your own, or sell them at market.',
-    withoutShares: 'Alerts and copying stop, and this follow’s results are cleared.',
+    withoutShares: 'Alerts and copying stop, and the result stays under Past.',
     keep: 'Keep the shares',
     sell: 'Sell them',
     done: {
@@ -227,6 +358,6 @@ export default {
     profit: 'Your followers’ profit',
     profitCaption: 'After fees, with unsold shares at the last price',
     whatTheySee:
-      'Followers see your fills and your unfilled limit and conditional orders. If you reset your portfolio or step down, every follow on you stops.',
+      'Followers see your fills and your unfilled limit and conditional orders, with their notes. If you reset your portfolio or step down, every follow on you stops.',
   },
 };

@@ -1,130 +1,129 @@
 // The life of a follow, on a desk that holds the Follower's portfolio and unfilled orders.
 //
-//   active, pausedBy null    alerts, and copies in auto mode
-//   active, pausedBy set     alerts that say why nothing was copied: 'owner' or 'lossLimit'
-//   not active               nothing; `stopReason` says why
+//   active      it gets alerts, and in auto mode copies; otherwise `stopReason` says why not
+//   paused      by its owner: alerts go on, and nothing is copied automatically
+//   halted      by its loss limit: it buys nothing, and the Master's sells are still copied
+//   endedAt     it is a past follow; `results` come once its last shares are gone
 
-import { availableQty } from '../desk/portfolio.js';
-import { sumOf } from '../lists.js';
-import { bahtText } from '../money.js';
+import { originOf } from '../desk/origins.js';
+import { navOf } from '../desk/portfolio.js';
 import { Refusal } from '../refusal.js';
-import { copiedHoldings, exposureOf, profitOf } from './holdings.js';
 import { MAX_FOLLOWS } from './limits.js';
-import { placeOrNote, unsettledCopies } from './placeCopy.js';
-import { reachedLossLimit } from './protections/lossLimit.js';
+import { withStake, withStartMark } from './marks.js';
+import { buyHoldings } from './mirror.js';
+import { investedIn } from './protections/budget.js';
+import { guardLossLimit, requireRoomForLoss } from './protections/lossLimit.js';
+import { copyRefOf, followsOf, keepFollow } from './terms.js';
+import { valueOf } from './weights.js';
 
-const NO_PROTECTIONS = {
+const DEFAULTS = {
+  allocationPct: null,
+  perTradeCap: null,
+  amount: null,
   lossLimit: null,
   sellOnLossLimit: false,
   budget: null,
   maxPriceMoveBps: null,
-  keepOwnShares: false,
+  keepOwnShares: true,
+};
+
+const RUNNING = { paused: false, halted: false, limitActedOn: false };
+
+// What a follow with an amount cannot change, by the name of its field in a request.
+const FIXED_BY_AMOUNT = {
+  mode: 'mode',
+  allocationPct: 'allocationPct',
+  perTradeCap: 'perTradeCapThb',
+  keepOwnShares: 'keepOwnShares',
 };
 
 export function requireOtherPerson(followerId, masterId) {
   if (followerId === masterId) throw new Refusal('followSelf', { field: 'masterId' });
 }
 
-const starting = (desk) => ({ active: true, stopReason: null, sinceTick: desk.tickSeq });
-
-/** A follow that would stop again on the next tick is refused, with the loss it has now. */
-function requireRoomForLoss(desk, follow, prices) {
-  const portfolio = desk.portfolio(follow.followerId);
-  if (follow.pausedBy || !follow.active || !reachedLossLimit(follow, portfolio, prices)) return;
-  const loss = bahtText(-profitOf(exposureOf(portfolio, follow._id), prices));
-  throw new Refusal('lossLimitPassed', { field: 'lossLimitThb', params: { loss } });
+function requireFitsAmount(follow) {
+  const fixed = { ...DEFAULTS, mode: 'auto' };
+  for (const [name, field] of Object.entries(FIXED_BY_AMOUNT)) {
+    if (follow.amount && follow[name] !== fixed[name])
+      throw new Refusal('notWithAmount', { field });
+  }
 }
 
-/** `earlier` is the Follower's follow on this Master, if any. A stopped one starts again. */
-export function startFollow(desk, { followerId, masterId, settings, earlier, prices }) {
+const starting = (desk) => ({ active: true, stopReason: null, sinceTick: desk.tickSeq });
+
+/** A budget may be set below what is invested. That is kept, so that the audit can tell. */
+const notingBudget = (portfolio, follow) => ({
+  ...follow,
+  investedBeforeBudget: follow.budget ? investedIn(portfolio, follow._id) : 0,
+});
+
+/** A Master's record begins anew with a reset, and so does the comparison with it. */
+const comparedAfresh = (desk, follow, master, market) =>
+  follow.start?.master?.epoch === master.epoch
+    ? follow
+    : withStartMark(desk, follow, master, market);
+
+/** Sets its amount aside, if it has one. Returns the money that its return is measured on. */
+function putToWork(desk, follow, prices) {
+  const portfolio = desk.portfolio(follow.followerId);
+  if (!follow.amount) {
+    desk.freeCash(portfolio._id, follow._id);
+    return navOf(portfolio, prices);
+  }
+  const asideBefore = originOf(portfolio, follow._id)?.cash ?? 0;
+  desk.setAside(portfolio._id, copyRefOf(follow), follow.amount - asideBefore);
+  originOf(portfolio, follow._id).funded = follow.amount;
+  return valueOf(portfolio, follow._id, prices);
+}
+
+/**
+ * `master` is the Master's portfolio, and `earlier` the Follower's follow on them, if any: a
+ * stopped one starts again, with its results.
+ */
+export function startFollow(desk, { followerId, master, settings, mirror, earlier, market }) {
+  const portfolio = desk.portfolio(followerId);
+  const { prices } = market;
   if (earlier?.active) throw new Refusal('followExists', { status: 409, field: 'masterId' });
-  if (!earlier && desk.portfolio(followerId).following >= MAX_FOLLOWS) {
+  if (!earlier && followsOf(portfolio).length >= MAX_FOLLOWS) {
     throw new Refusal('tooManyFollows', { status: 409, params: { max: MAX_FOLLOWS } });
   }
-  const follow = {
-    _id: earlier?._id ?? desk.newId(),
-    followerId,
-    masterId,
-    ...NO_PROTECTIONS,
+  let follow = notingBudget(portfolio, {
+    ...(earlier ?? { _id: desk.newId(), createdAt: desk.now, stakes: [] }),
+    ...{ followerId, masterId: master._id, mirrored: [] },
+    ...DEFAULTS,
     ...settings,
     ...starting(desk),
-    pausedBy: null,
-    createdAt: earlier?.createdAt ?? desk.now,
-  };
-  requireRoomForLoss(desk, follow, prices);
-  const portfolio = desk.touch(followerId);
-  if (!earlier) portfolio.following = (portfolio.following ?? 0) + 1;
+    ...RUNNING,
+  });
+  requireFitsAmount(follow);
+  requireRoomForLoss(follow, portfolio, prices);
+
+  follow = withStake(desk, follow, { value: putToWork(desk, follow, prices), prices });
+  follow = keepFollow(desk, earlier, comparedAfresh(desk, follow, master, market));
+  if (mirror || follow.amount) follow.mirrored = buyHoldings(desk, follow, master, prices);
   return follow;
 }
 
-/** Returns the follow with the changes made, and leaves the given one alone. */
-export function reviseFollow(desk, follow, { active, paused, settings }, prices) {
-  const revised = { ...follow, ...settings };
-  if (paused !== undefined) revised.pausedBy = paused ? (follow.pausedBy ?? 'owner') : null;
-  if (active && !follow.active) Object.assign(revised, starting(desk));
-  if (active === false && follow.active) Object.assign(revised, { active, stopReason: 'byOwner' });
-  requireRoomForLoss(desk, revised, prices);
-  return revised;
-}
-
-const unsettledOf = (desk, follow, side) =>
-  unsettledCopies(desk, follow.followerId).filter(
-    (order) => order.copy.followId === follow._id && order.side === side,
-  );
-
-function cancelBuys(desk, follow, reason) {
-  for (const order of unsettledOf(desk, follow, 'buy')) desk.cancel(order, reason);
-}
-
-/** Market sells of the follow's shares, less those that are already on sale. */
-function closingSells(desk, follow) {
+/** Returns the follow with the changes made. Only a restart needs `master`. */
+export function reviseFollow(desk, follow, { active, paused, settings }, { master, market }) {
   const portfolio = desk.portfolio(follow.followerId);
-  const selling = unsettledOf(desk, follow, 'sell').filter((order) => order.status === 'open');
-  return copiedHoldings(portfolio, follow._id)
-    .map(({ symbol, qty }) => {
-      const onSale = sumOf(selling, (order) => (order.symbol === symbol ? order.qty : 0));
-      const left = Math.min(qty - onSale, availableQty(portfolio, symbol));
-      return { symbol, side: 'sell', type: 'market', qty: left };
-    })
-    .filter((draft) => draft.qty > 0);
-}
+  let revised = { ...follow, ...settings };
+  const changes = (name) => revised[name] !== follow[name];
+  requireFitsAmount(revised);
 
-/** Unfollows. Shares that are kept become the Follower's own. Returns the sell orders. */
-export function endFollow(desk, follow, { sell }) {
-  const { followerId } = follow;
-  cancelBuys(desk, follow, 'followEnded');
-  const sells = (sell ? closingSells(desk, follow) : []).map((draft) =>
-    desk.place(followerId, draft),
-  );
-  desk.releaseOrigin(followerId, follow._id);
-  desk.touch(followerId).following -= 1;
-  return sells;
-}
-
-/** Stops the copying of a follow that has reached its loss limit, and sells if it was told to. */
-export function haltAtLossLimit(desk, follow) {
-  const { _id: followId, followerId, masterId } = follow;
-  cancelBuys(desk, follow, 'lossLimit');
-  const sales = (follow.sellOnLossLimit ? closingSells(desk, follow) : []).map((draft) =>
-    placeOrNote(desk, followerId, { ...draft, source: 'copy', copy: { followId, masterId } }),
-  );
-  const sold = sales.length > 0 && sales.every(({ order }) => order);
-  desk.notify(followerId, sold ? 'lossLimitSold' : 'lossLimitReached', {
-    followId,
-    masterId,
-    limit: bahtText(follow.lossLimit),
-  });
-  return { ...follow, pausedBy: 'lossLimit' };
-}
-
-const STOP_NOTICES = {
-  reset: 'masterReset',
-  optedOut: 'masterLeft',
-  suspended: 'masterLeft',
-  deleted: 'masterDeleted',
-};
-
-/** Tells a Follower that the Master is gone. A deleted account is not named. */
-export function tellMasterGone(desk, { _id: followId, followerId, masterId }, reason) {
-  desk.notify(followerId, STOP_NOTICES[reason], reason === 'deleted' ? {} : { followId, masterId });
+  if (changes('budget')) revised = notingBudget(portfolio, revised);
+  if (changes('lossLimit') || changes('sellOnLossLimit')) revised.limitActedOn = false;
+  if (paused !== undefined) Object.assign(revised, paused ? { paused } : RUNNING);
+  if (active === false && follow.active) Object.assign(revised, { active, stopReason: 'byOwner' });
+  if (active && !follow.active) {
+    if (follow.amount && originOf(portfolio, follow._id).cash == null) {
+      throw new Refusal('amountFreed', { status: 409 });
+    }
+    revised = comparedAfresh(desk, { ...revised, ...starting(desk) }, master, market);
+  }
+  if (changes('lossLimit') || changes('halted')) {
+    requireRoomForLoss(revised, portfolio, market.prices);
+  }
+  // Switching the sale on past the limit sells at once.
+  return guardLossLimit(desk, keepFollow(desk, follow, revised), market.prices);
 }

@@ -5,6 +5,7 @@ export const ALERT_LIFETIME = 15 * MINUTE;
 export const FEED_HISTORY = 90 * DAY;
 /** How many alerts, unfilled orders and notices the feed holds, of each. */
 export const FEED_PAGE = 50;
+export const FEED_LISTS = ['items', 'pending', 'notices'];
 export const MAX_FOLLOWS = 50;
 export const MAX_PRICE_MOVE_PCT = 30;
 

@@ -1,28 +1,17 @@
-import { lotOf, OWN } from '../desk/origins.js';
-import { BOARD_LOT, roundDownToLots } from '../fees.js';
-import { sumOf } from '../lists.js';
-import { mulDivRound } from '../money.js';
-import { ownSharesAtStake } from './protections/keepOwnShares.js';
+import { BOARD_LOT } from '../fees.js';
+
+// So that a binary fraction never tips an exact half lot the wrong way.
+const tidy = (shares) => Math.round(shares * 1e6) / 1e6;
+
+export const sellsOut = ({ side, qty, positionBefore }) => side === 'sell' && qty >= positionBefore;
 
 /**
- * The shares that a follow's sells apply to: its copied ones and the Follower's own. A copied sell
- * takes its follow's shares first and own shares next, so those not yet filled are counted as gone.
+ * The fraction that the Master sold, to the nearest lot: {qty, carry}. `carry` is the shares that
+ * rounding has left unsold, or if negative sold early, so many small sells equal one large one.
  */
-export function sharesAtStake(follow, position, unsettledSells) {
-  const copiedBy = (followId) => lotOf(position, followId)?.qty ?? 0;
-  const selling = new Map();
-  for (const { copy, qty } of unsettledSells) {
-    selling.set(copy.followId, (selling.get(copy.followId) ?? 0) + qty);
-  }
-  const own =
-    copiedBy(OWN) - sumOf([...selling], ([followId, qty]) => Math.max(0, qty - copiedBy(followId)));
-  const copied = copiedBy(follow._id) - (selling.get(follow._id) ?? 0);
-  return Math.max(0, copied) + ownSharesAtStake(follow, Math.max(0, own));
-}
-
-/** The fraction that the Master sold, to the nearest lot. Selling out ignores the cap. */
-export function sizeSell({ perTradeCap }, shares, { qty, positionBefore, price }) {
-  if (qty >= positionBefore) return shares;
-  const lots = mulDivRound(shares, qty, positionBefore * BOARD_LOT);
-  return Math.min(lots * BOARD_LOT, roundDownToLots(perTradeCap / price));
+export function sizeSell(shares, fill, carry = 0) {
+  if (sellsOut(fill)) return { qty: shares, carry: 0 };
+  const due = carry + ((shares - carry) * fill.qty) / fill.positionBefore;
+  const qty = Math.min(shares, Math.max(0, Math.round(tidy(due) / BOARD_LOT) * BOARD_LOT));
+  return { qty, carry: qty < shares ? due - qty : 0 };
 }

@@ -1,27 +1,25 @@
-import { hash } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
-import { presentOrder } from '../../backend/services/orders/orders.js';
-import { translatorFor } from '../../backend/services/translate.js';
-import { requireDismissable } from '../../rules/copying/alerts.js';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { pendingOrdersOf, requireDismissable } from '../../rules/copying/alerts.js';
+import { copyByHand } from '../../rules/copying/handCopy.js';
 import { FEED_PAGE } from '../../rules/copying/limits.js';
-import { copyByHand } from '../../rules/copying/placeCopy.js';
-import { positionOf } from '../../rules/desk/portfolio.js';
-import { isUnfilled } from '../../rules/orders/conditions.js';
+import { alertView, feedView, newestPending, withoutLivePrices } from '../../rules/views/alerts.js';
+import { orderView } from '../../rules/views/orders.js';
 import { idempotencyKeyOf } from '../../rules/requests/orders.js';
-import { alertView, feedView } from '../../rules/views/alerts.js';
 import { keyedOrdersOf } from '../copying.js';
 import { change, findOne, newestFirst, requireOne, where } from '../world.js';
 
-const LOOK_AGAIN_MS = 100;
+const LOOK_AGAIN_MS = 250;
 
-const readerOf = (world, { user, locale }) => ({
+const readerOf = (world, { user, locale, translate }) => ({
   portfolio: world.portfolios.get(user.id),
   follows: where(world.follows, { followerId: user.id, active: true }),
   copyOrders: where(world.orders, { portfolioId: user.id, source: 'copy' }),
   masters: world.profiles,
   prices: world.market.prices(),
   now: world.market.now(),
-  translate: translatorFor(locale),
+  locale,
+  translate,
 });
 
 export function listAlerts(world, call, fields) {
@@ -29,25 +27,21 @@ export function listAlerts(world, call, fields) {
   return newestFirst(where(world.alerts, fields), call.query, (alert) => alertView(alert, reader));
 }
 
-const pendingOf = (world, follows) =>
-  world.orders
-    .filter((order) => isUnfilled(order) && order.type !== 'market')
-    .filter((order) => findOne(follows, { masterId: order.portfolioId }))
-    .map((order) => ({
-      ...order,
-      positionBefore: positionOf(world.portfolios.get(order.portfolioId), order.symbol)?.qty ?? 0,
-    }));
+const pendingOf = (world, { masterId }) =>
+  pendingOrdersOf(world.portfolios.get(masterId), where(world.unfilled, { portfolioId: masterId }));
 
 function feedOf(world, call) {
   const reader = readerOf(world, call);
   const newest = (list) => list.slice(-FEED_PAGE).reverse();
   const stored = {
     alerts: newest(where(world.alerts, { followerId: call.user.id })),
-    pending: newest(pendingOf(world, reader.follows)),
+    pending: newestPending(reader.follows.map((follow) => pendingOf(world, follow))),
     notices: newest(where(world.notices, { profileId: call.user.id })),
   };
-  const feed = feedView(stored, reader);
-  return { ...feed, cursor: hash('sha1', JSON.stringify(feed)), now: reader.now };
+  const content = JSON.stringify(feedView(stored, withoutLivePrices(reader)));
+  const cursor = bytesToHex(sha256(utf8ToBytes(content)));
+  if (cursor === call.query.after) return { unchanged: true, cursor };
+  return { ...feedView(stored, reader), cursor, now: reader.now };
 }
 
 const ownAlert = (world, { user, params }) =>
@@ -57,14 +51,13 @@ const markRead = (world, item) => (item.readAt ??= world.market.now());
 
 export default {
   async 'get /alerts'(world, call) {
-    const { query, signal } = call;
-    const deadline = Date.now() + query.wait * 1000;
-    for (;;) {
-      const feed = feedOf(world, call);
-      if (feed.cursor !== query.after) return feed;
-      if (Date.now() >= deadline || signal.aborted) return { unchanged: true, cursor: feed.cursor };
-      await sleep(LOOK_AGAIN_MS);
+    let feed = feedOf(world, call);
+    let left = call.query.wait * 1000;
+    for (; feed.unchanged && left > 0 && !call.signal?.aborted; left -= LOOK_AGAIN_MS) {
+      await new Promise((resolve) => setTimeout(resolve, Math.min(left, LOOK_AGAIN_MS)));
+      feed = feedOf(world, call);
     }
+    return feed;
   },
 
   'get /alerts/history': (world, call) => listAlerts(world, call, { followerId: call.user.id }),
@@ -86,11 +79,12 @@ export default {
         follow: findOne(world.follows, { _id: alert.followId }),
         keyedOrders: keyedOrdersOf(world, alert),
         edits: call.body,
+        prices: world.market.prices(),
         requestKey: idempotencyKeyOf(call.headers),
       }),
     );
     markRead(world, alert);
-    return presentOrder(world, order, call.locale);
+    return orderView(order, world.market, call.translate);
   },
 
   'post /alerts/:id/dismiss'(world, call) {

@@ -1,65 +1,69 @@
-import { copyKeysOf, isFollowing } from '../../../rules/copying/alerts.js';
-import { autoCopy } from '../../../rules/copying/placeCopy.js';
+import { copyKeysOf } from '../../../rules/copying/alerts.js';
+import { copyInOrder } from '../../../rules/copying/autoCopy.js';
 import { Alert } from '../../models/Alert.js';
-import { Follow } from '../../models/Follow.js';
+import { BY_STATUS, UNFILLED_ORDERS } from '../../models/Order.js';
+import { Task } from '../../models/Task.js';
 import { groupBy } from '../groupBy.js';
+import { changeInBatches } from '../ledger/batches.js';
 
-async function writeNotes({ session, publish }, { tradeId }, skips) {
-  if (skips.length === 0) return;
-  const ownersOf = (group) => group.map((skip) => skip.followerId);
-  const updates = [...groupBy(skips, (skip) => skip.note)].map(([note, group]) => ({
+const followersOf = (copies) => copies.map((copy) => copy.followerId);
+
+async function writeNotes({ session, publish }, { tradeId }, skipped) {
+  if (skipped.length === 0) return;
+  const updates = [...groupBy(skipped, (skip) => skip.note)].map(([note, group]) => ({
     updateMany: {
-      filter: { followerId: { $in: ownersOf(group) }, tradeId },
+      filter: { followerId: { $in: followersOf(group) }, tradeId },
       update: { $set: { note } },
     },
   }));
   await Alert.collection.bulkWrite(updates, { session });
-  publish('alertChanged', { ids: ownersOf(skips) });
+  publish('alertChanged', { ids: followersOf(skipped) });
 }
 
-/** Returns the Followers whose sell has to wait for an earlier buy. */
-const copyFor = (ctx, signal, followerIds) =>
-  ctx.ledger.change(followerIds, async (desk) => {
-    // Read now, and not when the alert was written, so that a pause or an unfollow since counts.
-    const follows = await Follow.collection
-      .find(
-        { followerId: { $in: followerIds }, masterId: signal.masterId },
-        { session: desk.storage.session },
-      )
-      .project({ mirrored: 0, createdAt: 0, stopReason: 0, sellOnLossLimit: 0 })
-      .hint({ followerId: 1, masterId: 1 })
-      .batchSize(followerIds.length + 1)
-      .toArray();
-    const keyed = groupBy(
-      await desk.storage.findByKeys(followerIds, copyKeysOf(signal)),
-      (order) => order.portfolioId,
-    );
-    const withOrders = followerIds.filter((id) => desk.portfolio(id)?.unfilled > 0);
-    if (withOrders.length > 0) await desk.storage.loadUnfilled(withOrders);
+/** Returns each Follower's orders that carry one of the fill's keys. */
+async function loadOrders(desk, fill, followerIds) {
+  const withOrders = followerIds.filter((id) => desk.portfolio(id)?.unfilled > 0);
+  if (withOrders.length > 0) {
+    const bearing = { $or: [{ symbol: fill.symbol }, { source: 'copy' }] };
+    const filter = { portfolioId: { $in: withOrders }, ...UNFILLED_ORDERS, ...bearing };
+    await desk.storage.loadOrders(filter, BY_STATUS);
+  }
+  const keyed = await desk.storage.findByKeys(followerIds, copyKeysOf(fill));
+  return groupBy(keyed, (order) => order.portfolioId);
+}
 
-    const prices = ctx.market.prices();
-    const outcomes = follows
-      .filter((follow) => isFollowing(follow, signal) && follow.mode === 'auto')
-      .map((follow) => {
-        const { followerId } = follow;
-        const keyedOrders = keyed.get(followerId) ?? [];
-        return { followerId, ...autoCopy(desk, { follow, signal, keyedOrders, prices }) };
-      });
+/** Returns the Followers whose copy has to wait for an earlier order. */
+async function copyFor(ctx, { _id, payload: { fill } }, followerIds) {
+  const waitingIds = new Set();
 
-    await writeNotes(
-      desk.storage,
-      signal,
-      outcomes.filter(({ note }) => note),
-    );
-    return outcomes.filter(({ waits }) => waits).map(({ followerId }) => followerId);
-  });
+  async function copyBatch(desk, ids) {
+    const keyed = await loadOrders(desk, fill, ids);
+    const owed = ids.map((id) => ({ followerId: id, fill, keyedOrders: keyed.get(id) ?? [] }));
+    const { skipped, waiting } = copyInOrder(desk, owed, ctx.market.prices());
+    await writeNotes(desk.storage, fill, skipped);
+
+    for (const id of ids) waitingIds.delete(id);
+    for (const id of followersOf(waiting)) waitingIds.add(id);
+    // Struck off in this transaction, so that no later run of the task undoes a skip.
+    const left = {
+      $setDifference: ['$payload.followerIds', ids.filter((id) => !waitingIds.has(id))],
+    };
+    const { session } = desk.storage;
+    await Task.collection.updateOne({ _id }, [{ $set: { 'payload.followerIds': left } }], {
+      session,
+    });
+  }
+
+  await changeInBatches(ctx.ledger, followerIds, (id) => id, copyBatch);
+  return [...waitingIds];
+}
 
 /** The task that places one fill's automatic copies for a batch of one lane's Followers. */
-export async function copyFill(ctx, { payload: { signal, followerIds } }) {
-  const waiting = await copyFor(ctx, signal, followerIds);
+export async function copyFill(ctx, task) {
+  const waiting = await copyFor(ctx, task, task.payload.followerIds);
   if (waiting.length === 0) return undefined;
 
-  // Their buys may be settling on this very tick, which saves them waiting for the next.
+  // Their orders may be settling on this very tick, which saves them waiting for the next.
   await ctx.engine.settled();
-  return (await copyFor(ctx, signal, waiting)).length > 0 ? 'wait' : undefined;
+  return (await copyFor(ctx, task, waiting)).length > 0 ? 'wait' : undefined;
 }

@@ -4,7 +4,8 @@
 //                in which a Master's fills stay in order.
 // Either may run twice. Unique indexes keep out a second alert and a second copy.
 
-import { hearsOf, openAlert, signalOf } from '../../../rules/copying/alerts.js';
+import { fillOf, hearsOf, openAlert } from '../../../rules/copying/alerts.js';
+import { navOf } from '../../../rules/desk/portfolio.js';
 import { Alert } from '../../models/Alert.js';
 import { Follow } from '../../models/Follow.js';
 import { newId } from '../../models/ids.js';
@@ -12,6 +13,7 @@ import { Task } from '../../models/Task.js';
 import { storeTasks } from '../ledger/tasks.js';
 import { batchesByLane } from '../ledger/batches.js';
 import { laneOf } from '../ledger/lanes.js';
+import { readPortfolio } from './followStore.js';
 
 const DUPLICATE_KEY = 11000;
 const ALERTS_PER_WRITE = 500;
@@ -24,8 +26,8 @@ const readAudience = (masterId) =>
     .batchSize(10_000)
     .toArray();
 
-async function alertBatch({ bus }, follows, signal) {
-  const alerts = follows.map((follow) => openAlert(newId(), follow, signal));
+async function alertBatch({ bus }, follows, fill) {
+  const alerts = follows.map((follow) => openAlert(newId(), follow, fill));
   const followerIds = follows.map((follow) => follow.followerId);
   try {
     await Alert.collection.insertMany(alerts, { ordered: false });
@@ -35,7 +37,13 @@ async function alertBatch({ bus }, follows, signal) {
     // On a second run the stored alerts have other ids, so their feeds are read again.
     return bus.publish('alertChanged', { ids: followerIds });
   }
-  return bus.publish('alertsRaised', { signal, followerIds, ids: alerts.map(({ _id }) => _id) });
+  return bus.publish('alertsRaised', {
+    fill,
+    followerIds,
+    ids: alerts.map(({ _id }) => _id),
+    followIds: follows.map(({ _id }) => _id),
+    modes: follows.map(({ mode }) => mode),
+  });
 }
 
 async function writeAlerts(ctx, audience, fill) {
@@ -43,7 +51,9 @@ async function writeAlerts(ctx, audience, fill) {
   let next = 0;
   async function writeBatches() {
     while (next < follows.length) {
-      await alertBatch(ctx, follows.slice(next, (next += ALERTS_PER_WRITE)), signalOf(fill));
+      const batch = follows.slice(next, (next += ALERTS_PER_WRITE));
+      await ctx.engine.giveWay();
+      await alertBatch(ctx, batch, fill);
     }
   }
   await Promise.all(Array.from({ length: PARALLEL_WRITES }, writeBatches));
@@ -56,12 +66,19 @@ function copyTasks(audience, fill) {
     .map((batch) => ({
       kind: 'copyFill',
       queue: `copies:${fill.portfolioId}:${laneOf(batch[0].followerId)}`,
-      payload: { signal: signalOf(fill), followerIds: batch.map((follow) => follow.followerId) },
+      payload: { fill, followerIds: batch.map((follow) => follow.followerId) },
     }));
 }
 
-export async function fanOut(ctx, { _id, tickSeq, payload: { masterId, fills } }) {
-  const audience = await readAudience(masterId);
+export async function fanOut(ctx, { _id, tickSeq, payload }) {
+  const { masterId } = payload;
+  const [audience, master] = await Promise.all([
+    readAudience(masterId),
+    readPortfolio(ctx, masterId),
+  ]);
+  if (!master) return;
+  const masterNav = navOf(master, ctx.market.prices());
+  const fills = payload.fills.map((trade) => fillOf(trade, masterNav));
   for (const fill of fills) await writeAlerts(ctx, audience, fill);
 
   const tasks = fills.flatMap((fill) => copyTasks(audience, fill));

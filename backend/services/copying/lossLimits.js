@@ -1,31 +1,11 @@
-import { haltAtLossLimit } from '../../../rules/copying/follows.js';
-import { exposureOf } from '../../../rules/copying/holdings.js';
-import { losesTooMuch, reachedLossLimit } from '../../../rules/copying/protections/lossLimit.js';
+import { guardLossLimit, lossLimitIsDue } from '../../../rules/copying/protections/lossLimit.js';
+import { withDividends } from '../../../rules/desk/dividends.js';
 import { Follow } from '../../models/Follow.js';
 import { Portfolio } from '../../models/Portfolio.js';
 import { groupBy } from '../groupBy.js';
-import { changeInBatches } from '../ledger/batches.js';
+import { changeFollows } from './stopFollows.js';
 
-const GUARDED = { lossLimit: { $gt: 0 }, active: true, pausedBy: { $ne: 'lossLimit' } };
-
-async function haltBatch(desk, followIds, prices) {
-  const { session } = desk.storage;
-  const guarded = await Follow.collection
-    .find({ _id: { $in: followIds }, ...GUARDED }, { session })
-    .toArray();
-  const follows = guarded.filter((follow) =>
-    reachedLossLimit(follow, desk.portfolio(follow.followerId), prices),
-  );
-  const ids = follows.map((follow) => follow.followerId);
-  await desk.storage.loadUnfilled(ids);
-  for (const follow of follows) haltAtLossLimit(desk, follow);
-  await Follow.collection.updateMany(
-    { _id: { $in: follows.map((follow) => follow._id) } },
-    { $set: { pausedBy: 'lossLimit' } },
-    { session },
-  );
-  desk.storage.publish('followChanged', { ids });
-}
+const GUARDED = { lossLimit: { $gt: 0 }, limitActedOn: false };
 
 /**
  * Checks every loss limit on every tick. What each follow holds is kept in memory and read again
@@ -33,13 +13,14 @@ async function haltBatch(desk, followIds, prices) {
  */
 export function watchLossLimits(ctx) {
   const { bus, market } = ctx;
+  // A Follower's id → {follows, portfolio}.
   const watched = new Map();
   // The Followers to read again, or null for everyone.
   let changed = null;
 
   const stops = [
     bus.on('followChanged', ({ ids }) => ids.forEach((id) => changed?.add(id))),
-    bus.on(['orderFilled', 'portfolioReset'], ({ ids }) =>
+    bus.on('portfolioChanged', ({ ids }) =>
       ids.forEach((id) => watched.has(id) && changed?.add(id)),
     ),
     bus.on('factsMissed', () => (changed = null)),
@@ -47,22 +28,17 @@ export function watchLossLimits(ctx) {
 
   async function load(followerIds) {
     const filter = followerIds ? { ...GUARDED, followerId: { $in: followerIds } } : GUARDED;
-    const follows = groupBy(await Follow.collection.find(filter).toArray(), (f) => f.followerId);
+    const found = Follow.collection.find(filter).project({ followerId: 1, lossLimit: 1 });
+    const followsOf = groupBy(await found.toArray(), (follow) => follow.followerId);
     for (const id of followerIds ?? [...watched.keys()]) watched.delete(id);
     // Watched before the portfolio is read, so that a change from now on is not missed.
-    for (const id of follows.keys()) watched.set(id, []);
+    for (const id of followsOf.keys()) watched.set(id, { follows: [] });
 
     const portfolios = Portfolio.collection
-      .find({ _id: { $in: [...follows.keys()] } })
-      .project({ positions: 1, origins: 1 });
+      .find({ _id: { $in: [...followsOf.keys()] } })
+      .project({ cash: 1, positions: 1, origins: 1, 'stats.dividends': 1, suspended: 1 });
     for await (const portfolio of portfolios) {
-      const withExposure = ({ _id, followerId, lossLimit }) => ({
-        _id,
-        followerId,
-        lossLimit,
-        exposure: exposureOf(portfolio, _id),
-      });
-      watched.set(portfolio._id, follows.get(portfolio._id).map(withExposure));
+      watched.set(portfolio._id, { follows: followsOf.get(portfolio._id), portfolio });
     }
   }
 
@@ -80,20 +56,11 @@ export function watchLossLimits(ctx) {
     async check() {
       await refresh();
       const prices = market.prices();
-      const reached = [...watched.values()]
-        .flat()
-        .filter(({ lossLimit, exposure }) => losesTooMuch(lossLimit, exposure, prices));
-      await changeInBatches(
-        ctx.ledger,
-        reached,
-        (follow) => follow.followerId,
-        (desk, batch) =>
-          haltBatch(
-            desk,
-            batch.map((follow) => follow._id),
-            prices,
-          ),
-      );
+      const due = [...watched.values()].flatMap(({ follows, portfolio }) => {
+        const paid = withDividends(portfolio, market.state.payouts);
+        return follows.filter((follow) => lossLimitIsDue(follow, paid, prices));
+      });
+      await changeFollows(ctx.ledger, due, (desk, follow) => guardLossLimit(desk, follow, prices));
     },
     stop: () => stops.forEach((stop) => stop()),
   };

@@ -1,34 +1,64 @@
-import { followView } from '../../../rules/views/follows.js';
+import { followView, masterHoldingsView, pastProfitOf } from '../../../rules/views/follows.js';
 import { Follow } from '../../models/Follow.js';
-import { Portfolio } from '../../models/Portfolio.js';
+import { Order, UNFILLED_ORDERS } from '../../models/Order.js';
+import { PastFollow } from '../../models/PastFollow.js';
 import { Profile } from '../../models/Profile.js';
+import { stillThere } from '../ledger/portfolios.js';
 import { findPage } from '../paging.js';
 import { translatorFor } from '../translate.js';
+import { readPortfolio } from './followStore.js';
 
-/** Id → {displayName, simulated}. Names are never copied elsewhere, so none outlives its account. */
+/** Id → Profile's names. They are never copied elsewhere, so none outlives its account. */
 export async function readMasters(ids) {
-  const projection = { displayName: 1, simulated: 1 };
+  if (ids.length === 0) return new Map();
+  const projection = { displayName: 1, localNames: 1, simulated: 1 };
   const profiles = await Profile.collection.find({ _id: { $in: ids } }, { projection }).toArray();
   return new Map(profiles.map((profile) => [profile._id, profile]));
 }
 
-async function presentFollows({ market }, followerId, follows, locale) {
-  const [portfolio, masters] = await Promise.all([
-    Portfolio.collection.findOne({ _id: followerId }),
+/** The Follower's portfolio and unfilled copies, and the language and prices to show them in. */
+async function readFollower(ctx, followerId, locale) {
+  const portfolio = stillThere(await readPortfolio(ctx, followerId));
+  const unfilled = { portfolioId: followerId, ...UNFILLED_ORDERS, source: 'copy' };
+  const orders = portfolio.unfilled > 0 ? await Order.collection.find(unfilled).toArray() : [];
+  const prices = ctx.market.prices();
+  return { portfolio, orders, prices, locale, translate: translatorFor(locale) };
+}
+
+async function viewsOf(follows, follower) {
+  const ids = follows.flatMap(({ mirrored }) => mirrored.flatMap(({ orderId }) => orderId ?? []));
+  const projection = { qty: 1, reason: 1 };
+  const [masters, startingBuys] = await Promise.all([
     readMasters(follows.map((follow) => follow.masterId)),
+    ids.length > 0 ? Order.collection.find({ _id: { $in: ids } }, { projection }).toArray() : [],
   ]);
-  const setting = { portfolio, prices: market.prices(), translate: translatorFor(locale) };
+  const orders = [...follower.orders, ...startingBuys];
   return follows.map((follow) =>
-    followView(follow, { ...setting, master: masters.get(follow.masterId) }),
+    followView(follow, { ...follower, orders, master: masters.get(follow.masterId) }),
   );
 }
 
 export async function presentFollow(ctx, follow, locale) {
-  const [view] = await presentFollows(ctx, follow.followerId, [follow], locale);
+  const [view] = await viewsOf([follow], await readFollower(ctx, follow.followerId, locale));
   return view;
 }
 
-export async function listFollows(ctx, followerId, page, locale) {
-  const { items, next } = await findPage(Follow, { followerId }, page);
-  return { items: await presentFollows(ctx, followerId, items, locale), next };
+export async function listFollows(ctx, followerId, { status, ...page }, locale) {
+  const past = status === 'past';
+  const [{ items, next }, follower] = await Promise.all([
+    past
+      ? findPage(PastFollow, { followerId }, page, { sort: { endId: -1 } })
+      : findPage(Follow, { followerId }, page),
+    readFollower(ctx, followerId, locale),
+  ]);
+  const total = past && { profit: pastProfitOf(follower.portfolio, follower.prices) };
+  return { items: await viewsOf(items, follower), next, ...total };
+}
+
+export async function listMastersHoldings(ctx, follow, locale) {
+  const [follower, master] = await Promise.all([
+    readFollower(ctx, follow.followerId, locale),
+    readPortfolio(ctx, follow.masterId),
+  ]);
+  return masterHoldingsView(follow, { ...follower, master });
 }

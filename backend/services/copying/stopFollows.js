@@ -1,10 +1,10 @@
-import { endFollow, tellMasterGone } from '../../../rules/copying/follows.js';
+import { endFollow, isLeftBy, loseMaster, suspendFollow } from '../../../rules/copying/ending.js';
 import { Alert } from '../../models/Alert.js';
 import { Follow } from '../../models/Follow.js';
 import { Notice } from '../../models/Notice.js';
+import { PastFollow } from '../../models/PastFollow.js';
 import { changeInBatches } from '../ledger/batches.js';
 import { countFollowers, forgetFollowerCounts } from './followerCounts.js';
-import { storeFollow } from './followStore.js';
 
 /**
  * Stops every follow on a Master, once this desk has committed: there may be tens of thousands.
@@ -19,56 +19,40 @@ export function stopFollowsOn(desk, masterId, reason) {
 export async function stopFollowsBy(desk, followerId, { remove = false } = {}) {
   const { session } = desk.storage;
   for (const follow of await Follow.collection.find({ followerId }, { session }).toArray()) {
-    if (remove) {
-      desk.releaseOrigin(followerId, follow._id);
-      await storeFollow(desk, follow, null);
-    } else if (follow.active) {
-      await storeFollow(desk, follow, {
-        ...follow,
-        active: false,
-        stopReason: 'followerSuspended',
-      });
-    }
+    (remove ? endFollow : suspendFollow)(desk, follow);
   }
-  if (remove) {
-    await Alert.collection.deleteMany({ followerId }, { session });
-    await Notice.collection.deleteMany({ profileId: followerId }, { session });
+  if (!remove) return;
+  // Taken out of the journal, so that they are not stored as past follows.
+  await countFollowers(desk, desk.journal.follows.splice(0));
+  for (const model of [Follow, PastFollow, Alert]) {
+    await model.collection.deleteMany({ followerId }, { session });
   }
+  await Notice.collection.deleteMany({ profileId: followerId }, { session });
 }
 
-async function stopBatch(desk, filter, { masterId, reason }) {
-  const { session } = desk.storage;
-  // Read again, which also makes a second run after a crash tell nobody twice.
-  const follows = await Follow.collection.find(filter, { session }).toArray();
-  const active = follows.filter((follow) => follow.active);
-  const followerIds = follows.map((follow) => follow.followerId);
-
-  for (const follow of active) tellMasterGone(desk, follow, reason);
-  if (reason === 'deleted') {
-    await desk.storage.loadUnfilled(followerIds);
-    for (const follow of follows) endFollow(desk, follow, { sell: false });
-    await Follow.collection.deleteMany(filter, { session });
-  } else {
-    const $set = { active: false, stopReason: reason };
-    await Follow.collection.updateMany(filter, { $set }, { session });
-    await countFollowers(desk, masterId, -active.length);
-  }
-  desk.storage.publish('followChanged', { ids: followerIds });
-}
-
-/** The task that `stopFollowsOn` owes. */
-export async function stopMasterFollows(ctx, { payload }) {
-  const { masterId, reason } = payload;
-  const affected = { masterId, active: { $in: reason === 'deleted' ? [true, false] : [true] } };
-  const projection = { followerId: 1 };
-  const follows = await Follow.collection.find(affected, { projection }).toArray();
-
-  await changeInBatches(
-    ctx.ledger,
+/** Runs `work(desk, follow)` for many users' follows, each read again in its batch's transaction. */
+export const changeFollows = (ledger, follows, work) =>
+  changeInBatches(
+    ledger,
     follows,
     (follow) => follow.followerId,
-    (desk, batch) =>
-      stopBatch(desk, { _id: { $in: batch.map(({ _id }) => _id) }, ...affected }, payload),
+    async (desk, batch) => {
+      const filter = { _id: { $in: batch.map(({ _id }) => _id) } };
+      const { session } = desk.storage;
+      const stored = await Follow.collection.find(filter, { session }).toArray();
+      await desk.storage.loadUnfilled(stored.map((follow) => follow.followerId));
+      for (const follow of stored) work(desk, follow);
+    },
+  );
+
+/** The task that `stopFollowsOn` owes. */
+export async function stopMasterFollows(ctx, { payload: { masterId, reason } }) {
+  const projection = { followerId: 1, stopReason: 1 };
+  const follows = await Follow.collection.find({ masterId }, { projection }).toArray();
+  await changeFollows(
+    ctx.ledger,
+    follows.filter((follow) => isLeftBy(follow, reason)),
+    (desk, follow) => loseMaster(desk, follow, reason),
   );
   if (reason === 'deleted') {
     await ctx.engine.transaction((session) => forgetFollowerCounts(masterId, session));

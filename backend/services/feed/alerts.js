@@ -1,30 +1,18 @@
 import { copyKeysOf, requireDismissable } from '../../../rules/copying/alerts.js';
-import { copyByHand } from '../../../rules/copying/placeCopy.js';
+import { copyByHand } from '../../../rules/copying/handCopy.js';
+import { followOf } from '../../../rules/copying/terms.js';
 import { Refusal } from '../../../rules/refusal.js';
 import { alertView } from '../../../rules/views/alerts.js';
 import { Alert } from '../../models/Alert.js';
-import { Follow } from '../../models/Follow.js';
 import { Notice } from '../../models/Notice.js';
 import { changeFollower } from '../copying/follows.js';
-import { readMasters } from '../copying/readFollows.js';
+import { stillThere } from '../ledger/portfolios.js';
 import { findPage } from '../paging.js';
-import { translatorFor } from '../translate.js';
-import { readCopyOrders, readFollowers } from './readers.js';
+import { liveReader, readReaders } from './readers.js';
 
-async function presentAlerts({ market }, userId, alerts, locale) {
-  const followers = await readFollowers([userId]);
-  const [copyOrders, masters] = await Promise.all([
-    readCopyOrders(followers, alerts),
-    readMasters(alerts.map((alert) => alert.masterId)),
-  ]);
-  const reader = {
-    ...followers.get(userId),
-    copyOrders: copyOrders.get(userId) ?? [],
-    masters,
-    prices: market.prices(),
-    now: market.now(),
-    translate: translatorFor(locale),
-  };
+async function presentAlerts(ctx, userId, alerts, locale) {
+  const [stored] = await readReaders(ctx, [{ userId, alerts, notices: [], unsettled: alerts }]);
+  const reader = liveReader(ctx, stillThere(stored), locale);
   return alerts.map((alert) => alertView(alert, reader));
 }
 
@@ -58,11 +46,9 @@ async function updateAlert(
 /** Returns the order. */
 export const copyAlert = (ctx, userId, id, { edits, requestKey }) =>
   changeAlert(ctx, userId, id, async (desk, alert, keyedOrders) => {
-    const follow = await Follow.collection.findOne(
-      { _id: alert.followId },
-      { session: desk.storage.session },
-    );
-    const order = copyByHand(desk, { follow, alert, keyedOrders, edits, requestKey });
+    const follow = followOf(desk.portfolio(userId), alert.followId);
+    const prices = ctx.market.prices();
+    const order = copyByHand(desk, { follow, alert, keyedOrders, edits, requestKey, prices });
     await updateAlert(desk, alert);
     return order;
   });

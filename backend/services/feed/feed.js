@@ -1,68 +1,52 @@
-import { batchedReads } from '../batchedReads.js';
-import { stillThere } from '../ledger/portfolios.js';
-import { translatorFor } from '../translate.js';
-import { loadFeeds } from './loadFeeds.js';
-import { answerOf, renderFeed } from './renderedFeed.js';
-import { createWatches } from './watches.js';
+import { createKeptFeeds } from './keptFeeds.js';
+import { answerOf } from './lines.js';
+import { createPendingOrders } from './pendingOrders.js';
+import { createWaitingRoom } from './waitingRoom.js';
 
-const FEEDS_PER_READ = 200;
+// A restless Master's orders reach a held poll this late, which is still inside the 5 s promised.
+const RESTLESS_HOLD_MS = 4000;
 
 /**
  * Serves `GET /alerts`. A cursor is a digest of the feed's content, never a position in it, so it
  * cannot skip an alert that committed late, and it means the same to every process.
  */
 export function createFeed(ctx) {
-  const { market } = ctx;
-  const watches = createWatches(ctx);
+  const room = createWaitingRoom(ctx);
+  const pending = createPendingOrders(ctx, room.wake);
+  const feeds = createKeptFeeds(ctx, pending, room.wake);
 
-  // One fill wakes all of a Master's waiting Followers at once, and they share one set of queries.
-  const load = batchedReads(
-    (batch) =>
-      loadFeeds(
-        batch.map((watch) => watch.userId),
-        (index, masterIds) => watches.include(batch[index], masterIds),
-      ),
-    FEEDS_PER_READ,
-  );
+  async function poll(userId, { after, wait, changes, locale, signal }) {
+    const arrivedAt = performance.now();
+    const timeLeft = (ms = Infinity) =>
+      signal?.aborted || room.isClosed()
+        ? 0
+        : arrivedAt + Math.min(ms, wait * 1000) - performance.now();
+    // Opening the app or pulling to refresh always reads the database.
+    if (!after) feeds.forget(userId);
 
-  async function read(watch, locale) {
-    watch.reads += 1;
-    const loaded = await load(watch).catch((error) => {
-      watches.forget(watch.userId);
-      throw error;
-    });
-    watch.reads -= 1;
-    stillThere(loaded);
-    const setting = {
-      prices: market.prices(),
-      now: market.now(),
-      translate: translatorFor(locale),
-    };
-    const feed = renderFeed(loaded.stored, { ...loaded.reader, ...setting });
-    watch.expiresAt = Math.min(watch.expiresAt, feed.expiresAt);
-    if (watch.feeds) watch.feeds[locale] = feed;
-    return feed;
+    // What the caller has, if this process knows it.
+    let shown;
+    for (;;) {
+      const outline = feeds.outlineOf(userId);
+      if (outline?.cursor === after && outline?.locale === locale) shown = outline;
+      const ownPartStands = shown && feeds.ownPartStands(shown);
+
+      const hold = timeLeft(RESTLESS_HOLD_MS);
+      if (ownPartStands && hold > 0 && shown.masterIds.some(pending.isRestless)) {
+        await room.wait([userId], { ms: hold, until: shown.expiresAt, signal });
+      } else if (ownPartStands && pending.stand(shown.pending)) {
+        const ms = timeLeft();
+        if (ms <= 0) break;
+        await room.wait([userId, ...shown.masterIds], { ms, until: shown.expiresAt, signal });
+      } else {
+        const feed = await feeds.read(userId, locale);
+        if (feed.cursor !== after) return answerOf(feed, changes && shown, ctx.market.now());
+        if (timeLeft() <= 0) break;
+        shown = feed.outline;
+      }
+    }
+    return { unchanged: true, cursor: after };
   }
 
-  return {
-    async poll(userId, { after, wait, locale, signal }) {
-      const deadline = Date.now() + wait * 1000;
-      // Opening the app or pulling to refresh always reads the database.
-      if (!after) watches.forget(userId);
-      for (;;) {
-        const watch = watches.of(userId);
-        if (!after || watch.cursors[locale] !== after) {
-          const feed = watch.feeds?.[locale] ?? (await read(watch, locale));
-          const { cursor, json } = answerOf(feed, market.now());
-          watch.cursors[locale] = cursor;
-          if (cursor !== after) return Buffer.from(json);
-        }
-        const left = deadline - Date.now();
-        if (left <= 0 || !(await watches.changed(watch, left, signal))) {
-          return { unchanged: true, cursor: after };
-        }
-      }
-    },
-    close: watches.close,
-  };
+  return { poll, close: room.close };
 }

@@ -229,6 +229,9 @@ test('the audit notices a lost alert and a wrong count', async () => {
   await Alert.create(lost);
 
   await Follow.updateOne({ _id: follow.id }, { active: false });
-  assert.deepEqual(await checkCopying(), [`Master ${master.id}: counts 1 Followers, has 0`]);
+  assert.deepEqual(await checkCopying(), [
+    `Master ${master.id}: counts 1 Followers, has 0`,
+    `Follow ${follow.id}: its portfolio has other terms`,
+  ]);
   await Follow.updateOne({ _id: follow.id }, { active: true });
 });

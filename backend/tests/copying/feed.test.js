@@ -4,7 +4,7 @@ import { DAY, MINUTE } from '../../../rules/calendar.js';
 import { FEED_PAGE } from '../../../rules/copying/limits.js';
 import { Alert } from '../../models/Alert.js';
 import { Notice } from '../../models/Notice.js';
-import { loadFeeds } from '../../services/feed/loadFeeds.js';
+import { readHistories } from '../../services/feed/histories.js';
 import { limit, whenPrice } from '../orders/support.js';
 import { bodyOf, createClient, spawnBackend } from '../support/index.js';
 import { assertHas, assertRefused, useCopying } from './support.js';
@@ -199,7 +199,7 @@ test('the feed is the newest page, also when many are read together', async () =
 
   const newest = history.slice(0, FEED_PAGE).map((alert) => alert.masterOrderId);
   const ids = followers.map(({ id }) => id);
-  for (const { stored } of await loadFeeds(ids, () => null)) {
+  for (const stored of await readHistories(ids)) {
     assert.deepEqual(
       stored.alerts.map((alert) => alert.masterOrderId),
       newest,

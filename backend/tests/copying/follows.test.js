@@ -18,7 +18,7 @@ async function invested(settings, options) {
   return pair;
 }
 
-test('a follow is stored as asked, with every protection off', async () => {
+test('a follow is stored as asked, and keeps own shares unless told otherwise', async () => {
   const { master, follower, follow } = await market.pair({ perTradeCapThb: 12_345.67 });
   assertHas(follow, {
     followerId: follower.id,
@@ -30,7 +30,7 @@ test('a follow is stored as asked, with every protection off', async () => {
     lossLimitThb: null,
     budgetThb: null,
     maxPriceMovePct: null,
-    keepOwnShares: false,
+    keepOwnShares: true,
   });
   assert.deepEqual(bodyOf(await follower.get('/follows')), { items: [follow], next: null });
 });
@@ -69,9 +69,13 @@ test('bad settings are refused at their field', async () => {
 
 test('the number of follows is limited', async () => {
   const [master, user] = [await market.master(), await market.person()];
-  await Portfolio.updateOne({ _id: user.id }, { following: MAX_FOLLOWS });
+  await user.follows(await market.master());
+  const { origins } = await Portfolio.collection.findOne({ _id: user.id });
+  const store = (list) =>
+    Portfolio.collection.updateOne({ _id: user.id }, { $set: { origins: list } });
+  await store(Array(MAX_FOLLOWS).fill(origins[0]));
   const answer = await user.post('/follows', { masterId: master.id, ...AUTO });
-  await Portfolio.updateOne({ _id: user.id }, { following: 0 });
+  await store(origins);
   assertRefused(answer, { status: 409, code: 'tooManyFollows' });
 });
 

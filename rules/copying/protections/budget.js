@@ -1,18 +1,16 @@
-import { affordableQty, orderTotals } from '../../fees.js';
+import { holdingsOf } from '../../desk/origins.js';
+import { affordableQty } from '../../fees.js';
 import { sumOf } from '../../lists.js';
-import { copiedHoldings } from '../holdings.js';
 
-/** What a follow's holdings cost, fees included, plus its buys that have yet to fill. */
-export function budgetInUse(follow, portfolio, unsettled = []) {
-  const buys = unsettled.filter(({ side, copy }) => side === 'buy' && copy.followId === follow._id);
-  return (
-    sumOf(copiedHoldings(portfolio, follow._id), (holding) => holding.cost) +
-    sumOf(buys, ({ qty, copy }) => orderTotals('buy', qty, copy.masterPrice).net)
-  );
+/** What a follow's holdings cost, fees included. A sell frees its part again. */
+export const investedIn = (portfolio, followId) =>
+  sumOf(holdingsOf(portfolio, followId), (holding) => holding.cost);
+
+/** What is left of the budget once these unfilled buys have had their part, or null for no budget. */
+export function budgetLeft(follow, portfolio, buys = []) {
+  if (!follow.budget) return null;
+  const inUse = investedIn(portfolio, follow._id) + sumOf(buys, (buy) => buy.heldCash);
+  return Math.max(0, follow.budget - inUse);
 }
 
-/** The most shares that fit in what is left of the budget. A sell frees its part again. */
-export const qtyWithinBudget = (follow, portfolio, unsettled, price) =>
-  follow.budget
-    ? affordableQty(follow.budget - budgetInUse(follow, portfolio, unsettled), price)
-    : Infinity;
+export const qtyWithin = (left, price) => (left === null ? Infinity : affordableQty(left, price));

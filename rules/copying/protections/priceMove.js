@@ -1,11 +1,5 @@
 import { mulDivFloor } from '../../money.js';
 
-/**
- * The highest price at which a buy may be copied, or null for any. A price below the Master's is
- * the Follower's gain, so only a rise counts.
- */
+/** The highest price that a buy may pay. One below the Master's is the Follower's gain. */
 export const highestCopyPrice = ({ maxPriceMoveBps }, masterPrice) =>
-  maxPriceMoveBps ? mulDivFloor(masterPrice, 10_000 + maxPriceMoveBps, 10_000) : null;
-
-export const priceMovedTooFar = (follow, masterPrice, price) =>
-  price > (highestCopyPrice(follow, masterPrice) ?? Infinity);
+  maxPriceMoveBps ? mulDivFloor(masterPrice, 10_000 + maxPriceMoveBps, 10_000) : Infinity;

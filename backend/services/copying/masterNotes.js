@@ -1,0 +1,24 @@
+import { Alert } from '../../models/Alert.js';
+
+const ALERTS_PER_WRITE = 1000;
+
+/**
+ * Takes an order's note off its alerts, once this desk has committed. The task shares the queue of
+ * the Master's fills, so it also reaches alerts that have yet to be written.
+ */
+export function clearMasterNote(desk, { _id, portfolioId }) {
+  desk.storage.owe('clearMasterNote', `master:${portfolioId}`, { masterOrderId: _id });
+}
+
+/** Rare enough to look through every alert, rather than give each one another index entry. */
+export async function clearAlertNotes({ bus }, { payload: { masterOrderId } }) {
+  const alerts = await Alert.collection
+    .find({ masterOrderId, masterNote: { $exists: true } }, { projection: { followerId: 1 } })
+    .toArray();
+  while (alerts.length > 0) {
+    const batch = alerts.splice(-ALERTS_PER_WRITE);
+    const filter = { _id: { $in: batch.map(({ _id }) => _id) } };
+    await Alert.collection.updateMany(filter, { $unset: { masterNote: 1 } });
+    await bus.publish('alertChanged', { ids: batch.map((alert) => alert.followerId) });
+  }
+}
