@@ -1,10 +1,8 @@
 import { DAY } from '../calendar.js';
-import { placeOrNote } from '../copying/placeCopy.js';
-import { sizeCopy } from '../copying/planCopy.js';
-import { navOf, openPortfolio } from '../desk/portfolio.js';
+import { openReplay } from '../copying/replay.js';
+import { navOf } from '../desk/portfolio.js';
 import { previewView } from '../views/masters.js';
 import { WINDOW_DAYS } from './record.js';
-import { createReplayDesk } from './replayDesk.js';
 
 /**
  * What auto-copying a Master would have done, through the real sizing and the real desk. Each copy
@@ -15,29 +13,18 @@ import { createReplayDesk } from './replayDesk.js';
  *   days      [{at, prices}]: each day's close since the first trade or earlier, and then now
  */
 export function previewCopying({ settings, startCash, startAt, trades, days, calendar }) {
-  const follow = { _id: 'follow', ...settings };
-  const copy = { followId: follow._id, masterId: 'master' };
-  const portfolio = openPortfolio('follower', startAt, startCash);
-  const prices = {};
-  let lastId = 0;
-  const desk = createReplayDesk({
-    portfolio,
-    prices,
+  const { desk, portfolio, copy } = openReplay({
+    settings,
+    startCash,
+    startAt,
+    prices: {},
     calendar,
-    newId: () => String((lastId += 1)),
   });
   const skipped = { tooSmall: 0, noHolding: 0 };
 
   function copyTrade(fill) {
-    const { symbol, side, price, at } = fill;
-    desk.now = at;
-    prices[symbol] = price;
-    const { qty, note } = sizeCopy({ follow, portfolio, fill });
+    const { note } = copy(fill);
     if (note in skipped) skipped[note] += 1;
-    if (!qty) return;
-    const draft = { type: 'market', source: 'copy', symbol, side, qty, copy };
-    const { order } = placeOrNote(desk, portfolio._id, draft);
-    if (order) desk.fillAll([order]);
   }
 
   let next = 0;
