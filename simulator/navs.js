@@ -21,14 +21,13 @@ export function navHistory(world, portfolio, days) {
 export const followerCount = ({ follows }, id) =>
   follows.filter(({ masterId, active }) => active && masterId === id).length;
 
-/** What `work` gives, kept under `key` until the market next rolls. */
-export function untilTheRoll({ keptToday }, key, work) {
-  if (!keptToday.has(key)) keptToday.set(key, work());
-  return keptToday.get(key);
+/** The market's last year of closes. Only the days since the last call are read. */
+export function dailyCloses(world) {
+  const from = +(world.marketCloses.at(-1)?.at ?? 0) + 1;
+  if (world.marketClosesUntil !== +world.market.state.dayEndsAt) {
+    const added = closesOfCandles(world.market.readCandles({ ...DAILY_CANDLES, from }));
+    world.marketCloses = [...world.marketCloses, ...added].slice(-DAILY_CANDLES.limit);
+    world.marketClosesUntil = +world.market.state.dayEndsAt;
+  }
+  return world.marketCloses;
 }
-
-/** The market's last year of closes. */
-export const dailyCloses = (world) =>
-  untilTheRoll(world, `closes ${+world.market.state.dayEndsAt}`, () =>
-    closesOfCandles(world.market.readCandles(DAILY_CANDLES)),
-  );

@@ -62,7 +62,7 @@ export default [
     path: '/admin/simulated-masters',
     access: 'admin',
     summary: 'The simulated Masters, retired ones too',
-    handle: listBots,
+    handle: (ctx, { locale }) => listBots(locale),
   },
   {
     method: 'delete',

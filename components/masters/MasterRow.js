@@ -1,29 +1,31 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import useFormat from '../../hooks/useFormat';
 import { cardSurface, colors, tint, toneOf } from '../../styles/theme';
 import Sparkline from '../charts/Sparkline';
 import AppText from '../ui/AppText';
-import Badge from '../ui/Badge';
+import Avatar from '../ui/Avatar';
 import Icon from '../ui/Icon';
 import Row from '../ui/Row';
 import Touchable from '../ui/Touchable';
 import figureOf from './figureOf';
-import RiskBadge from './RiskBadge';
+import MasterBadges from './MasterBadges';
+import { skillText, skillTone, sortText, warningsOf } from './masterText';
 
-function MasterRow({ master, sort, mine, following, onOpen }) {
+function MasterRow({ master, sort, period, mine, following, onOpen }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const narrow = useWindowDimensions().width < 360;
-  const { value, tone, caption } = figureOf(master, sort, { t, format });
+  const { value, tone, caption } = figureOf(master, { sort, period }, { t, format });
   const label = [
     t('masters.rankLabel', { rank: master.rank }),
     master.displayName,
     master.simulated && t('common.simulated'),
-    `${t(`masters.sort.${sort}`)} ${value}`,
+    `${sortText({ sort, period }, t)} ${value}`,
     caption,
+    skillText(master, t),
     t('masters.risk', { score: master.riskScore }),
+    ...warningsOf(master, t).map((warning) => warning.label),
     following && t('masters.following'),
   ];
 
@@ -33,9 +35,12 @@ function MasterRow({ master, sort, mine, following, onOpen }) {
       onPress={() => onOpen(master.id)}
       style={[styles.row, mine && styles.mine]}
     >
-      <AppText variant="strong" tone="muted" align="center" numeric style={styles.rank}>
-        {master.rank}
-      </AppText>
+      <View style={styles.place}>
+        <Avatar name={master.displayName} simulated={master.simulated} size={36} />
+        <AppText variant="label" tone="muted" numeric>
+          {master.rank}
+        </AppText>
+      </View>
       <View style={styles.who}>
         <Row gap={4}>
           <AppText variant="strong" numberOfLines={1} style={styles.name}>
@@ -43,24 +48,24 @@ function MasterRow({ master, sort, mine, following, onOpen }) {
           </AppText>
           {following && <Icon name="account-check" size={18} tone="teal" />}
         </Row>
-        <Row gap={4} wrap>
-          <RiskBadge score={master.riskScore} />
-          {master.simulated && <Badge label={t('common.simulated')} tone="accent" />}
-        </Row>
+        <AppText variant="tiny" tone={skillTone(master)}>
+          {skillText(master, t)}
+        </AppText>
+        <MasterBadges master={master} />
       </View>
-      <Sparkline
-        values={master.sparkline}
-        width={narrow ? 32 : 48}
-        height={30}
-        tone={toneOf(master.returnPct)}
-      />
       <View style={styles.figure}>
         <AppText variant="strong" tone={tone} numeric>
           {value}
         </AppText>
-        <AppText variant="tiny" tone="dim" align="right">
+        <AppText variant="tiny" tone="dim" align="right" style={styles.caption}>
           {caption}
         </AppText>
+        <Sparkline
+          values={master.sparkline}
+          width={60}
+          height={22}
+          tone={toneOf(master.returnPct)}
+        />
       </View>
     </Touchable>
   );
@@ -69,18 +74,11 @@ function MasterRow({ master, sort, mine, following, onOpen }) {
 export default memo(MasterRow);
 
 const styles = StyleSheet.create({
-  row: {
-    ...cardSurface,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    paddingVertical: 10,
-    paddingLeft: 8,
-    paddingRight: 12,
-  },
+  row: { ...cardSurface, flexDirection: 'row', alignItems: 'center', gap: 8, padding: 10 },
   mine: { backgroundColor: tint(colors.violet), borderColor: colors.leadBorder },
-  rank: { minWidth: 26 },
-  who: { flex: 1, gap: 4 },
+  place: { alignItems: 'center', gap: 2 },
+  who: { flex: 1, gap: 2 },
   name: { flexShrink: 1 },
-  figure: { alignItems: 'flex-end', minWidth: 68, maxWidth: 110 },
+  figure: { alignItems: 'flex-end', gap: 2 },
+  caption: { maxWidth: 92 },
 });

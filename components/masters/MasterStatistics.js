@@ -31,7 +31,6 @@ export default function MasterStatistics({ master }) {
           value={format.signedPercent(master.maxDrawdownPct)}
         />
         <KeyValue {...explained('sharpe')} value={format.price(master.sharpe)} />
-        <KeyValue {...explained('sortino')} value={format.price(master.sortino)} />
       </Card>
 
       <SectionTitle
@@ -42,7 +41,10 @@ export default function MasterStatistics({ master }) {
         <Figures
           items={[
             { label: t('masters.sort.winRate'), value: format.percent(master.winRate, 0) },
-            { label: t('masterProfile.closingTrades'), value: format.number(master.closingTrades) },
+            {
+              label: t('masterProfile.positionsWon'),
+              value: format.percent(master.positionsWonPct, 0),
+            },
             {
               label: t('masterProfile.openLoss'),
               value: format.bahtShort(Math.round(master.unrealizedLoss)),
@@ -51,11 +53,20 @@ export default function MasterStatistics({ master }) {
           ]}
         />
         <Divider />
+        <KeyValue
+          label={t('masterProfile.closingTrades')}
+          value={format.number(master.closingTrades)}
+        />
         <KeyValue {...explained('profitFactor')} value={format.price(master.profitFactor)} />
         <KeyValue
           label={t('masterProfile.holdingTime')}
           value={format.duration(master.averageHoldingDays * DAY)}
         />
+        <KeyValue
+          label={t('masterProfile.fees')}
+          value={format.bahtShort(Math.round(master.fees))}
+        />
+        <KeyValue label={t('masterProfile.nav')} value={format.bahtShort(Math.round(master.nav))} />
         <KeyValue
           label={t('masterProfile.totalReturn')}
           value={format.signedPercent(master.totalReturnPct)}

@@ -38,7 +38,7 @@ function summaryOf(standing, t) {
 }
 
 /** The user's own card under the ranking: their rank or their progress, opening the opt-in. */
-export default function MyStanding({ standing, sort }) {
+export default function MyStanding({ standing, order, pinned }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -47,7 +47,7 @@ export default function MyStanding({ standing, sort }) {
   const { master } = standing;
   const title = t(master ? 'myStanding.ranked' : 'myStanding.title');
   const summary = summaryOf(standing, t);
-  const figure = master && figureOf(master, sort, { t, format });
+  const figure = master && figureOf(master, order, { t, format });
 
   function goTo(...screen) {
     setOpen(false);
@@ -56,7 +56,11 @@ export default function MyStanding({ standing, sort }) {
 
   return (
     <>
-      <Touchable label={`${title}, ${summary}`} onPress={() => setOpen(true)} style={styles.card}>
+      <Touchable
+        label={`${title}, ${summary}`}
+        onPress={() => setOpen(true)}
+        style={[styles.card, pinned && styles.pinned]}
+      >
         <Icon name="crown-outline" tone="gold" size={24} />
         <View style={styles.text}>
           <AppText variant="tiny" tone="teal">
@@ -116,10 +120,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    marginHorizontal: spacing.side,
-    marginVertical: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
+  pinned: { marginHorizontal: spacing.side, marginVertical: spacing.sm },
   text: { flex: 1 },
 });

@@ -1,92 +1,88 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { USUAL_PERIOD } from '../../rules/masters/record';
 import { RISK_LEVELS } from '../../rules/statistics/risk';
 import AppText from '../ui/AppText';
+import Card from '../ui/Card';
 import Chip from '../ui/Chip';
-import Field from '../ui/Field';
 import IconButton from '../ui/IconButton';
 import Row from '../ui/Row';
 import Segmented from '../ui/Segmented';
 import Stack from '../ui/Stack';
+import MasterSearchField from './MasterSearchField';
+import { sortText } from './masterText';
+import PeriodChoice from './PeriodChoice';
 
-const MAIN_SORTS = ['return', 'winRate', 'followers'];
+const MAIN_SORTS = ['return', 'skill', 'winRate', 'followers'];
 const MORE_SORTS = ['drawdown', 'followersProfit'];
 
-export const NO_FILTER = { q: '', risk: undefined };
+export const USUAL_CHOICE = { sort: 'return', period: USUAL_PERIOD, q: '', risk: undefined };
 
-/** The sort, and behind the magnifier the search and the risk filter. */
-export default function RankingControls({ sort, onSort, filter, onFilter, onFollows }) {
+/** One row of sorts. The rest is behind a button, and applies only while it can be seen. */
+export default function RankingControls({ choice, onChange, onCompare, onFollows }) {
   const { t } = useTranslation();
-  const [filtering, setFiltering] = useState(false);
+  const [open, setOpen] = useState(false);
+  const set = (name) => (value) => onChange({ ...choice, [name]: value });
 
-  function toggleFiltering() {
-    setFiltering(!filtering);
-    onFilter(NO_FILTER);
+  const chipFor = (name, textKey) => (value) => (
+    <Chip
+      key={value}
+      label={t(`${textKey}.${value}`)}
+      selected={choice[name] === value}
+      onPress={() => set(name)(choice[name] === value ? USUAL_CHOICE[name] : value)}
+    />
+  );
+
+  function toggle() {
+    setOpen(!open);
+    onChange({ ...USUAL_CHOICE, ...(MAIN_SORTS.includes(choice.sort) && { sort: choice.sort }) });
   }
 
   return (
     <Stack gap={8}>
-      <Row between>
-        <AppText variant="title" role="heading">
+      <Row gap={0}>
+        <AppText variant="title" role="heading" style={styles.title}>
           {t('masters.title')}
         </AppText>
-        <Row gap={0}>
-          {onFollows && (
-            <IconButton
-              icon="account-heart-outline"
-              label={t('account.follows')}
-              onPress={onFollows}
-            />
-          )}
+        {onFollows && (
           <IconButton
-            icon={filtering ? 'close' : 'magnify'}
-            label={t(filtering ? 'masters.clearFilters' : 'masters.filters')}
-            onPress={toggleFiltering}
+            icon="account-heart-outline"
+            label={t('account.follows')}
+            onPress={onFollows}
           />
-        </Row>
+        )}
+        <IconButton
+          icon={open ? 'close' : 'tune-variant'}
+          label={t(open ? 'masters.clearFilters' : 'masters.filters')}
+          onPress={toggle}
+        />
       </Row>
-      {filtering && (
-        <>
-          <Field
-            hideLabel
-            icon="magnify"
-            label={t('masters.search')}
-            placeholder={t('masters.search')}
-            value={filter.q}
-            onChangeText={(q) => onFilter({ ...filter, q })}
-            maxLength={40}
-            autoCorrect={false}
-          />
-          <Row wrap>
-            {RISK_LEVELS.map((risk) => (
-              <Chip
-                key={risk}
-                label={t(`masters.riskLevel.${risk}`)}
-                selected={filter.risk === risk}
-                onPress={() =>
-                  onFilter({ ...filter, risk: filter.risk === risk ? undefined : risk })
-                }
-              />
-            ))}
-          </Row>
-        </>
-      )}
       <Segmented
         label={t('masters.sortBy')}
-        options={MAIN_SORTS.map((value) => ({ value, label: t(`masters.sort.${value}`) }))}
-        value={sort}
-        onChange={onSort}
+        options={MAIN_SORTS.map((sort) => ({
+          value: sort,
+          label: sortText({ ...choice, sort }, t),
+        }))}
+        value={choice.sort}
+        onChange={set('sort')}
       />
-      <Row wrap>
-        {MORE_SORTS.map((value) => (
-          <Chip
-            key={value}
-            label={t(`masters.sort.${value}`)}
-            selected={sort === value}
-            onPress={() => onSort(sort === value ? MAIN_SORTS[0] : value)}
-          />
-        ))}
-      </Row>
+      {open && (
+        <Card>
+          <MasterSearchField value={choice.q} onChangeText={set('q')} />
+          <PeriodChoice value={choice.period} onChange={set('period')} />
+          <Row wrap style={styles.chips}>
+            {MORE_SORTS.map(chipFor('sort', 'masters.sort'))}
+            {RISK_LEVELS.map(chipFor('risk', 'masters.riskLevel'))}
+            <Chip icon="compare-horizontal" label={t('compare.title')} onPress={onCompare} />
+          </Row>
+        </Card>
+      )}
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { flex: 1 },
+  chips: { rowGap: 0 },
+});

@@ -3,6 +3,7 @@
 // Ranks move with every tick, so a cursor carries the prices that its first page was ranked at.
 // Any process can rank at those prices again, and go on in the same order.
 
+import { withDividends } from '../desk/dividends.js';
 import { searchKeyOf } from '../foldText.js';
 import { badCursor } from '../paging.js';
 import { SYMBOLS } from '../tickers.js';
@@ -44,7 +45,12 @@ export function createBoard({
   keepOrder = (_, rank) => rank(),
 }) {
   const moment = { now: market.now(), prices: market.prices(), level: market.state.index.last };
-  const masters = candidates.filter(({ portfolio }) => isMaster(portfolio, moment.now));
+  const masters = candidates
+    .filter(({ portfolio }) => isMaster(portfolio, moment.now))
+    .map((master) => ({
+      ...master,
+      portfolio: withDividends(master.portfolio, market.state.payouts),
+    }));
   const masterById = new Map(masters.map((master) => [master.portfolio._id, master]));
   const stampNow = stampOf(edition, moment.prices);
 

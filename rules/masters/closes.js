@@ -18,3 +18,14 @@ export function closesOfCandles(candles) {
     return close;
   });
 }
+
+/** For each close, the `[{symbol, perShare}]` that went XD on its day. `news` is oldest first. */
+export function dividendsByDay(closes, news) {
+  const byDay = closes.map(() => []);
+  let day = 0;
+  for (const { kind, at, symbol, perShare } of news) {
+    while (closes[day]?.at <= at) day += 1;
+    if (kind === 'dividend') byDay[day]?.push({ symbol, perShare });
+  }
+  return byDay;
+}

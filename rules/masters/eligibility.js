@@ -28,6 +28,18 @@ export function masterSince(portfolio, now) {
   return new Date(Math.max(portfolio.optedInAt, portfolio.qualifiedAt, seasonedAt(portfolio)));
 }
 
+/** A Master is told once after each reset, however often they opt out and in. */
+export const awaitsAnnouncement = ({ optedIn, announcedEpoch, epoch }) =>
+  optedIn && announcedEpoch !== epoch;
+
+/** Tells someone that they have become a Master, if they have and do not know. */
+export function announceMaster(desk, id) {
+  const portfolio = desk.portfolio(id);
+  if (!portfolio || !awaitsAnnouncement(portfolio) || !isMaster(portfolio, desk.now)) return;
+  desk.touch(id).announcedEpoch = portfolio.epoch;
+  desk.notify(id, 'becameMaster', { masterId: id });
+}
+
 /** How far a portfolio is on the way to Master. */
 export const masterProgress = ({ portfolio, now }) => ({
   isMaster: isMaster(portfolio, now),

@@ -24,12 +24,14 @@ export const navSeries = (portfolio, snapshots) => [
   ...snapshots.map(({ date, nav }) => ({ date, nav })),
 ];
 
-/** The part of a series that covers the last `days`, from the value that it had when they began. */
-export function lastDays(series, now, days) {
-  const firstDate = closeDateBefore(now, days);
+/** A series from the value that it had on `firstDate`. */
+export function fromDate(series, firstDate) {
   const start = series.findLastIndex(({ date }) => date <= firstDate);
   return series.slice(Math.max(0, start));
 }
+
+/** The part of a series that covers the last `days`, from the value that it had when they began. */
+export const lastDays = (series, now, days) => fromDate(series, closeDateBefore(now, days));
 
 /**
  * The index's level on each date of a series, from `closes` (`[{date, level}]`, oldest first).

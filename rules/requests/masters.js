@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { SORTS } from '../masters/ranking.js';
 import { PERIODS, USUAL_PERIOD } from '../masters/record.js';
 import { RISK_LEVELS } from '../statistics/risk.js';
-import { baht, page } from './fields.js';
+import { baht, id, page } from './fields.js';
 
 export const HISTORY_DAYS = { '1W': 7, '1M': 30, '1Y': 365 };
 
@@ -25,5 +25,14 @@ export const previewQuery = z.object({
   allocationPct: z.coerce.number().int().min(1).max(100),
   perTradeCapThb: z.coerce.number().pipe(baht),
 });
+
+export const reportBody = z.object({
+  masterId: id,
+  orderId: id
+    .optional()
+    .meta({ description: 'The order whose note is meant. Without it, the bio' }),
+});
+
+export const closeReportQuery = z.object({ clear: z.stringbool().default(false) });
 
 export const historyQuery = z.object({ range: z.enum(Object.keys(HISTORY_DAYS)).default('1M') });

@@ -3,7 +3,7 @@ import { deviation } from './returns.js';
 
 // How large a true edge over the index is taken to be, each day. A measured edge is shrunk toward
 // zero by how uncertain it is beside this, so a wild or short record cannot score high.
-const LIKELY_EDGE = 0.0005;
+const LIKELY_EDGE = 0.0004;
 // Without a floor, a tiny stake would make any gain look certain.
 const LEAST_NOISE = 0.003;
 

@@ -2,7 +2,7 @@ import { DAY } from '../calendar.js';
 import { STYLES } from '../masters/bots/styles.js';
 import { masterProgress, masterSince } from '../masters/eligibility.js';
 import { holdingsOf, openLoss } from '../masters/holdings.js';
-import { WINDOW_DAYS, YEAR_DAYS, indexLevelsFor, lastDays, outlineOf } from '../masters/record.js';
+import { WINDOW_DAYS, indexLevelsFor, lastDays, outlineOf } from '../masters/record.js';
 import { displayNameIn, noteText } from '../masters/voice.js';
 import { toBaht } from '../money.js';
 import { maxDrawdown } from '../statistics/drawdown.js';

@@ -25,6 +25,7 @@ export default function AdminMastersScreen() {
 
   const renderItem = ({ item: master }) => (
     <PersonCard
+      simulated
       name={master.displayName}
       caption={
         master.retired

@@ -10,7 +10,7 @@ import {
   navPointView,
   ownStandingView,
 } from '../../rules/views/masters.js';
-import { closesOf, dailyCloses, followerCount, navHistory, untilTheRoll } from '../navs.js';
+import { closesOf, dailyCloses, followerCount, navHistory } from '../navs.js';
 import { findOne } from '../world.js';
 
 export function requireMaster({ portfolios, market }, id) {
@@ -26,21 +26,24 @@ const latestTrades = ({ trades }, { _id, epoch }, limit) =>
     .reverse();
 
 function boardOf(world) {
-  const { market } = world;
+  const { market, closedRecords } = world;
   const closes = dailyCloses(world);
   const today = closeDateBefore(market.now(), 0);
 
   function candidateFor(portfolio) {
     const { _id: id, epoch, resetAt } = portfolio;
+    const key = [id, epoch, +resetAt, today].join();
+    if (!closedRecords.has(key)) {
+      const series = navSeries(portfolio, closesOf(world, portfolio));
+      closedRecords.set(key, closedRecord(series, closes, market.now()));
+    }
     return candidateOf({
       portfolio,
       profile: world.profiles.get(id),
       style: findOne(world.bots, { id })?.style,
       followers: followerCount(world, id),
       copyTotals: world.copyTotals.get(id),
-      closed: untilTheRoll(world, [id, epoch, +resetAt, today].join(), () =>
-        closedRecord(navSeries(portfolio, closesOf(world, portfolio)), closes, market.now()),
-      ),
+      closed: closedRecords.get(key),
     });
   }
 

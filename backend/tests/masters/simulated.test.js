@@ -19,13 +19,13 @@ before(async () => {
 });
 after(() => api.stop());
 
-test('twelve are ranked from the first answer, with records that pass the audit', async () => {
-  assert.equal(bots.length, 12);
+test('all 24 are ranked from the first answer, with records that pass the audit', async () => {
+  assert.equal(bots.length, 24);
   assert.ok(bots.every(({ simulated, returnDays }) => simulated && returnDays === 90));
   assert.ok(bots.some(({ returnPct }) => returnPct < 0));
   for (const { id } of bots) {
     const { recordSince, style, trades } = bodyOf(await api.admin.get(`/masters/${id}`));
-    assert.ok(api.ctx.market.now() - new Date(recordSince) >= 120 * DAY);
+    assert.ok(api.ctx.market.now() - new Date(recordSince) >= 365 * DAY);
     assert.ok(style && trades.length === 20);
   }
   assert.deepEqual(await audit(), []);
@@ -45,7 +45,7 @@ test('they keep trading, a few times a day', async () => {
     await api.step();
     await ranking();
   }
-  const perBotAndDay = (await Trade.countDocuments({ at: { $gt: since } })) / 12 / 3;
+  const perBotAndDay = (await Trade.countDocuments({ at: { $gt: since } })) / 24 / 3;
   assert.ok(perBotAndDay > 0.5 && perBotAndDay < 6, `${perBotAndDay}`);
   assert.deepEqual(await audit(), []);
 });
@@ -75,7 +75,7 @@ test('an admin retires one for good, and its Followers are stopped', async () =>
   const since = api.ctx.market.now();
   for (const ms of [DAY, 1000, 8 * HOUR, 1000]) await wait(ms);
 
-  assert.equal((await ranking()).length, 11);
+  assert.equal((await ranking()).length, 23);
   assert.equal(await Trade.countDocuments({ portfolioId: bot.id, at: { $gt: since } }), 0);
   assert.equal(bodyOf(await user.get('/follows')).items[0].active, false);
   const listed = bodyOf(await api.admin.get('/admin/simulated-masters')).items;

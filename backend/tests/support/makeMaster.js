@@ -1,5 +1,5 @@
 import { DAY, MINUTE } from '../../../rules/calendar.js';
-import { REQUIRED_CLOSING_TRADES } from '../../../rules/masters/eligibility.js';
+import { REQUIRED_CLOSING_TRADES, isMaster } from '../../../rules/masters/eligibility.js';
 import { createReplayDesk } from '../../../rules/masters/replayDesk.js';
 import { newId } from '../../models/ids.js';
 import { Portfolio } from '../../models/Portfolio.js';
@@ -45,5 +45,7 @@ export function masterRecordOf(stored, market, options = {}) {
     trade('buy', BOUGHT_AT);
     trade('sell', BREAK_EVEN + (profits[sale] ?? 0));
   }
+  // One who is a Master already was told so in that past.
+  if (isMaster(portfolio, market.now())) portfolio.announcedEpoch = portfolio.epoch;
   return { portfolio, journal: desk.journal, snapshots: [] };
 }

@@ -1,58 +1,88 @@
-import { DAY, HOUR, bangkokDate } from '../../calendar.js';
-import { navOf, openPortfolio } from '../../desk/portfolio.js';
-import { SYMBOLS } from '../../tickers.js';
-import { createReplayDesk } from '../replayDesk.js';
-import { decideTurn } from './decide.js';
-import { LOOKBACK_DAYS } from './styles.js';
+// A bot's past, traded on the real desk. Of a past day only two quotes are known for sure, so those
+// are the two that are published: a bot decides on the close and the news of the day before, and
+// its orders meet the open and then the close.
 
-export const RECORD_DAYS = 150;
+import { DAY, HOUR } from '../../calendar.js';
+import { DEFAULT_POINT_RULES } from '../../desk/points.js';
+import { navOf, openPortfolio } from '../../desk/portfolio.js';
+import { dividendsByDay } from '../closes.js';
+import { YEAR_DAYS } from '../record.js';
+import { createReplayDesk, payReplayDividends } from '../replayDesk.js';
+import { takeTurn } from './decide.js';
+import { turnsADay } from './schedule.js';
+import { LOOKBACK_DAYS, sightOf } from './sight.js';
+import { NEWS_STYLES, STYLES } from './styles.js';
 
 const SECOND = 1000;
 const DAY_LENGTH = { always: DAY, set: 6.5 * HOUR };
+const NO_POINTS = { ...DEFAULT_POINT_RULES, trade: 0, streak: 0 };
 
-const bySymbol = (valueOf) =>
-  Object.fromEntries(SYMBOLS.map((symbol) => [symbol, valueOf(symbol)]));
-
-/**
- * Daily candles as the days that a bot lives through, from `from` on. Each has its opening and
- * closing prices, and the closes of the days before it.
- */
-export function replayDays(candles, from, calendar) {
-  return candles[SYMBOLS[0]].flatMap(({ at }, index) => {
-    if (at < from || index === 0) return [];
-    const earlier = (symbol) => candles[symbol].slice(Math.max(0, index - LOOKBACK_DAYS), index);
+/** Every day of `closes` but the first, with what could be seen as it began. Bots share these. */
+export function replayDays({ closes, news, calendar }) {
+  const dividends = dividendsByDay(closes, news);
+  let published = 0;
+  return closes.slice(1).map((close, before) => {
+    const { at, prices } = closes[before];
+    while (news[published]?.at < at) published += 1;
     return {
-      openAt: new Date(at - DAY_LENGTH[calendar.hours]),
-      closeAt: at,
-      open: bySymbol((symbol) => candles[symbol][index].open),
-      close: bySymbol((symbol) => candles[symbol][index].close),
-      closes: bySymbol((symbol) => earlier(symbol).map(({ close }) => close)),
+      ...close,
+      openAt: new Date(close.at - DAY_LENGTH[calendar.hours]),
+      dividends: dividends[before + 1],
+      hasNews: published > 0,
+      sight: sightOf({
+        closes: closes.slice(Math.max(0, before + 1 - LOOKBACK_DAYS), before + 1),
+        news: news.slice(0, published),
+        prices,
+      }),
     };
   });
 }
 
-/**
- * Lets a style trade through past days on the real desk, and gives `{portfolio, journal, snapshots}`.
- * A bot decides on one price and is filled on the next: the close, then the open, then the close.
- */
-export function replayBot({ id, style, days, calendar, newId }) {
-  const portfolio = openPortfolio(id, days[0].openAt);
-  const prices = bySymbol((symbol) => days[0].closes[symbol].at(-1));
-  const desk = createReplayDesk({ portfolio, prices, calendar, newId });
+/** The days of a new bot's record. One that lives on news has none from before there was any. */
+export const recordDaysOf = (style, days, now, length = YEAR_DAYS) =>
+  days.filter(
+    ({ at, hasNews }) => at > now - (length + 1) * DAY && (hasNews || !NEWS_STYLES.includes(style)),
+  );
 
-  function takeTurn(at, closes, nextPrices) {
+/** Gives `{portfolio, journal, snapshots}` of a bot that has opted in. With no days, it begins `now`. */
+export function replayBot(bot, { days, now, calendar, newId }) {
+  const startAt = days[0]?.openAt ?? now;
+  const portfolio = {
+    ...openPortfolio(bot.id, startAt),
+    optedIn: true,
+    optedInAt: startAt,
+    announcedEpoch: 0,
+  };
+  // The past's ticks are numbered below zero, before any that the engine publishes.
+  const tickSeq = -days.length - 1;
+  const desk = createReplayDesk({ portfolio, calendar, newId, tickSeq, pointRules: NO_POINTS });
+
+  function publish(orders, at, prices, volumes) {
     desk.now = new Date(at);
-    const drafts = decideTurn({ style, portfolio, now: desk.now, prices, closes });
-    const orders = drafts.map((draft) => desk.place(id, draft));
-    Object.assign(prices, nextPrices);
-    desk.now = new Date(at + SECOND);
-    desk.fillAll(orders);
+    const quoteOf = (symbol) => ({ last: prices[symbol], volume: volumes?.[symbol] ?? 0 });
+    desk.fillAll(orders, quoteOf);
   }
 
-  const snapshots = days.map(({ openAt, closeAt, open, close, closes }) => {
-    takeTurn(+openAt + SECOND, closes, open);
-    takeTurn(closeAt - 2 * SECOND, closes, close);
-    return { date: bangkokDate(closeAt), nav: navOf(portfolio, prices) };
+  const snapshots = days.map(({ at, date, openAt, opens, prices, volumes, dividends, sight }) => {
+    desk.prices = sight.prices;
+    const turnAt = (turn) => {
+      desk.now = new Date(+openAt + turn * SECOND);
+      return takeTurn(desk, bot, sight);
+    };
+    let placed = turnAt(0);
+    payReplayDividends(desk, dividends);
+    publish(desk.unfilledOf(bot.id), +desk.now + SECOND, opens);
+    // On the same sight, a bot with slots has more to do only when a sale has emptied one.
+    for (let turn = 1; turn < turnsADay(bot.style); turn += 1) {
+      if (!STYLES[bot.style].pieces && !placed.some(({ side }) => side === 'sell')) break;
+      placed = turnAt(turn);
+      publish(placed, +desk.now + SECOND, opens);
+    }
+    publish(desk.unfilledOf(bot.id), at - SECOND, prices, volumes);
+    desk.now = at;
+    for (const order of desk.unfilledOf(bot.id)) if (order.expiresAt) desk.expire(order);
+    return { date, nav: navOf(portfolio, prices) };
   });
-  return { portfolio, journal: desk.journal, snapshots };
+  // Nobody reads a bot's notices.
+  return { portfolio, journal: { ...desk.journal, notices: [] }, snapshots };
 }

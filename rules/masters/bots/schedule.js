@@ -1,15 +1,18 @@
-import { HOUR, MINUTE } from '../../calendar.js';
+import { DAY, HOUR } from '../../calendar.js';
 import { STYLES } from './styles.js';
 
-// Three turns a day, counted in open time. Fees would ruin a bot that traded much faster.
-const TURN_GAP = { always: 8 * HOUR, set: 100 * MINUTE };
+const OPEN_TIME_A_DAY = { always: DAY, set: 5 * HOUR };
 
-export const isTurnDue = ({ lastTurnAt }, now, calendar) =>
-  calendar.openTimeBetween(lastTurnAt, now) >= TURN_GAP[calendar.hours];
+/** One that moves a piece on every turn trades every three hours, so an evening never goes by without. */
+export const turnsADay = (key) => (STYLES[key].pieces ? 8 : 3);
+
+const turnGap = (key, calendar) => OPEN_TIME_A_DAY[calendar.hours] / turnsADay(key);
+
+export const isTurnDue = ({ style, lastTurnAt, retired }, now, calendar) =>
+  !retired && calendar.openTimeBetween(lastTurnAt, now) >= turnGap(style, calendar);
 
 /** A new bot's `lastTurnAt`, which spreads the bots' turns over the day. */
-export function firstTurnMark(styleKey, now, calendar) {
+export function firstTurnMark(key, now, calendar) {
   const keys = Object.keys(STYLES);
-  const share = keys.indexOf(styleKey) / keys.length;
-  return new Date(now - Math.round(share * TURN_GAP[calendar.hours]));
+  return new Date(now - Math.round((keys.indexOf(key) / keys.length) * turnGap(key, calendar)));
 }

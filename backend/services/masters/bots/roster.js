@@ -1,4 +1,5 @@
 import { STYLES } from '../../../../rules/masters/bots/styles.js';
+import { displayNameIn } from '../../../../rules/masters/voice.js';
 import { Refusal } from '../../../../rules/refusal.js';
 import { FollowerCount } from '../../../models/FollowerCount.js';
 import { Profile } from '../../../models/Profile.js';
@@ -9,7 +10,7 @@ import { changeOptIn } from '../membership.js';
 export const findBots = () =>
   SimulatedMaster.collection.find({ style: { $in: Object.keys(STYLES) } }).toArray();
 
-export async function listBots() {
+export async function listBots(locale) {
   const bots = await findBots();
   const filter = { _id: { $in: bots.map(({ _id }) => _id) } };
   const [profiles, counts] = await Promise.all(
@@ -17,7 +18,10 @@ export async function listBots() {
   );
   const items = bots.map(({ _id: id, style, retired }) => ({
     id,
-    displayName: profiles.find(({ _id }) => _id === id).displayName,
+    displayName: displayNameIn(
+      profiles.find(({ _id }) => _id === id),
+      locale,
+    ),
     style,
     retired,
     followers: counts.find(({ _id }) => _id === id)?.count ?? 0,
@@ -39,7 +43,7 @@ export function retireBot(ctx, admin, id) {
     if (bot.retired) return;
 
     changeOptIn(desk, id, false);
-    const details = { name: STYLES[bot.style].name };
+    const details = { name: STYLES[bot.style].names.en };
     await recordAction(ctx, admin, 'masterRetired', { userId: id, details }, session);
     desk.storage.publish('botChanged');
   });

@@ -1,19 +1,18 @@
-import { DAY } from '../../../../rules/calendar.js';
 import { nameKeyOf } from '../../../../rules/displayName.js';
-import { RECORD_DAYS, replayBot, replayDays } from '../../../../rules/masters/bots/replay.js';
+import { recordDaysOf, replayBot, replayDays } from '../../../../rules/masters/bots/replay.js';
 import { firstTurnMark } from '../../../../rules/masters/bots/schedule.js';
 import { STYLES } from '../../../../rules/masters/bots/styles.js';
-import { SYMBOLS } from '../../../../rules/tickers.js';
 import { newId } from '../../../models/ids.js';
 import { Profile } from '../../../models/Profile.js';
 import { SimulatedMaster } from '../../../models/SimulatedMaster.js';
-import { readCandles } from '../../market/candles.js';
+import { latestNews } from '../latestNews.js';
 import { storeRecord } from '../storeRecord.js';
 import { findBots } from './roster.js';
 
-const CANDLES_READ = 260;
+// Twice what a year brings.
+const NEWS_READ = 3000;
 
-/** A user may have taken the name while the simulated Masters were switched off. */
+/** A user may have taken the name before the bot existed. */
 async function freeName(wanted, session) {
   for (let number = 1; ; number += 1) {
     const name = number === 1 ? wanted : `${wanted} ${number}`;
@@ -21,20 +20,20 @@ async function freeName(wanted, session) {
   }
 }
 
-function createBot(ctx, styleKey, days) {
+function createBot(ctx, style, pastDays) {
   const { calendar } = ctx.market;
-  const style = STYLES[styleKey];
+  const now = ctx.market.now();
   const id = newId();
-  const record = replayBot({ id, style, days, calendar, newId });
-  const createdAt = record.portfolio.resetAt;
-  Object.assign(record.portfolio, { optedIn: true, optedInAt: createdAt });
-  const lastTurnAt = firstTurnMark(styleKey, ctx.market.now(), calendar);
+  const days = recordDaysOf(style, pastDays, now);
+  const record = replayBot({ id, style }, { days, now, calendar, newId });
+  const { en, ...localNames } = STYLES[style].names;
 
   return ctx.engine.transaction(async (session, publish) => {
-    const displayName = await freeName(style.name, session);
-    const profile = { _id: id, displayName, nameKey: nameKeyOf(displayName), createdAt };
-    await Profile.create([{ ...profile, simulated: true }], { session });
-    const bot = { _id: id, style: styleKey, lastTurnAt, retired: false };
+    const displayName = await freeName(en, session);
+    const names = { displayName, nameKey: nameKeyOf(displayName), localNames };
+    const createdAt = record.portfolio.resetAt;
+    await Profile.create([{ _id: id, ...names, simulated: true, createdAt }], { session });
+    const bot = { _id: id, style, lastTurnAt: firstTurnMark(style, now, calendar), retired: false };
     await SimulatedMaster.collection.insertOne(bot, { session });
     await storeRecord(record, session);
     publish('optInChanged', { ids: [id] });
@@ -47,9 +46,7 @@ export async function seedBots(ctx) {
   const missing = Object.keys(STYLES).filter((style) => !existing.includes(style));
   if (missing.length === 0) return;
 
-  const { market } = ctx;
-  const candles = await readCandles({ symbols: SYMBOLS, interval: '1d', limit: CANDLES_READ });
-  const from = candles[SYMBOLS[0]].at(-1).at - RECORD_DAYS * DAY;
-  const days = replayDays(candles, from, market.calendar);
+  const [closes, news] = await Promise.all([ctx.dailyCloses(), latestNews(ctx, NEWS_READ)]);
+  const days = replayDays({ closes, news, calendar: ctx.market.calendar });
   for (const style of missing) await createBot(ctx, style, days);
 }

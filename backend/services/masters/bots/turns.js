@@ -1,43 +1,26 @@
-import { placeOrNote } from '../../../../rules/copying/placeCopy.js';
-import { decideTurn } from '../../../../rules/masters/bots/decide.js';
+import { takeTurn } from '../../../../rules/masters/bots/decide.js';
 import { isTurnDue } from '../../../../rules/masters/bots/schedule.js';
-import { LOOKBACK_DAYS, STYLES } from '../../../../rules/masters/bots/styles.js';
-import { SYMBOLS } from '../../../../rules/tickers.js';
+import { NEWS_IN_SIGHT, sightOf } from '../../../../rules/masters/bots/sight.js';
 import { SimulatedMaster } from '../../../models/SimulatedMaster.js';
+import { latestNews } from '../latestNews.js';
 
-export const isDue = (bot, { now, calendar }) => !bot.retired && isTurnDue(bot, now(), calendar);
-
-async function recentCloses(ctx) {
-  const days = (await ctx.dailyCloses()).slice(-LOOKBACK_DAYS);
-  return Object.fromEntries(
-    SYMBOLS.map((symbol) => [symbol, days.map(({ prices }) => prices[symbol])]),
-  );
-}
-
-/** Places a bot's orders on the same desk as anyone's, and marks its turn in that transaction. */
-export async function takeTurn(ctx, id) {
+/** Each bot's orders are placed like anyone's, and its turn is marked in the same transaction. */
+export async function takeTurns(ctx, bots) {
   const { market } = ctx;
-  const closes = await recentCloses(ctx);
+  const [closes, news] = await Promise.all([ctx.dailyCloses(), latestNews(ctx, NEWS_IN_SIGHT)]);
+  const sight = sightOf({ closes, news, prices: market.prices() });
 
-  await ctx.ledger.change(id, async (desk) => {
-    const { now } = desk;
-    const { session } = desk.storage;
-    const bot = await SimulatedMaster.collection.findOne({ _id: id }, { session });
-    const portfolio = desk.portfolio(id);
-    // Its last orders settle first, so that it never decides on cash or shares that are held.
-    if (!isDue(bot, market) || portfolio.unfilled > 0) return;
+  const turnOf = ({ _id: id }) =>
+    ctx.ledger.change(id, async (desk) => {
+      const { session, publish, loadUnfilled } = desk.storage;
+      const bot = await SimulatedMaster.collection.findOne({ _id: id }, { session });
+      if (!isTurnDue(bot, desk.now, market.calendar)) return;
 
-    const view = { style: STYLES[bot.style], portfolio, now, prices: market.prices(), closes };
-    const drafts = portfolio.suspended ? [] : decideTurn(view);
-    for (const draft of drafts) {
-      const { note } = placeOrNote(desk, id, draft);
-      if (note) ctx.log.warn({ style: bot.style, draft, note }, 'A bot’s order was refused');
-    }
-    await SimulatedMaster.collection.updateOne(
-      { _id: id },
-      { $set: { lastTurnAt: now } },
-      { session },
-    );
-    desk.storage.publish('botChanged');
-  });
+      await loadUnfilled(id);
+      takeTurn(desk, { id, style: bot.style }, sight);
+      const $set = { lastTurnAt: desk.now };
+      await SimulatedMaster.collection.updateOne({ _id: id }, { $set }, { session });
+      publish('botChanged');
+    });
+  await Promise.all(bots.map(turnOf));
 }
