@@ -6,6 +6,7 @@ import { promisify } from 'node:util';
 import { DAY } from '../../../rules/calendar.js';
 import { MarketState } from '../../models/MarketState.js';
 import { Order } from '../../models/Order.js';
+import { unpackMarket } from '../../services/market/packedMarket.js';
 import { bodyOf, eventually, startTestBackend } from '../support/index.js';
 
 let api;
@@ -17,7 +18,7 @@ before(async () => {
 after(() => api.stop());
 
 const board = async () => bodyOf(await ann.get('/quotes'));
-const storedState = () => MarketState.collection.findOne();
+const storedState = async () => unpackMarket(await MarketState.collection.findOne());
 
 test('the live market moves by itself', async () => {
   const first = await board();
