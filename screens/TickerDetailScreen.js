@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import FirstFee from '../components/home/FirstFee';
 import ChartPanel from '../components/market/chart/ChartPanel';
 import CompanyCard from '../components/market/CompanyCard';
 import DayFacts from '../components/market/DayFacts';
@@ -10,6 +11,7 @@ import WatchButton from '../components/market/WatchButton';
 import WhyItMoved from '../components/market/WhyItMoved';
 import ShareNews from '../components/news/ShareNews';
 import OrderRow from '../components/orders/OrderRow';
+import PriceAlertButton from '../components/priceAlerts/PriceAlertButton';
 import Button from '../components/ui/Button';
 import EmptyState from '../components/ui/EmptyState';
 import QueryState from '../components/ui/QueryState';
@@ -57,7 +59,12 @@ function Ticker({ symbol, navigation }) {
   return (
     <Screen
       title={symbol}
-      right={<WatchButton symbol={symbol} />}
+      right={
+        <Row gap={0}>
+          <PriceAlertButton symbol={symbol} />
+          <WatchButton symbol={symbol} />
+        </Row>
+      }
       footer={actions}
       onRefresh={() => Promise.all([query.refetch(), refetch()])}
     >
@@ -65,6 +72,7 @@ function Ticker({ symbol, navigation }) {
         {(quote) => (
           <>
             <TickerHeadline quote={quote} usualVolume={usualVolume} />
+            <FirstFee portfolio={portfolio} />
             <ChartPanel
               avgCost={position?.avgCost}
               news={news.data?.items}

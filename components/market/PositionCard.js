@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import useFormat from '../../hooks/useFormat';
+import PositionGuard from '../home/PositionGuard';
+import PositionOrigins from '../home/PositionOrigins';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import Change from '../ui/Change';
+import Divider from '../ui/Divider';
 import KeyValue from '../ui/KeyValue';
 import Row from '../ui/Row';
 import SectionTitle from '../ui/SectionTitle';
@@ -20,6 +23,7 @@ function Holding({ position, nav }) {
   return (
     <>
       <KeyValue label={t('ticker.qty')} value={format.number(qty)} />
+      <PositionOrigins position={position} />
       {availableQty < qty && (
         <KeyValue label={t('ticker.available')} value={format.number(availableQty)} />
       )}
@@ -35,6 +39,8 @@ function Holding({ position, nav }) {
         value={format.percent((value / nav) * 100)}
         hint={t('glossary.nav')}
       />
+      <Divider />
+      <PositionGuard position={position} />
     </>
   );
 }
