@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { masterRecordOf } from '../backend/tests/support/makeMaster.js';
 import { Refusal } from '../rules/refusal.js';
 import { baht } from '../rules/requests/fields.js';
-import { keepRecord } from '../simulator/demo.js';
+import { keepRecord } from '../simulator/bots.js';
 import { addAccount, addProfile, openSession } from '../simulator/people.js';
 
 export const PASSWORD = 'practice-makes-perfect';
