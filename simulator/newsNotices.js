@@ -6,7 +6,6 @@ import {
   readersOf,
   warningOfDividend,
 } from '../rules/market/notices.js';
-import { markedQuote } from '../rules/views/orders.js';
 
 const idsOf = (map, passes) => [...map].filter(([, value]) => passes(value)).map(([id]) => id);
 
@@ -22,11 +21,10 @@ export function tellNews(world) {
     for (const id of readersOf(item, { holders, watchers })) tell(id, noticeOfNews(item));
   }
 
-  if (market.mode !== 'live') return;
-  for (const dividend of dividendsOfTomorrow(market.state, market.calendar)) {
-    for (const order of world.unfilled) {
-      const warning = warningOfDividend(order, markedQuote(market, dividend.symbol), dividend);
-      if (warning) tell(order.portfolioId, warning);
-    }
+  if (market.mode !== 'live' || !market.state.isOpening) return;
+  const dividends = dividendsOfTomorrow(market, market.now());
+  for (const order of world.unfilled) {
+    const warning = warningOfDividend(order, market, dividends);
+    if (warning) tell(order.portfolioId, warning);
   }
 }

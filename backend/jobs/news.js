@@ -1,4 +1,4 @@
-import { dividendsOfTomorrow, isWorthTelling } from '../../rules/market/notices.js';
+import { isWorthTelling } from '../../rules/market/notices.js';
 import { tellNews, warnStops } from '../services/market/newsNotices.js';
 
 const taskOf = (kind, payload) => ({ kind, queue: 'news', payload });
@@ -6,12 +6,8 @@ const taskOf = (kind, payload) => ({ kind, queue: 'news', payload });
 export default {
   name: 'news',
   tasks: { tellNews, warnStops },
-  tasksOfTick({ config, market }, state) {
-    // A scripted market pays only what its steps give, so its calendar warns of nothing.
-    const coming = config.marketMode === 'live' ? dividendsOfTomorrow(state, market.calendar) : [];
-    return [
-      ...state.news.filter(isWorthTelling).map((item) => taskOf('tellNews', { item })),
-      ...coming.map((dividend) => taskOf('warnStops', { dividend })),
-    ];
-  },
+  tasksOfTick: ({ news, isOpening, at }) => [
+    ...news.filter(isWorthTelling).map((item) => taskOf('tellNews', { item })),
+    ...(isOpening ? [taskOf('warnStops', { openedAt: at })] : []),
+  ],
 };

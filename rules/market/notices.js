@@ -3,6 +3,7 @@ import { bangkok } from '../calendar.js';
 import { bahtText } from '../money.js';
 import { highWaterOf, stopPriceOf } from '../orders/conditions.js';
 import { SYMBOLS } from '../tickers.js';
+import { markedQuote } from '../views/orders.js';
 import { comingEvents } from './companies.js';
 import { headlineOf } from './headlines.js';
 import { PROFILES } from './parameters.js';
@@ -28,19 +29,20 @@ export const noticeOfNews = (item) => ({
   },
 });
 
-/** On a day's first tick: the dividends that go XD at the next opening, as `{symbol, perShare, at}`. */
-export function dividendsOfTomorrow(state, calendar) {
-  if (!state.isOpening) return [];
-  const at = calendar.dayStart(calendar.dayEnd(state.at));
+/** The dividends that go XD at the opening after `today`, as `{symbol, perShare, at}`. */
+export function dividendsOfTomorrow({ state, calendar }, today) {
+  const at = calendar.dayStart(calendar.dayEnd(today));
   return comingEvents(state.companies)
     .filter(({ kind, date }) => kind === 'dividend' && date <= calendar.tradingDate(at))
     .map(({ symbol, perShare }) => ({ symbol, perShare, at }));
 }
 
-/** A warning for a stop that the XD drop may reach, or null. `quote` has its trailing stops' marks. */
-export function warningOfDividend(order, quote, { symbol, perShare, at }) {
+/** A warning for a stop that one of those drops may reach, or null. */
+export function warningOfDividend(order, market, dividends) {
+  const { symbol, perShare, at } = dividends.find((each) => each.symbol === order.symbol) ?? {};
   const isStanding = order.status === 'waiting' && (order.expiresAt ?? Infinity) > at;
-  if (!isStanding || order.side !== 'sell' || order.symbol !== symbol) return null;
+  if (!isStanding || order.side !== 'sell') return null;
+  const quote = markedQuote(market, symbol);
   const stop = stopPriceOf(order, highWaterOf(order, quote));
   const { sigma } = PROFILES[SYMBOLS.indexOf(symbol)];
   if (!(stop >= quote.last * (1 - DAY_OF_BAD_LUCK * sigma) - perShare)) return null;

@@ -27,8 +27,7 @@ export function createPriceSource({ mode, calendar }) {
   const tick = live ? liveTick : scriptTick;
   return {
     create: (options) => createMarketWithHistory({ ...options, calendar, tradesToday: live }),
-    tick: (state, at, script) =>
-      changed(state, (next) => tick(next, at, Array.isArray(script) ? { quotes: script } : script)),
+    tick: (state, at, script) => changed(state, (next) => tick(next, at, script)),
     roll: (state, at) => changed(state, (next) => rollDay(next, at, calendar)),
   };
 }

@@ -1,5 +1,9 @@
-import { noticeOfNews, readersOf, warningOfDividend } from '../../../rules/market/notices.js';
-import { markedQuote } from '../../../rules/views/orders.js';
+import {
+  dividendsOfTomorrow,
+  noticeOfNews,
+  readersOf,
+  warningOfDividend,
+} from '../../../rules/market/notices.js';
 import { newId } from '../../models/ids.js';
 import { Notice } from '../../models/Notice.js';
 import { Order } from '../../models/Order.js';
@@ -45,14 +49,16 @@ export async function tellNews(ctx, task) {
 }
 
 export async function warnStops(ctx, task) {
-  const { dividend } = task.payload;
-  const { symbol } = dividend;
+  // A scripted market pays only what its steps give, so its calendar warns of nothing.
+  if (ctx.config.marketMode !== 'live') return;
+  const dividends = dividendsOfTomorrow(ctx.market, task.payload.openedAt);
+  const symbol = { $in: dividends.map((dividend) => dividend.symbol) };
   await tellInBatches(ctx, task, await holdersOf(symbol), async (ids) => {
     const waiting = await Order.collection
       .find({ portfolioId: { $in: ids }, symbol, status: 'waiting' })
       .toArray();
     return waiting.flatMap((order) => {
-      const warning = warningOfDividend(order, markedQuote(ctx.market, symbol), dividend);
+      const warning = warningOfDividend(order, ctx.market, dividends);
       return warning ? [{ profileId: order.portfolioId, ...warning }] : [];
     });
   });

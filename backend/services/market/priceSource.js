@@ -8,9 +8,9 @@ export function createPriceSource(options) {
   return {
     ...source,
 
-    async storeHistory(past) {
-      await saveCandles(past.history ?? past);
-      await saveNews(past.news ?? []);
+    async storeHistory({ history, news }) {
+      await saveCandles(history);
+      await saveNews(news);
     },
 
     async store(previous, next, session) {
