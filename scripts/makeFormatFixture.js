@@ -19,7 +19,8 @@ try {
   await Session.deleteMany();
   await Installation.updateOne({}, { tokenSecret: '00'.repeat(32) });
 
-  const format = (await appliedMigrations()).length;
+  // A format's migrations share their number: 002a, 002b and so on.
+  const format = Math.max(...(await appliedMigrations()).map((name) => parseInt(name, 10)));
   const file = fileURLToPath(
     new URL(`../backend/tests/fixtures/format-${format}.jsonl.gz`, import.meta.url),
   );

@@ -12,7 +12,7 @@ export const DIVIDEND_QUEUE = 'dividends';
 const HOLDERS_PER_READ = 1000;
 
 export const dividendTasks = ({ dividends, at }) =>
-  dividends?.length > 0
+  dividends.length > 0
     ? [{ kind: 'dividends', queue: DIVIDEND_QUEUE, payload: { dividends, at } }]
     : [];
 
