@@ -47,6 +47,7 @@ async function upgradeOrdersAndTrades(db) {
 
   await trades
     .aggregate([
+      { $match: { $or: [{ source: { $ne: 'manual' } }, { side: 'sell' }] } },
       { $lookup: { from: 'orders', localField: 'orderId', foreignField: '_id', as: 'order' } },
       { $unwind: '$order' },
       { $project: { origin: '$order.origin', exit: '$order.exit', sourceRef: '$order.sourceRef' } },
@@ -80,16 +81,21 @@ function openBooks({ startCash, resetAt, copyBooks }, strategies) {
 async function replay(old, strategies, trades) {
   let { books, desk } = openBooks(old, strategies);
   const resets = [];
+  let lastSeq = 0;
   function reach(epoch) {
     while (resets.length < epoch) {
       // Only the latest reset's time was kept. An earlier one came after its epoch's last fill.
       const at = resets.length === old.epoch - 1 ? old.resetAt : (books.stats.lastFillAt ?? null);
-      resets.push({ kind: 'reset', epoch: resets.length, amount: old.startCash - books.cash, at });
+      // The whole numbers are taken, so it goes between that fill and whatever came next.
+      const seq = lastSeq + (resets.length + 1) / (old.epoch + 1);
+      const amount = old.startCash - books.cash;
+      resets.push({ kind: 'reset', epoch: resets.length, seq, amount, at });
       ({ books, desk } = openBooks(old, strategies));
     }
   }
   for await (const stored of trades) {
     reach(stored.epoch);
+    lastSeq = stored.seq;
     // The shares of a follow or strategy that is gone have become the owner's own.
     const origin = originOf(books, stored.origin)?.id ?? OWN;
     const trade = { ...stored, origin, reach: 'all', tickSeq: 0 };
@@ -195,7 +201,7 @@ async function upgradePortfolios(db, portfolios) {
     }
     const replacement = upgraded(old, books, orders);
     for (const reset of resets) {
-      const document = { _id: newId(), portfolioId: _id, seq: (replacement.seq += 1), ...reset };
+      const document = { _id: newId(), portfolioId: _id, ...reset };
       writes.cashrecords.push({ insertOne: { document } });
     }
     writes.portfolios.push({ replaceOne: { filter: { _id }, replacement } });

@@ -15,7 +15,9 @@ export function replayBooks({ startCash }, dividendTicks, compare) {
   function checkPaidUpTo(symbol, tickSeq) {
     const { qty, paidThrough } = holdingOf(symbol);
     const missed = dividendTicks.get(symbol)?.find((tick) => tick > paidThrough && tick <= tickSeq);
-    if (qty > 0 && missed) compare(`${symbol} dividend of tick ${missed}`, 'unpaid', 'paid');
+    // A simulated Master's past has negative ticks, and may have been made after any real one.
+    if (qty > 0 && paidThrough >= 0 && missed)
+      compare(`${symbol} dividend of tick ${missed}`, 'unpaid', 'paid');
   }
 
   function addTrade(trade) {
