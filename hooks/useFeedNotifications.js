@@ -12,20 +12,36 @@ import useToast from './useToast';
 
 // Coming back to the app after a while should not set off a notification for everything missed.
 const MOST_AT_ONCE = 3;
-const GOOD_NEWS = ['orderTriggered'];
+const GOOD_NEWS = [
+  ...['orderTriggered', 'orderFilled', 'orderOpened', 'priceAlert', 'dividendPaid'],
+  ...[
+    'copyDigest',
+    'newFollowers',
+    'becameMaster',
+    'tournamentPrize',
+    'weeklyPrize',
+    'accountRestored',
+  ],
+];
+
+const toneOf = ({ kind, params }) =>
+  GOOD_NEWS.includes(kind) || params.tone === 'good' || params.exit === 'takeProfit'
+    ? 'up'
+    : 'down';
 
 const report = (error) => console.warn('Notifications are not available', error);
 
-/** Calls `onArrival` for each unread entry that was not in the list before, oldest first. */
+/** Calls `onArrival` for each entry that has turned unread, as a skipped copy does, oldest first. */
 function useArrivals(loaded, entries, onArrival) {
   const seen = useRef(null);
   const arrive = useEffectEvent(onArrival);
   useEffect(() => {
     if (!loaded) return;
     const before = seen.current;
-    seen.current = new Set(entries.map(({ id }) => id));
+    const unread = entries.filter(({ read }) => !read);
+    seen.current = new Set(unread.map(({ id }) => id));
     if (!before) return;
-    const fresh = entries.filter(({ id, read }) => !read && !before.has(id));
+    const fresh = unread.filter(({ id }) => !before.has(id));
     for (const entry of fresh.slice(0, MOST_AT_ONCE).reverse()) arrive(entry);
   }, [loaded, entries]);
 }
@@ -60,7 +76,8 @@ export default function useFeedNotifications() {
 
   useArrivals(loaded, items, AlertNotifier.raise);
   useArrivals(loaded, pending, (order) => announce(pendingHeadline(order, t)));
-  useArrivals(loaded, notices, ({ kind, message, params }) =>
-    announce(message, { own: !params.masterId, tone: GOOD_NEWS.includes(kind) ? 'up' : 'down' }),
-  );
+  useArrivals(loaded, notices, (notice) => {
+    const ofCopying = notice.params.followId || notice.kind === 'copyDigest';
+    announce(notice.message, { own: !ofCopying, tone: toneOf(notice) });
+  });
 }

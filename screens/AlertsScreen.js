@@ -4,6 +4,7 @@ import AlertCard from '../components/alerts/AlertCard';
 import { feedEntries } from '../components/alerts/feedEntries';
 import NoticeCard from '../components/alerts/NoticeCard';
 import PendingCard from '../components/alerts/PendingCard';
+import AppText from '../components/ui/AppText';
 import EmptyState from '../components/ui/EmptyState';
 import IconButton from '../components/ui/IconButton';
 import PagedList, { itemsOf } from '../components/ui/PagedList';
@@ -46,9 +47,9 @@ export default function AlertsScreen({ navigation }) {
   const [tab, setTab] = useState('all');
   const query = useGetAlertFeedQuery();
   const feed = useAlertFeed();
-  const history = useGetAlertHistoryInfiniteQuery(undefined, {
-    skip: feed.items.length < FEED_PAGE,
-  });
+  // Older alerts are fetched only once the list has been scrolled to its end.
+  const [wantsOlder, setWantsOlder] = useState(false);
+  const history = useGetAlertHistoryInfiniteQuery(undefined, { skip: !wantsOlder });
   const fresh = useReadFeed(feed.unreadIds);
   const anyOpen = feed.pending.length > 0 || feed.items.some(({ status }) => status === 'new');
   const lastOf = useLastPrices(anyOpen);
@@ -61,12 +62,14 @@ export default function AlertsScreen({ navigation }) {
     return <NoticeCard notice={item} {...shared} />;
   }
 
-  const { hasNextPage, isFetchingNextPage, fetchNextPage } = history;
   const paging = ['all', 'trades'].includes(tab) && {
-    hasNextPage,
-    isFetchingNextPage,
-    fetchNextPage,
+    hasNextPage: wantsOlder ? history.hasNextPage : feed.items.length >= FEED_PAGE,
+    isFetchingNextPage: history.isLoading || history.isFetchingNextPage,
+    fetchNextPage: wantsOlder ? history.fetchNextPage : () => setWantsOlder(true),
   };
+  const cut = ['pending', 'notices'].filter(
+    (list) => ['all', list].includes(tab) && feed[list].length >= FEED_PAGE,
+  );
   return (
     <Screen
       title={t('alerts.title')}
@@ -92,6 +95,11 @@ export default function AlertsScreen({ navigation }) {
             onChange={setTab}
           />
         }
+        footer={cut.map((list) => (
+          <AppText key={list} variant="caption" tone="dim" align="center">
+            {t(`alerts.newestOnly.${list}`, { max: FEED_PAGE })}
+          </AppText>
+        ))}
         empty={<Empty tab={tab} onFindMaster={() => navigation.navigate('Masters')} />}
       />
     </Screen>

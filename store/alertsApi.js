@@ -1,6 +1,6 @@
-import { offlineCache } from '../services/offlineCache';
+import { FEED_LISTS, FEED_PAGE } from '../rules/copying/limits';
 import { api, paged } from './api';
-import { baseQuery } from './baseQuery';
+import { baseQuery, linkOf } from './baseQuery';
 
 export const FEED_POLL_MS = 5000;
 const FEED_URL = '/alerts';
@@ -23,13 +23,18 @@ export const alertsApi = api.injectEndpoints({
       merge: mergeFeeds,
       providesTags: ['Alerts'],
     }),
-    getAlertHistory: build.infiniteQuery(paged(() => '/alerts/history')),
+    getAlertHistory: build.infiniteQuery(
+      // Its first half is what the feed already holds.
+      paged(() => ({ url: '/alerts/history', params: { limit: 2 * FEED_PAGE } }), {
+        providesTags: ['Alerts'],
+      }),
+    ),
     dismissAlert: build.mutation({
       query: (id) => ({ url: `/alerts/${id}/dismiss`, method: 'post' }),
-      invalidatesTags: ['Alerts', 'Follows'],
+      invalidatesTags: ['Alerts'],
     }),
     markRead: build.mutation({
-      query: (ids) => ({ url: '/alerts/read', method: 'post', data: { ids } }),
+      query: (ids) => ({ url: '/alerts/read', method: 'post', data: { ids }, harmless: true }),
     }),
   }),
 });
@@ -51,14 +56,24 @@ export const addLocalAlert = (alert) =>
     }
   });
 
+/** The whole feed, from an answer in which a number stands for that entry of the one shown. */
+function withUnchanged(changes, shown) {
+  const lists = FEED_LISTS.map((list) => {
+    const known = shown[list].filter((entry) => !entry.local);
+    return [list, changes[list].map((entry) => (typeof entry === 'number' ? known[entry] : entry))];
+  });
+  return { ...changes, ...Object.fromEntries(lists) };
+}
+
 /** One poll, which the server holds until the feed differs from `cursor` or the period is over. */
 export const awaitFeedChange = (cursor, signal) => async (dispatch, getState) => {
-  const params = { after: cursor, wait: FEED_POLL_MS / 1000 };
+  const params = { after: cursor, wait: FEED_POLL_MS / 1000, changes: 1 };
   const request = { url: FEED_URL, params, cache: false };
   const { data } = await baseQuery(request, { dispatch, getState, signal });
-  if (!data || data.unchanged || signal.aborted) return;
+  const shown = alertsApi.endpoints.getAlertFeed.select()(getState()).data;
+  if (!data || data.unchanged || signal.aborted || shown?.cursor !== cursor) return;
 
-  offlineCache.write(FEED_URL, data);
-  dispatch(changeFeed((shown) => mergeFeeds(shown, withClock(data))));
-  dispatch(api.util.invalidateTags(['Portfolio', 'Orders', 'Follows']));
+  const feed = withUnchanged(data, shown);
+  dispatch(linkOf).keep?.({ endpointName: 'getAlertFeed' }, feed);
+  dispatch(changeFeed(() => mergeFeeds(shown, withClock(feed))));
 };

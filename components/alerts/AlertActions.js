@@ -5,6 +5,7 @@ import useToast from '../../hooks/useToast';
 import { useDismissAlertMutation } from '../../store/alertsApi';
 import Button from '../ui/Button';
 import Row from '../ui/Row';
+import { copyTicket } from './copyTicket';
 
 const NOTHING_TO_SELL = ['noHolding', 'sharesHeld'];
 
@@ -14,10 +15,10 @@ export default function AlertActions({ alert }) {
   const offline = useOffline();
   const navigation = useNavigation();
   const [dismiss, { isLoading }] = useDismissAlertMutation();
-  const { id, symbol, side, suggestedQty, noteCode } = alert;
+  const { id, side, suggestedQty, noteCode } = alert;
   // A copy that is too small can still be made by hand, starting from one lot.
   const canCopy = suggestedQty > 0 || !NOTHING_TO_SELL.includes(noteCode);
-  const ticket = { symbol, side, alertId: id, ...(suggestedQty > 0 && { qty: suggestedQty }) };
+  const ticket = { ...copyTicket(alert), alertId: id };
 
   async function onDismiss() {
     const { error } = await dismiss(id);

@@ -15,10 +15,24 @@ import Touchable from '../ui/Touchable';
 import AlertActions from './AlertActions';
 import { copyOutcome } from '../../services/alertText';
 import FeedHeading from './FeedHeading';
+import MasterNote from './MasterNote';
 import NoteLine from './NoteLine';
 
 const HURRY_UNDER = 3 * MINUTE;
-const STATUS_TONES = { copied: 'up', dismissed: 'dim', expired: 'dim' };
+const STATUS_TONES = {
+  copied: 'up',
+  placed: 'teal',
+  failed: 'down',
+  dismissed: 'dim',
+  expired: 'dim',
+};
+
+/** An alert is `copied` once an order is placed, but only a fill earns the word. */
+function statusOf({ status, copy }, timeLeft) {
+  if (copy && copy.status !== 'filled') return copy.reason ? 'failed' : 'placed';
+  // Offline, nobody tells us that the time is up.
+  return status === 'new' && timeLeft <= 0 ? 'expired' : status;
+}
 
 function Prices({ alert, last }) {
   const { t } = useTranslation();
@@ -66,8 +80,7 @@ export default function AlertCard({ alert, last, now, fresh, withMaster }) {
   const { t } = useTranslation();
   const format = useFormat();
   const left = Math.min(ALERT_LIFETIME, Date.parse(alert.expiresAt) - now);
-  // Offline, nobody tells us that the time is up.
-  const status = alert.status === 'new' && left <= 0 ? 'expired' : alert.status;
+  const status = statusOf(alert, left);
   const open = status === 'new';
   const clockTone = left < HURRY_UNDER ? 'gold' : 'teal';
   const timeLeft = t('alerts.timeLeft', { time: format.duration(left) });
@@ -85,8 +98,13 @@ export default function AlertCard({ alert, last, now, fresh, withMaster }) {
           percent: alert.soldPct,
         })}
       </AppText>
+      <MasterNote entry={alert} />
       {open && <Prices alert={alert} last={last} />}
-      {alert.copy ? <CopyLine alert={alert} /> : <NoteLine entry={alert} advise={open} />}
+      {alert.copy ? (
+        <CopyLine alert={alert} />
+      ) : (
+        <NoteLine entry={alert} advise={open && alert.noteStands} />
+      )}
       {open && <ProgressBar value={left / ALERT_LIFETIME} tone={clockTone} label={timeLeft} />}
       {open && <AlertActions alert={alert} />}
     </Card>

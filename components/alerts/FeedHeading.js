@@ -16,7 +16,7 @@ export default function FeedHeading({ entry, now, badge, withMaster = true }) {
 
   return (
     <Row gap={10} align="flex-start">
-      {withMaster && <Avatar name={masterName} size={40} />}
+      {withMaster && <Avatar name={masterName} simulated={simulated} size={40} />}
       <View style={styles.words}>
         <Row gap={6} wrap>
           <AppText variant="heading" tone={sideTone(side)}>

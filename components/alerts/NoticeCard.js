@@ -7,20 +7,39 @@ import Card from '../ui/Card';
 import Icon from '../ui/Icon';
 import Row from '../ui/Row';
 
-// A notice leads to the thing that it names.
+const byId = (param, screen, icon) => ({
+  param,
+  screen,
+  icon,
+  paramsOf: (params) => ({ id: params[param] }),
+});
+const ofShare = ({ symbol }) => ({ symbol });
+
+// A notice leads to what it is about: the first of these that has its kind, or one of its params.
 const SUBJECTS = [
-  { param: 'orderId', screen: 'OrderDetail', icon: 'receipt-text-outline' },
-  { param: 'followId', screen: 'FollowDetail', icon: 'account-alert-outline' },
-  { param: 'strategyId', screen: 'Strategies', icon: 'robot-outline' },
-  { param: 'tournamentId', screen: 'TournamentDetail', icon: 'trophy-outline' },
+  {
+    kind: 'priceAlert',
+    screen: 'OrderTicket',
+    icon: 'bell-ring-outline',
+    paramsOf: ({ symbol, last }) => ({ symbol, alertedAt: last }),
+  },
+  { kind: 'dividendPaid', screen: 'TickerDetail', icon: 'cash-plus', paramsOf: ofShare },
+  { kind: 'copyDigest', screen: 'Follows', icon: 'content-copy' },
+  { kind: 'ownSharesKept', screen: 'Follows', icon: 'shield-check-outline' },
+  { kind: 'newFollowers', screen: 'Followers', icon: 'account-heart-outline' },
+  byId('orderId', 'OrderDetail', 'receipt-text-outline'),
+  byId('followId', 'FollowDetail', 'account-alert-outline'),
+  byId('strategyId', 'Strategies', 'robot-outline'),
+  byId('tournamentId', 'TournamentDetail', 'trophy-outline'),
+  byId('masterId', 'MasterProfile', 'crown-outline'),
+  { param: 'symbol', screen: 'TickerDetail', icon: 'newspaper-variant-outline', paramsOf: ofShare },
 ];
 
-export default function NoticeCard({ notice: { message, params, createdAt }, now, fresh }) {
+export default function NoticeCard({ notice: { kind, message, params, createdAt }, now, fresh }) {
   const format = useFormat();
   const navigation = useNavigation();
-  const subject = SUBJECTS.find(({ param }) => params[param]);
-  const open =
-    subject && (() => navigation.navigate(subject.screen, { id: params[subject.param] }));
+  const subject = SUBJECTS.find((one) => one.kind === kind || params[one.param]);
+  const open = subject && (() => navigation.navigate(subject.screen, subject.paramsOf?.(params)));
 
   return (
     <Card lead={fresh} onPress={open} label={message} testID="notice">

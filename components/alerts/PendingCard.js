@@ -8,6 +8,7 @@ import Button from '../ui/Button';
 import Card from '../ui/Card';
 import KeyValue from '../ui/KeyValue';
 import FeedHeading from './FeedHeading';
+import MasterNote from './MasterNote';
 
 /** The Master's terms with the Follower's quantity. */
 function ticketFor(order) {
@@ -27,10 +28,11 @@ export default function PendingCard({ order, last, now }) {
     <Card testID="pending-order">
       <FeedHeading entry={order} now={now} badge={badge} />
       <AppText tone="muted">{sentenceOf(order, t, format)}</AppText>
+      <MasterNote entry={order} />
       <KeyValue label={t('alerts.lastPrice')} value={format.price(last)} />
       <KeyValue
         label={t('alerts.yourQty')}
-        value={order.note ?? format.number(order.suggestedQty)}
+        value={order.suggestedQty > 0 ? format.number(order.suggestedQty) : order.note}
       />
       {order.autoCopied && (
         <AppText variant="caption" tone="dim">

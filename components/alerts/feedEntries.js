@@ -1,9 +1,14 @@
 const entriesOf = (type, list) => list.map((item) => ({ type, id: item.id, item }));
 
-/** The rows of one tab of the Alerts screen, newest first. `older` may overlap the feed's alerts. */
-export function feedEntries(tab, { items, pending, notices }, older) {
+/** The feed's alerts, which the poll keeps fresh, and then the rest of `older`. */
+export function withOlder(items, older) {
   const inFeed = new Set(items.map(({ id }) => id));
-  const alerts = [...items, ...older.filter(({ id }) => !inFeed.has(id))];
+  return [...items, ...older.filter(({ id }) => !inFeed.has(id))];
+}
+
+/** The rows of one tab of the Alerts screen, newest first. */
+export function feedEntries(tab, { items, pending, notices }, older) {
+  const alerts = withOlder(items, older);
   if (tab === 'trades') return entriesOf('alert', alerts);
   if (tab === 'pending') return entriesOf('pending', pending);
   if (tab === 'notices') return entriesOf('notice', notices);

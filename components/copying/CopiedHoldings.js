@@ -38,7 +38,8 @@ function Holding({ holding: { symbol, qty, avgCost, value, unrealizedPnl } }) {
 
 export default function CopiedHoldings({ follow: { holdings, mirrored } }) {
   const { t } = useTranslation();
-  const skipped = mirrored.filter(({ note }) => note);
+  const skipped = mirrored.filter(({ note, noteCode }) => note && noteCode !== 'atWeight');
+  if (holdings.length + skipped.length === 0) return null;
   return (
     <>
       <SectionTitle title={t('follows.holdings')} />

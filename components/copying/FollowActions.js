@@ -7,6 +7,7 @@ import Button from '../ui/Button';
 import Row from '../ui/Row';
 import Stack from '../ui/Stack';
 import FollowSheet from './FollowSheet';
+import { needsAmount } from './followText';
 import UnfollowDialog from './UnfollowDialog';
 
 const RESUME = { active: true, paused: false };
@@ -26,7 +27,12 @@ export default function FollowActions({ follow, onUnfollowed }) {
 
   function edit() {
     reset();
-    setOpened('sheet');
+    setOpened('edit');
+  }
+
+  function toggle() {
+    if (needsAmount(follow)) setOpened('restart');
+    else update({ id: follow.id, ...(running ? PAUSE[follow.mode] : RESUME) });
   }
 
   return (
@@ -37,15 +43,16 @@ export default function FollowActions({ follow, onUnfollowed }) {
         {button(
           running ? 'follows.pause' : 'follows.resume',
           running ? 'secondary' : 'primary',
-          () => update({ id: follow.id, ...(running ? PAUSE[follow.mode] : RESUME) }),
+          toggle,
           isLoading,
         )}
-        {follow.active && button('common.edit', running ? 'primary' : 'secondary', edit)}
+        {button('common.edit', running ? 'primary' : 'secondary', edit)}
       </Row>
       <FollowSheet
         master={{ id: follow.masterId, displayName: follow.masterName }}
         follow={follow}
-        visible={opened === 'sheet'}
+        editing={opened === 'edit'}
+        visible={opened === 'edit' || opened === 'restart'}
         onClose={close}
       />
       {opened === 'unfollow' && (

@@ -10,7 +10,7 @@ export default function FollowCard({ follow }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const { id, masterName, profit, invested, copies } = follow;
+  const { id, masterName, profit, returnPct, invested, copies, endedAt } = follow;
 
   return (
     <Card
@@ -21,8 +21,14 @@ export default function FollowCard({ follow }) {
       <Figures
         items={[
           { label: t('follows.profit'), value: format.signedBaht(profit), tone: toneOf(profit) },
-          { label: t('follows.invested'), value: format.bahtShort(Math.round(invested)) },
-          { label: t('follows.copies'), value: format.number(copies) },
+          {
+            label: t('follows.returnPct'),
+            value: format.signedPercent(returnPct),
+            tone: toneOf(returnPct),
+          },
+          endedAt
+            ? { label: t('follows.copies'), value: format.number(copies) }
+            : { label: t('follows.invested'), value: format.bahtShort(Math.round(invested)) },
         ]}
       />
     </Card>

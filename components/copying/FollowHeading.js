@@ -13,7 +13,7 @@ export default function FollowHeading({ follow }) {
   const format = useFormat();
   return (
     <Row gap={10}>
-      <Avatar name={follow.masterName} size={44} />
+      <Avatar name={follow.masterName} simulated={follow.simulated} size={44} />
       <View style={styles.words}>
         <Row gap={6} wrap>
           <AppText variant="strong" numberOfLines={1} style={styles.name}>

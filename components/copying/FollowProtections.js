@@ -3,7 +3,6 @@ import useFormat from '../../hooks/useFormat';
 import Card from '../ui/Card';
 import KeyValue from '../ui/KeyValue';
 import ProgressBar from '../ui/ProgressBar';
-import SectionTitle from '../ui/SectionTitle';
 import Stack from '../ui/Stack';
 
 function Meter({ label, used, limit, tone }) {
@@ -18,35 +17,32 @@ function Meter({ label, used, limit, tone }) {
   );
 }
 
-/** The protections that are set, and how much room each has left. */
+/** The limits that are set, and how much room each has left. */
 export default function FollowProtections({ follow }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { lossLimitThb, budgetThb, maxPriceMovePct, keepOwnShares, profit, invested } = follow;
-  if (!lossLimitThb && !budgetThb && !maxPriceMovePct && !keepOwnShares) return null;
-  const on = (name) => <KeyValue label={t(`follow.${name}`)} value={t('follow.on')} />;
+  const { lossLimitThb, budgetThb, maxPriceMovePct, profit, invested } = follow;
+  if (!lossLimitThb && !budgetThb && !maxPriceMovePct) return null;
 
   return (
-    <>
-      <SectionTitle title={t('follow.protections')} />
-      <Card>
-        {lossLimitThb !== null && (
-          <Meter
-            label={t('follow.lossLimitThb')}
-            used={Math.max(0, -profit)}
-            limit={lossLimitThb}
-            tone="down"
-          />
-        )}
-        {lossLimitThb !== null && follow.sellOnLossLimit && on('sellOnLossLimit')}
-        {budgetThb !== null && (
-          <Meter label={t('follow.budgetThb')} used={invested} limit={budgetThb} tone="teal" />
-        )}
-        {maxPriceMovePct !== null && (
-          <KeyValue label={t('follow.maxPriceMovePct')} value={format.percent(maxPriceMovePct)} />
-        )}
-        {keepOwnShares && on('keepOwnShares')}
-      </Card>
-    </>
+    <Card>
+      {lossLimitThb !== null && (
+        <Meter
+          label={t('follow.lossLimitThb')}
+          used={Math.max(0, -profit)}
+          limit={lossLimitThb}
+          tone="down"
+        />
+      )}
+      {lossLimitThb !== null && follow.sellOnLossLimit && (
+        <KeyValue label={t('follow.sellOnLossLimit')} value={t('follow.on')} />
+      )}
+      {budgetThb !== null && (
+        <Meter label={t('follow.budgetThb')} used={invested} limit={budgetThb} tone="teal" />
+      )}
+      {maxPriceMovePct !== null && (
+        <KeyValue label={t('follow.maxPriceMovePct')} value={format.percent(maxPriceMovePct)} />
+      )}
+    </Card>
   );
 }

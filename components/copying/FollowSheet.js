@@ -1,128 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import useForm from '../../hooks/useForm';
-import useFormat from '../../hooks/useFormat';
+import useInPractice from '../../hooks/useInPractice';
 import usePreference from '../../hooks/usePreference';
 import useToast from '../../hooks/useToast';
-import { buyAmount } from '../../rules/copying/sizeBuy';
-import { toBaht, toSatang } from '../../rules/money';
+import { changedFields } from '../../rules/changedFields';
 import { AlertNotifier } from '../../services/AlertNotifier';
 import { useFollowMutation, useUpdateFollowMutation } from '../../store/followsApi';
-import { useGetPortfolioQuery } from '../../store/portfolioApi';
 import CopyPreview from '../masters/CopyPreview';
+import MistakeLine from '../masters/MistakeLine';
+import Spot from '../practice/Spot';
 import AppText from '../ui/AppText';
-import Banner from '../ui/Banner';
 import Button from '../ui/Button';
-import Field from '../ui/Field';
-import Row from '../ui/Row';
 import Segmented from '../ui/Segmented';
-import Sheet from '../ui/Sheet';
 import Stack from '../ui/Stack';
 import SwitchRow from '../ui/SwitchRow';
-import { formOf, readForm } from './followForm';
+import { formOf, readForm, usesAmount } from './followForm';
+import FormSheet from './FormSheet';
 import HowCopyingWorks from './HowCopyingWorks';
 import ProtectionFields from './ProtectionFields';
+import SizeFields from './SizeFields';
 
 const MODES = ['alert', 'auto'];
-const HALF = { flex: 1 };
 
-function NextBuy({ settings: { allocationPct, perTradeCapThb } }) {
+function ModeChoice({ form }) {
   const { t } = useTranslation();
-  const format = useFormat();
-  const cash = useGetPortfolioQuery().data?.availableCash;
-  if (cash === undefined || !allocationPct || !perTradeCapThb) return null;
-  const amount = buyAmount(
-    { allocationPct, perTradeCap: toSatang(perTradeCapThb) },
-    toSatang(cash),
-  );
-  const whole = (baht) => format.bahtShort(Math.floor(baht));
+  const { mode } = form.values;
   return (
-    <AppText variant="caption" tone="muted">
-      {t('follow.nextBuy', { amount: whole(toBaht(amount)), cash: whole(cash) })}
-    </AppText>
+    <Stack gap={6}>
+      <Segmented
+        label={t('follow.mode')}
+        options={MODES.map((value) => ({ value, label: t(`follow.modes.${value}`) }))}
+        value={mode}
+        onChange={(value) => form.set('mode', value)}
+      />
+      <AppText variant="caption" tone="muted">
+        {t(`follow.modeHelp.${mode}`)}
+      </AppText>
+    </Stack>
   );
 }
 
-function FollowForm({ master, follow, initial, visible, onClose }) {
+function FollowForm({ master, follow, editing = Boolean(follow?.active), onClose }) {
   const { t } = useTranslation();
   const toast = useToast();
-  const form = useForm(initial);
+  const navigation = useNavigation();
+  const inPractice = useInPractice();
+  const form = useForm(formOf(follow));
   const [notifyAlerts] = usePreference('notifyAlerts');
   const [startFollow] = useFollowMutation();
   const [updateFollow] = useUpdateFollowMutation();
-  const { mode, mirror } = form.values;
+  const { mode } = form.values;
   const { settings, faults } = readForm(form.values);
+  const withAmount = usesAmount(form.values);
+  const offersMirror = !editing && mode === 'auto' && !withAmount;
+  const mirror = offersMirror && form.values.mirror;
   const masterName = master.displayName;
-  const fault = form.error ?? (Object.keys(form.errors).length > 0 && t('follow.checkFields'));
 
-  async function save() {
-    const texts = Object.entries(faults).map(([name, code]) => [name, t(`errors.${code}`)]);
-    if (texts.length > 0) return form.setErrors(Object.fromEntries(texts));
-    const send = () =>
-      follow
-        ? updateFollow({ id: follow.id, ...settings })
-        : startFollow({ masterId: master.id, mirror, ...settings });
-    if (!(await form.submit(() => send().unwrap()))) return undefined;
-
-    toast(t(follow ? 'follow.saved' : `follow.started.${mode}`, { masterName }));
+  async function start() {
+    const { id } = await startFollow({ masterId: master.id, mirror, ...settings }).unwrap();
+    toast(t(`follow.started.${mode}`, { masterName }));
     onClose();
+    // Nothing is bought for them, so they see at once what they could buy.
+    if (mode === 'alert') navigation.navigate('FollowDetail', { id });
     // The moment at which the question makes sense.
-    return !follow && notifyAlerts && AlertNotifier.requestPermission();
+    if (notifyAlerts && !inPractice) AlertNotifier.requestPermission();
+  }
+
+  async function edit() {
+    const changes = changedFields(readForm(form.opened).settings, settings);
+    await updateFollow({ id: follow.id, ...changes }).unwrap();
+    toast(t('follow.saved'));
+    onClose();
+  }
+
+  function save() {
+    const texts = Object.entries(faults).map(([name, code]) => [name, t(`errors.${code}`)]);
+    if (texts.length > 0) form.setErrors(Object.fromEntries(texts));
+    else form.submit(editing ? edit : start);
   }
 
   return (
-    <Sheet
-      visible={visible}
+    <FormSheet
+      form={form}
       onClose={onClose}
-      title={t(follow ? 'follow.editTitle' : 'follow.title', { masterName })}
-      footer={
-        <Stack gap={8}>
-          <Banner tone="down" text={fault} />
+      title={t(editing ? 'follow.editTitle' : 'follow.title', { masterName })}
+      action={
+        <Spot name="follow-send">
           <Button
             needsNetwork
             loading={form.busy}
-            title={t(follow ? 'common.save' : `follow.start.${mode}`)}
+            title={t(editing ? 'common.save' : `follow.start.${mode}`)}
             onPress={save}
           />
-        </Stack>
+        </Spot>
       }
     >
-      <Stack gap={6}>
-        <Segmented
-          label={t('follow.mode')}
-          options={MODES.map((value) => ({ value, label: t(`follow.modes.${value}`) }))}
-          value={mode}
-          onChange={(value) => form.set('mode', value)}
-        />
-        <AppText variant="caption" tone="muted">
-          {t(`follow.modeHelp.${mode}`)}
-        </AppText>
-      </Stack>
-      <Stack gap={6}>
-        <Row gap={12} align="flex-start">
-          <Field
-            numeric
-            style={HALF}
-            label={t('follow.allocationPct')}
-            suffix="%"
-            {...form.field('allocationPct')}
-          />
-          <Field
-            numeric
-            style={HALF}
-            label={t('follow.perTradeCapThb')}
-            prefix="฿"
-            {...form.field('perTradeCapThb')}
-          />
-        </Row>
-        <NextBuy settings={settings} />
-      </Stack>
-      <CopyPreview
-        masterId={master.id}
-        allocationPct={settings.allocationPct}
-        perTradeCapThb={settings.perTradeCapThb}
-      />
-      <ProtectionFields form={form} />
-      {!follow && (
+      {!editing && <MistakeLine master={master} />}
+      {/* An amount is changed by adding funds or taking them out. */}
+      {!(editing && withAmount) && (
+        <>
+          <ModeChoice form={form} />
+          <Spot name="follow-amount">
+            <SizeFields form={form} settings={settings} canChoose={!editing && mode === 'auto'} />
+          </Spot>
+        </>
+      )}
+      {offersMirror && (
         <SwitchRow
           label={t('follow.mirror')}
           help={t('follow.mirrorHelp')}
@@ -130,17 +114,26 @@ function FollowForm({ master, follow, initial, visible, onClose }) {
           onChange={(on) => form.set('mirror', on)}
         />
       )}
-      <HowCopyingWorks mode={mode} />
-    </Sheet>
+      <ProtectionFields form={form} />
+      {(!editing || follow.active) && (
+        <CopyPreview
+          masterId={master.id}
+          way={withAmount ? 'amount' : 'allocation'}
+          settings={{
+            ...readForm(form.values, { bothWays: true }).settings,
+            mirror: form.values.mirror,
+          }}
+        />
+      )}
+      <HowCopyingWorks context={withAmount ? 'amount' : mode} />
+    </FormSheet>
   );
 }
 
 /**
- * Starts a follow on `master` ({id, displayName}) or edits `follow`. What was typed stays when the
- * sheet is closed, until the saved settings change. A stopped follow is started afresh.
+ * Starts a follow on `master` ({id, displayName}) or edits `follow`, and opens afresh each time. A
+ * stopped follow is started again, unless `editing` says otherwise.
  */
-export default function FollowSheet({ follow, ...props }) {
-  const initial = formOf(follow);
-  const edited = follow?.active ? follow : undefined;
-  return <FollowForm key={JSON.stringify(initial)} follow={edited} initial={initial} {...props} />;
+export default function FollowSheet({ visible, ...props }) {
+  return visible ? <FollowForm {...props} /> : null;
 }

@@ -3,21 +3,23 @@ import { useTranslation } from 'react-i18next';
 import useFormat from '../../hooks/useFormat';
 import Banner from '../ui/Banner';
 import Card from '../ui/Card';
-import Row from '../ui/Row';
 import SectionTitle from '../ui/SectionTitle';
-import StatTile from '../ui/StatTile';
 import CopiedHoldings from './CopiedHoldings';
+import FollowComparison from './FollowComparison';
+import FollowDetails from './FollowDetails';
 import FollowHeading from './FollowHeading';
 import FollowProtections from './FollowProtections';
-import { haltText } from './followText';
-import ProfitCard from './ProfitCard';
+import FollowResult from './FollowResult';
+import { stateText } from './followText';
+import TheirHoldings from './TheirHoldings';
 
 /** Everything on a follow's screen above its list of copies and skips. */
 export default function FollowSummary({ follow }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const gap = follow.averageGapPct;
+  const theirs = follow.active && follow.mode === 'alert' && <TheirHoldings follow={follow} />;
+  const hasTraded = follow.fees > 0;
 
   return (
     <>
@@ -27,25 +29,14 @@ export default function FollowSummary({ follow }) {
       >
         <FollowHeading follow={follow} />
       </Card>
-      <Banner text={haltText(follow, t)} />
-      <ProfitCard follows={[follow]} title={t('follows.profitAfterFees')} />
-      <Row align="stretch">
-        <StatTile
-          label={t('follows.copies')}
-          value={format.number(follow.copies)}
-          caption={t('follows.since', { date: format.date(follow.createdAt) })}
-        />
-        <StatTile
-          label={t('follows.gap')}
-          hint={t('follows.gapHint')}
-          value={format.percent(gap && Math.abs(gap))}
-          caption={
-            gap === null ? null : t(`follows.gap${gap > 0 ? 'Worse' : gap < 0 ? 'Better' : 'None'}`)
-          }
-        />
-      </Row>
-      <FollowProtections follow={follow} />
+      <Banner text={stateText(follow, t, format)} />
+      {!hasTraded && theirs}
+      <FollowResult follow={follow} />
+      {!follow.endedAt && <FollowProtections follow={follow} />}
+      <FollowComparison follow={follow} />
+      <FollowDetails follow={follow} />
       <CopiedHoldings follow={follow} />
+      {hasTraded && theirs}
       <SectionTitle title={t('follows.activity')} />
     </>
   );

@@ -19,7 +19,8 @@ export default function LatestAlert() {
   const { latest, notices, unread } = useAlertFeed();
   const notice = notices.find(({ read }) => !read);
   const showAlert = latest && (!latest.read || !notice);
-  const text = showAlert ? alertHeadline(latest, t, format) : (notice?.message ?? t('alerts.none'));
+  const text = showAlert ? alertHeadline(latest, t, format) : notice?.message;
+  if (!text) return null;
 
   return (
     <Card

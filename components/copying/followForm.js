@@ -4,11 +4,22 @@ import { MAX_PRICE_MOVE_PCT } from '../../rules/copying/limits';
 import { bahtText, toBaht, toSatang } from '../../rules/money';
 import { parseMoney, parsePercent } from '../../rules/typedInput';
 
-const DEFAULTS = { mode: 'auto', allocationPct: 10, perTradeCapThb: 100_000 };
+const DEFAULTS = {
+  mode: 'auto',
+  allocationPct: 10,
+  perTradeCapThb: 100_000,
+  // Enough for lots of 100 to track most Masters closely.
+  amountThb: 300_000,
+  sellOnLossLimit: false,
+  keepOwnShares: true,
+};
+
+export const LIMITS = ['lossLimitThb', 'budgetThb', 'maxPriceMovePct'];
+const SIZES = { allocation: ['allocationPct', 'perTradeCapThb'], amount: ['amountThb'] };
 
 const printBaht = (baht) => bahtText(toSatang(baht)).replace(/\.00$/, '');
 
-function readBaht(text) {
+export function readBaht(text) {
   const { value, code } = parseMoney(text);
   if (code) return { code };
   return value > 0 ? { value: toBaht(value) } : { code: 'amountPositive' };
@@ -25,6 +36,7 @@ const TYPED = {
     read: readPercent((pct) => Number.isInteger(pct) && pct >= 1 && pct <= 100, 'allocationRange'),
   },
   perTradeCapThb: { print: printBaht, read: readBaht },
+  amountThb: { print: printBaht, read: readBaht },
   lossLimitThb: { print: printBaht, read: readBaht, optional: true },
   budgetThb: { print: printBaht, read: readBaht, optional: true },
   maxPriceMovePct: {
@@ -34,33 +46,32 @@ const TYPED = {
   },
 };
 
-export function formOf(follow = DEFAULTS) {
-  const form = {
-    mode: follow.mode,
-    sellOnLossLimit: Boolean(follow.sellOnLossLimit),
-    keepOwnShares: Boolean(follow.keepOwnShares),
-    mirror: false,
-  };
+export const usesAmount = ({ mode, way }) => mode === 'auto' && way === 'amount';
+
+export function formOf(follow) {
+  const valueOf = (name) => follow?.[name] ?? DEFAULTS[name];
+  const form = { way: follow?.amountThb == null ? 'allocation' : 'amount', mirror: true };
+  for (const name of ['mode', 'sellOnLossLimit', 'keepOwnShares']) form[name] = valueOf(name);
   for (const [name, { print }] of Object.entries(TYPED)) {
-    form[name] = follow[name] == null ? '' : print(follow[name]);
+    form[name] = valueOf(name) > 0 ? print(valueOf(name)) : '';
   }
   return form;
 }
 
-/** {settings, faults}: what could be read, and an error code for each field that could not. */
-export function readForm(form) {
-  const { mode, sellOnLossLimit, keepOwnShares } = form;
-  const settings = { mode, sellOnLossLimit, keepOwnShares };
+/**
+ * {settings, faults}: what could be read, and an error code for each field that could not. Only the
+ * chosen way of sizing is read, unless `bothWays`.
+ */
+export function readForm(form, { bothWays } = {}) {
+  const { mode, sellOnLossLimit } = form;
+  const settings = { mode, sellOnLossLimit, keepOwnShares: form.keepOwnShares || usesAmount(form) };
+  const chosen = SIZES[usesAmount(form) ? 'amount' : 'allocation'];
   const faults = {};
-  for (const [name, { read, optional }] of Object.entries(TYPED)) {
-    const { value, code } =
-      optional && form[name].trim() === '' ? { value: null } : read(form[name]);
+  for (const name of [...(bothWays ? Object.values(SIZES).flat() : chosen), ...LIMITS]) {
+    const isOff = TYPED[name].optional && form[name].trim() === '';
+    const { value, code } = isOff ? { value: null } : TYPED[name].read(form[name]);
     if (code) faults[name] = code;
     else settings[name] = value;
   }
   return { settings, faults };
 }
-
-export const countProtections = (form) =>
-  [form.lossLimitThb, form.budgetThb, form.maxPriceMovePct, form.keepOwnShares].filter(Boolean)
-    .length;

@@ -72,6 +72,7 @@ export function compareFollow(follow, facts) {
   const standing = standingOf(follow.stakes.at(-1), results);
   const last = pointOf(end.date, standing, end.master?.nav, end.index);
   return {
+    at: end.at,
     points: [...days, last],
     gap: end.master && gapOf(follow, { ...facts, standing }),
   };

@@ -22,6 +22,7 @@ export const finalResultsOf = (released) =>
 
 /** `master` is the Master's portfolio, or undefined once their account is deleted. */
 export const markOf = ({ now, calendar }, follower, master, { prices, index }) => ({
+  at: now,
   date: calendar.tradingDate(now),
   seq: follower.seq,
   index,

@@ -147,17 +147,18 @@ function gapView({ fees, price, skips }, { returnPct, masterReturnPct }) {
   return { totalPct, feesPct, pricePct, sizingPct, skipsPct };
 }
 
-export function comparisonView(follow, { points, gap }) {
+export function comparisonView(follow, { at, points, gap }) {
   const history = points.map(({ date, me, master, index }) => ({
     date,
     returnPct: toPercent(me),
     masterReturnPct: toPercent(master),
     indexReturnPct: toPercent(index),
   }));
-  const { date: until, ...returns } = history.at(-1);
+  const { date: _today, ...returns } = history.at(-1);
   return {
+    from: follow.start.at,
     since: follow.start.date,
-    until,
+    at,
     ...returns,
     gap: gap && gapView(gap, returns),
     history,
