@@ -1,8 +1,6 @@
 import { planTournament } from '../rules/tournaments/schedule.js';
 import { addBots } from './bots.js';
 
-export { keepRecord } from './bots.js';
-
 /** The simulated Masters with their records, and this week's tournament. */
 export function addDemo(world) {
   addBots(world);

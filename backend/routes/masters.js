@@ -3,6 +3,7 @@ import {
   HISTORY_DAYS,
   historyQuery,
   previewQuery,
+  previewTermsOf,
   rankingQuery,
   standingQuery,
 } from '../../rules/requests/masters.js';
@@ -43,11 +44,9 @@ export default [
     summary: 'What copying this Master for the last 90 days would have made, with these settings',
     params: idParams,
     query: previewQuery,
+    limits: ['heavy'],
     handle: (ctx, { user, params, query }) =>
-      previewFollow(ctx, user.id, params.id, {
-        allocationPct: query.allocationPct,
-        perTradeCap: query.perTradeCapThb,
-      }),
+      previewFollow(ctx, user.id, params.id, previewTermsOf(query)),
   },
   {
     method: 'get',

@@ -13,7 +13,7 @@ import Row from '../ui/Row';
 import SectionTitle from '../ui/SectionTitle';
 import Stack from '../ui/Stack';
 import GainChart from './GainChart';
-import { INDEX_LOOK, gainsOf } from './gainLines';
+import { INDEX_LOOK, gainPoints } from './gainLines';
 import { shownSkill, skillTone } from './masterText';
 import { riskTone } from './RiskBadge';
 
@@ -23,7 +23,7 @@ export const COMPARED_TONES = ['accent', 'teal', 'gold'];
 function rowsOf(t, format) {
   const change = (percent) => [format.signedPercent(percent, 1), toneOf(percent)];
   return [
-    [t('copyPreview.return'), (master) => change(master.returnPct)],
+    [t('compare.return'), (master) => change(master.returnPct)],
     [t('masterProfile.lead'), (master) => change(master.leadPct)],
     [t('masterProfile.maxDrawdown'), (master) => [format.signedPercent(master.maxDrawdownPct, 1)]],
     [t('masters.sort.skill'), (master) => [shownSkill(master), skillTone(master)]],
@@ -59,12 +59,12 @@ export default function Comparison({ profiles }) {
   const lines = [
     ...masters.map(({ displayName, navHistory, tone }) => ({
       name: displayName,
-      points: gainsOf(navHistory, 'nav'),
+      points: gainPoints(navHistory, 'nav'),
       color: tone,
     })),
     {
       name: t('masterProfile.index'),
-      points: gainsOf(masters[0].navHistory, 'index'),
+      points: gainPoints(masters[0].navHistory, 'index'),
       ...INDEX_LOOK,
     },
   ];

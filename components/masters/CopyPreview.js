@@ -3,64 +3,101 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import useDebounced from '../../hooks/useDebounced';
 import useFormat from '../../hooks/useFormat';
-import useWidth from '../../hooks/useWidth';
 import { WINDOW_DAYS } from '../../rules/masters/record';
 import { useGetCopyPreviewQuery } from '../../store/mastersApi';
-import { colors, toneOf } from '../../styles/theme';
+import { colors, radius, tint, toneOf } from '../../styles/theme';
 import Sparkline from '../charts/Sparkline';
 import AppText from '../ui/AppText';
 import Banner from '../ui/Banner';
 import Card from '../ui/Card';
-import Figures from '../ui/Figures';
 import Row from '../ui/Row';
 
-function Result({ preview }) {
+function Column({ label, result, chosen }) {
+  const format = useFormat();
+  const tone = toneOf(result?.returnPct);
+  return (
+    <View accessible style={[styles.column, chosen && styles.chosen]}>
+      <AppText variant="strong" tone={tone} numeric>
+        {format.signedPercent(result?.returnPct)}
+      </AppText>
+      {result && <Sparkline values={result.sparkline} width={60} height={22} tone={tone} />}
+      <AppText variant="tiny" tone={chosen ? 'text' : 'muted'} align="center">
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+function warningsOf(result, way, { t, format }) {
+  const { tooSmall, tooSmallToTrack, suggestedAmountThb: enough, heldBack } = result;
+  return [
+    tooSmallToTrack && t('copyPreview.untracked', { part: format.percent(result.untrackedPct, 0) }),
+    enough && t('copyPreview.enough', { amount: format.bahtShort(enough) }),
+    tooSmall > 0 && t(`copyPreview.tooSmall.${way}`, { count: tooSmall }),
+    result.lossLimitReached && t('copyPreview.lossLimitReached'),
+    heldBack > 0 && t('copyPreview.heldBack', { count: heldBack }),
+  ].filter(Boolean);
+}
+
+function Results({ preview, way }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const [width, onLayout] = useWidth();
-  const tone = toneOf(preview.returnPct);
+  const results = {
+    master: preview.master,
+    allocation: preview.sparkline ? preview : null,
+    amount: preview.withAmount,
+  };
+  const chosen = results[way];
+  const baht = (amount) => format.bahtShort(Math.round(amount));
+  const warnings = chosen ? warningsOf(chosen, way, { t, format }) : [];
 
   return (
     <>
-      <Figures
-        items={[
-          { label: t('copyPreview.return'), value: format.signedPercent(preview.returnPct), tone },
-          { label: t('copyPreview.drawdown'), value: format.signedPercent(preview.maxDrawdownPct) },
-          { label: t('copyPreview.fees'), value: format.bahtShort(Math.round(preview.fees)) },
-        ]}
-      />
-      <View onLayout={onLayout} style={styles.chart}>
-        {width > 0 && (
-          <Sparkline values={preview.sparkline} width={width} height={44} tone={tone} />
-        )}
-      </View>
-      <AppText variant="caption" tone="muted">
-        {t('copyPreview.copied', {
-          copied: format.number(preview.copied),
-          trades: format.number(preview.trades),
-          cash: format.bahtShort(Math.round(preview.startCash)),
-        })}
-        {preview.noHolding > 0 && ` ${t('copyPreview.noHolding', { count: preview.noHolding })}`}
-      </AppText>
-      {preview.tooSmall > 0 && (
+      <Row gap={2} align="stretch">
+        {Object.entries(results).map(([name, result]) => (
+          <Column
+            key={name}
+            label={t(`copyPreview.by.${name}`)}
+            result={result}
+            chosen={name === way}
+          />
+        ))}
+      </Row>
+      {chosen && (
+        <AppText variant="caption" tone="muted">
+          {t('copyPreview.copied', {
+            copied: format.number(chosen.copied),
+            trades: format.number(chosen.trades),
+            cash: baht(chosen.startCash),
+            value: baht(chosen.startCash + chosen.profit),
+            fees: baht(chosen.fees),
+            drawdown: format.percent(Math.abs(chosen.maxDrawdownPct), 1),
+          })}
+          {chosen.noHolding > 0 && ` ${t('copyPreview.noHolding', { count: chosen.noHolding })}`}
+        </AppText>
+      )}
+      {warnings.length > 0 && (
         <AppText variant="caption" tone="gold">
-          {t('copyPreview.tooSmall', { count: preview.tooSmall })}
+          {warnings.join(' ')}
         </AppText>
       )}
     </>
   );
 }
 
-/** What the settings being typed would have made. Either is undefined while it is not valid. */
-export default function CopyPreview({ masterId, allocationPct, perTradeCapThb }) {
+/**
+ * What both ways of copying would have made. `settings` are named as in `POST /follows`, and one is
+ * undefined while it is not valid. `way` is the chosen one: 'allocation' or 'amount'.
+ */
+export default function CopyPreview({ masterId, settings, way }) {
   const { t } = useTranslation();
-  const settings = {
-    allocationPct: useDebounced(allocationPct),
-    perTradeCapThb: useDebounced(perTradeCapThb),
-  };
-  const complete = settings.allocationPct > 0 && settings.perTradeCapThb > 0;
+  const { allocationPct, perTradeCapThb, ...others } = JSON.parse(
+    useDebounced(JSON.stringify(settings)),
+  );
+  const allocation = allocationPct > 0 && perTradeCapThb > 0 && { allocationPct, perTradeCapThb };
+  const complete = way === 'amount' ? others.amountThb > 0 : Boolean(allocation);
   const { data, error, isFetching, refetch } = useGetCopyPreviewQuery(
-    complete ? { masterId, ...settings } : skipToken,
+    complete ? { ...others, ...allocation, masterId } : skipToken,
   );
 
   return (
@@ -73,11 +110,11 @@ export default function CopyPreview({ masterId, allocationPct, perTradeCapThb })
           <ActivityIndicator size={16} color={colors.teal} aria-label={t('copyPreview.loading')} />
         )}
       </Row>
-      {!complete && <AppText tone="muted">{t('copyPreview.needsSettings')}</AppText>}
+      {!complete && <AppText tone="muted">{t(`copyPreview.needs.${way}`)}</AppText>}
       {complete && error && (
         <Banner tone="down" text={error.message} action={t('common.retry')} onAction={refetch} />
       )}
-      {complete && !error && data && <Result preview={data} />}
+      {complete && !error && data && <Results preview={data} way={way} />}
       <AppText variant="caption" tone="dim">
         {t('copyPreview.noPromise')}
       </AppText>
@@ -87,5 +124,6 @@ export default function CopyPreview({ masterId, allocationPct, perTradeCapThb })
 
 const styles = StyleSheet.create({
   title: { flex: 1 },
-  chart: { height: 44 },
+  column: { alignItems: 'center', borderRadius: radius.sm, flex: 1, gap: 2, padding: 4 },
+  chosen: { backgroundColor: tint(colors.violet) },
 });

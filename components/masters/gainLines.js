@@ -1,7 +1,7 @@
 import { growth, toPercent } from '../../rules/statistics/returns';
 
 /** One field of a history as percent gained since its first day, so that several lines compare. */
-export function gainsOf(history, field) {
+export function gainPoints(history, field) {
   const known = history.filter((point) => point[field] !== null);
   return known.map((point) => ({
     x: Date.parse(point.date),

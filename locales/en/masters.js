@@ -124,19 +124,35 @@ export default {
   copyPreview: {
     title: 'Had you copied for the last {{days}} days',
     loading: 'Replaying this Master’s trades',
-    needsSettings: 'Enter an allocation and a cap to see what they would have made.',
-    return: 'Return',
-    drawdown: 'Max drawdown',
-    fees: 'Fees',
-    copied: '{{copied}} of {{trades}} trades copied, starting from {{cash}}.',
-    tooSmall_one:
-      '{{count}} copy would have been too small. A higher allocation or cap catches more.',
-    tooSmall_other:
-      '{{count}} copies would have been too small. A higher allocation or cap catches more.',
+    needs: {
+      allocation: 'Enter an allocation and a cap to see what they would have made.',
+      amount: 'Enter an amount to see what it would have made.',
+    },
+    by: {
+      master: 'The Master’s own',
+      allocation: '% of cash each trade',
+      amount: 'Matching their portfolio',
+    },
+    copied:
+      '{{copied}} of {{trades}} trades copied. {{cash}} became {{value}} after {{fees}} in fees, and fell {{drawdown}} at worst.',
+    untracked:
+      'This amount is too small to track them: in lots of 100 shares, {{part}} of it would not match their portfolio.',
+    enough: '{{amount}} would be enough.',
+    tooSmall: {
+      allocation_one:
+        '{{count}} copy would have been too small. A higher allocation or cap catches more.',
+      allocation_other:
+        '{{count}} copies would have been too small. A higher allocation or cap catches more.',
+      amount_one: '{{count}} copy would have been too small for a lot of 100.',
+      amount_other: '{{count}} copies would have been too small for a lot of 100.',
+    },
+    lossLimitReached: 'Your loss limit would have been reached.',
+    heldBack_one: 'Your protections would have held back {{count}} buy.',
+    heldBack_other: 'Your protections would have held back {{count}} buys.',
     noHolding_one: '{{count}} was a sale of shares that you would not have held.',
     noHolding_other: '{{count}} were sales of shares that you would not have held.',
     noPromise:
-      'The past is no promise. This replay fills at the Master’s prices; real copies fill one quote later.',
+      'The past is no promise. This replay fills at the Master’s prices, so no price guard stops it; real copies fill one quote later.',
   },
   skill: {
     title: 'Skill or luck',
@@ -186,6 +202,7 @@ export default {
     emptyText: 'See them on one chart, and whether they hold the same shares.',
     searchForMore: 'These are from the first {{number}}. Search to find others.',
     shortened: 'Compared since {{date}}, when the shortest record began.',
+    return: 'Return',
     tradesPerWeek: 'Trades a week',
     tableNote: 'The first three rows cover the chart’s days.',
     overlap: 'Holdings overlap',

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { SORTS } from '../masters/ranking.js';
 import { PERIODS, USUAL_PERIOD } from '../masters/record.js';
 import { RISK_LEVELS } from '../statistics/risk.js';
+import { settingFields, storedSettings } from './copying.js';
 import { baht, id, page } from './fields.js';
 
 export const HISTORY_DAYS = { '1W': 7, '1M': 30, '1Y': 365 };
@@ -21,9 +22,32 @@ export const rankingQuery = page.extend({
 
 export const standingQuery = z.object({ sort, period });
 
-export const previewQuery = z.object({
-  allocationPct: z.coerce.number().int().min(1).max(100),
-  perTradeCapThb: z.coerce.number().pipe(baht),
+const typed = (schema) => z.coerce.number().pipe(schema).optional();
+
+/** A preview needs an allocation with its cap, or an amount, or both. */
+function checkWays({ allocationPct, perTradeCapThb, amountThb }, context) {
+  if (amountThb && !allocationPct && !perTradeCapThb) return;
+  for (const [field, value] of Object.entries({ allocationPct, perTradeCapThb })) {
+    if (!value) context.addIssue({ code: 'custom', path: [field], message: 'fieldRequired' });
+  }
+}
+
+export const previewQuery = z
+  .object({
+    allocationPct: typed(settingFields.allocationPct),
+    perTradeCapThb: typed(baht),
+    amountThb: typed(baht),
+    mirror: z.stringbool().optional(),
+    lossLimitThb: typed(baht),
+    sellOnLossLimit: z.stringbool().optional(),
+    budgetThb: typed(baht),
+  })
+  .superRefine(checkWays);
+
+/** A parsed `previewQuery`, as `previewOf` takes it. */
+export const previewTermsOf = ({ mirror, ...fields }) => ({
+  mirror,
+  settings: storedSettings(fields),
 });
 
 export const reportBody = z.object({

@@ -33,3 +33,6 @@ export function sortino(returns, periodsPerYear) {
 /** A fraction as a percentage with two decimals; null stays null. */
 export const toPercent = (fraction) =>
   fraction === null ? null : Math.round(fraction * 10_000) / 100 || 0;
+
+/** Values as percent gained since the first of them. */
+export const gainsOf = (values) => values.map((value) => toPercent(growth(values[0], value)));

@@ -5,9 +5,8 @@ import { holdingsOf, openLoss } from '../masters/holdings.js';
 import { WINDOW_DAYS, indexLevelsFor, lastDays, outlineOf } from '../masters/record.js';
 import { displayNameIn, noteText } from '../masters/voice.js';
 import { toBaht } from '../money.js';
-import { maxDrawdown } from '../statistics/drawdown.js';
 import { monthlyReturns } from '../statistics/monthlyReturns.js';
-import { growth, returnsOf, sharpe, sortino, toPercent } from '../statistics/returns.js';
+import { gainsOf, growth, returnsOf, sharpe, sortino, toPercent } from '../statistics/returns.js';
 import { skillVerdict } from '../statistics/skill.js';
 import { averageHoldingTime, positionsWon, profitFactor } from '../statistics/tradeStatistics.js';
 import { tradeView } from './orders.js';
@@ -18,9 +17,6 @@ const PERIODS_PER_YEAR = { always: 365, set: 245 };
 const WEEK = 7 * DAY;
 
 const twoDecimals = (value) => (Number.isFinite(value) ? Math.round(value * 100) / 100 || 0 : null);
-
-/** NAVs as percent gained since the first of them. */
-const gainsOf = (navs) => navs.map((nav) => toPercent(growth(navs[0], nav)));
 
 export const navPointView = ({ date, nav }) => ({ date, nav: toBaht(nav) });
 
@@ -136,15 +132,3 @@ export function masterDetailView(
     trades: trades.map((trade) => ({ ...tradeView(trade), note: noteText(trade, t) })),
   };
 }
-
-/** From the result of rules/masters/preview.js. */
-export const previewView = ({ navs, fees, ...counts }, days) => ({
-  days,
-  startCash: toBaht(navs[0]),
-  profit: toBaht(navs.at(-1) - navs[0]),
-  returnPct: toPercent(growth(navs[0], navs.at(-1))),
-  maxDrawdownPct: toPercent(maxDrawdown(navs)),
-  fees: toBaht(fees),
-  ...counts,
-  sparkline: gainsOf(navs),
-});

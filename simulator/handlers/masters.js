@@ -1,9 +1,10 @@
+import { navOf } from '../../rules/desk/portfolio.js';
 import { createBoard } from '../../rules/masters/board.js';
 import { isMaster, masterNotFound } from '../../rules/masters/eligibility.js';
 import { TRADES_REPLAYED, previewOf } from '../../rules/masters/preview.js';
 import { candidateOf } from '../../rules/masters/ranking.js';
 import { YEAR_DAYS, closeDateBefore, closedRecord, navSeries } from '../../rules/masters/record.js';
-import { HISTORY_DAYS } from '../../rules/requests/masters.js';
+import { HISTORY_DAYS, previewTermsOf } from '../../rules/requests/masters.js';
 import {
   TRADES_SHOWN,
   masterDetailView,
@@ -11,7 +12,7 @@ import {
   ownStandingView,
 } from '../../rules/views/masters.js';
 import { closesOf, dailyCloses, followerCount, navHistory } from '../navs.js';
-import { findOne } from '../world.js';
+import { findOne, where } from '../world.js';
 
 export function requireMaster({ portfolios, market }, id) {
   const portfolio = portfolios.get(id);
@@ -75,12 +76,17 @@ export default {
 
   'get /masters/:id/preview'(world, { user, params, query }) {
     const master = requireMaster(world, params.id);
-    return previewOf(world.market, {
-      master,
-      viewer: world.portfolios.get(user.id),
-      trades: latestTrades(world, master, TRADES_REPLAYED),
-      closes: dailyCloses(world),
-      settings: { allocationPct: query.allocationPct, perTradeCap: query.perTradeCapThb },
+    const { now, prices, calendar } = world.market;
+    return previewOf({
+      past: {
+        master,
+        trades: latestTrades(world, master, TRADES_REPLAYED),
+        dividends: where(world.cashRecords, { portfolioId: master._id, kind: 'dividend' }),
+        closes: dailyCloses(world),
+      },
+      market: { now: now(), prices: prices(), hours: calendar.hours },
+      viewerNav: navOf(world.portfolios.get(user.id), prices()),
+      terms: previewTermsOf(query),
     });
   },
 
