@@ -105,7 +105,9 @@ export const settlementHandlers = {
   priceAlerts: raisePriceAlerts,
 
   settle: onDueOrders(async (desk, orders, { due, prices }) => {
-    desk.quoteOf = (symbol) => prices[symbol];
+    const { quoteOf: latest } = desk;
+    // A copied buy checks its follow's loss limit, which values the follow's other shares too.
+    desk.quoteOf = (symbol) => prices[symbol] ?? latest(symbol);
     await loadSellsBeside(desk, orders);
     desk.settle(due);
   }),
