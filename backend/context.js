@@ -1,5 +1,6 @@
 import jobs from './jobs/index.js';
 import { createBus } from './services/bus.js';
+import { storeFollows } from './services/copying/followStore.js';
 import { startEngine } from './services/engine/engine.js';
 import { createFeed } from './services/feed/feed.js';
 import { createLanes } from './services/ledger/lanes.js';
@@ -23,6 +24,7 @@ export async function createContext(config, log) {
   ctx.lanes = createLanes(ctx);
   ctx.ledger = await createLedger(ctx);
   ctx.ledger.onWrite(keepTallies);
+  ctx.ledger.onWrite((desk) => storeFollows(ctx, desk));
   ctx.placeOrder = createOrderIntake(ctx);
   ctx.feed = createFeed(ctx);
   ctx.dailyCloses = createDailyCloses(ctx);

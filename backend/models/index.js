@@ -18,6 +18,7 @@ import './NavSnapshot.js';
 import './NewsItem.js';
 import './Notice.js';
 import './Order.js';
+import './PastFollow.js';
 import './PointEntry.js';
 import './PointRules.js';
 import './Portfolio.js';
