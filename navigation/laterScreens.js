@@ -5,6 +5,7 @@ export { default as Market } from '../screens/MarketScreen';
 export { default as Masters } from '../screens/MastersScreen';
 export { default as Tournaments } from '../screens/TournamentsScreen';
 export { default as Profile } from '../screens/ProfileScreen';
+export { default as CompareMasters } from '../screens/CompareMastersScreen';
 export { default as MasterProfile } from '../screens/MasterProfileScreen';
 export { default as TickerDetail } from '../screens/TickerDetailScreen';
 export { default as News } from '../screens/NewsScreen';
@@ -28,5 +29,6 @@ export { default as AdminTournaments } from '../screens/admin/AdminTournamentsSc
 export { default as AdminTournament } from '../screens/admin/AdminTournamentScreen';
 export { default as AdminPointRules } from '../screens/admin/AdminPointRulesScreen';
 export { default as AdminUsers } from '../screens/admin/AdminUsersScreen';
+export { default as AdminReports } from '../screens/admin/AdminReportsScreen';
 export { default as AdminMasters } from '../screens/admin/AdminMastersScreen';
 export { default as AdminLog } from '../screens/admin/AdminLogScreen';

@@ -11,6 +11,7 @@ export const TABS = [
 // `admin: true` keeps a screen from everyone else.
 export const PUSHED = [
   { name: 'MasterProfile', path: 'masters/:id' },
+  { name: 'CompareMasters', path: 'compare' },
   { name: 'TickerDetail', path: 'ticker/:symbol' },
   { name: 'News', path: 'news' },
   { name: 'RealBroker', path: 'real-broker' },
@@ -34,5 +35,6 @@ export const PUSHED = [
   { name: 'AdminPointRules', path: 'admin/points', admin: true },
   { name: 'AdminUsers', path: 'admin/users', admin: true },
   { name: 'AdminMasters', path: 'admin/masters', admin: true },
+  { name: 'AdminReports', path: 'admin/reports', admin: true },
   { name: 'AdminLog', path: 'admin/log', admin: true },
 ];

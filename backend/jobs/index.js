@@ -5,6 +5,7 @@ import strategies from './strategies.js';
 import marketUpkeep from './marketUpkeep.js';
 import navSnapshots from './navSnapshots.js';
 import news from './news.js';
+import newMasters from './newMasters.js';
 import simulatedMasters from './simulatedMasters.js';
 import tournaments from './tournaments.js';
 
@@ -15,6 +16,7 @@ export default [
   navSnapshots,
   dividends,
   simulatedMasters,
+  newMasters,
   strategies,
   copying,
   deletedAccounts,

@@ -25,6 +25,7 @@ import './Portfolio.js';
 import './PriceAlert.js';
 import './Profile.js';
 import './Receipt.js';
+import './Report.js';
 import './Session.js';
 import './Bulletin.js';
 import './SimulatedMaster.js';

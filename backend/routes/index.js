@@ -6,6 +6,7 @@ import health from './health.js';
 import lifecycle from './lifecycle.js';
 import market from './market.js';
 import masters from './masters.js';
+import reports from './reports.js';
 import orders from './orders.js';
 import performance from './performance.js';
 import practice from './practice.js';
@@ -22,6 +23,7 @@ export default [
   ...health,
   ...market,
   ...masters,
+  ...reports,
   ...orders,
   ...performance,
   ...practice,

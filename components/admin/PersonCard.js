@@ -5,11 +5,11 @@ import Card from '../ui/Card';
 import Row from '../ui/Row';
 import Stack from '../ui/Stack';
 
-export default function PersonCard({ name, caption, right, children }) {
+export default function PersonCard({ name, simulated, caption, right, children }) {
   return (
     <Card>
       <Row gap={12}>
-        <Avatar name={name} size={40} />
+        <Avatar name={name} simulated={simulated} size={40} />
         <Stack gap={0} style={styles.name}>
           <AppText variant="strong" numberOfLines={1}>
             {name}

@@ -26,7 +26,12 @@ function Step({ entry, place, onPress }) {
           {entry.rank ?? place.index + 1}
         </AppText>
       </Row>
-      <Avatar name={entry.name} size={first ? 62 : 50} ring={place.tone} />
+      <Avatar
+        name={entry.name}
+        simulated={entry.simulated}
+        size={first ? 62 : 50}
+        ring={place.tone}
+      />
       <AppText variant="label" align="center" numberOfLines={2}>
         {entry.name}
       </AppText>

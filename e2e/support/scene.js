@@ -88,6 +88,7 @@ export async function playScene(api, { hours = 8, minutesApart = 60 } = {}) {
     Orders: '/orders',
     OrderDetail: `/orders/${waiting.id}`,
     Masters: '/masters',
+    CompareMasters: `/compare?ids=${bots[0].id},${bots[1].id},${master.id}`,
     MasterProfile: `/masters/${bots[0].id}`,
     Alerts: '/alerts',
     Follows: '/follows',
@@ -105,6 +106,7 @@ export async function playScene(api, { hours = 8, minutesApart = 60 } = {}) {
     AdminTournament: '/admin/tournament',
     AdminPointRules: '/admin/points',
     AdminUsers: '/admin/users',
+    AdminReports: '/admin/reports',
     AdminMasters: '/admin/masters',
     AdminLog: '/admin/log',
   };

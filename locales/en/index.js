@@ -12,6 +12,7 @@ import orders from './orders.js';
 import performance from './performance.js';
 import ticket from './ticket.js';
 import copying from './copying.js';
+import bots from './bots.js';
 import masters from './masters.js';
 import tournaments from './tournaments.js';
 import practice from './practice.js';
@@ -33,6 +34,7 @@ export default mergeTexts([
   ticket,
   copying,
   masters,
+  bots,
   tournaments,
   practice,
   admin,

@@ -7,6 +7,7 @@ const MENU = [
   { screen: 'AdminPointRules', icon: 'star-circle', title: 'admin.pointRules' },
   { screen: 'AdminUsers', icon: 'account-search', title: 'admin.users' },
   { screen: 'AdminMasters', icon: 'robot', title: 'admin.simulatedMasters' },
+  { screen: 'AdminReports', icon: 'flag-outline', title: 'reports.title' },
   { screen: 'AdminLog', icon: 'history', title: 'admin.log' },
 ];
 

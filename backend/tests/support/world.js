@@ -4,7 +4,7 @@ import { makeMaster } from './makeMaster.js';
 const buy = { symbol: 'PTT', side: 'buy', type: 'market', qty: 100 };
 
 /** A valid body for each route that takes one, given the ids of a world. */
-const bodiesIn = ({ ann, otherMaster }) => ({
+const bodiesIn = ({ ann, master, otherMaster }) => ({
   'POST /auth/signup': { username: 'newcomer', password: 'a long secret' },
   'POST /auth/signin': { username: ann.username, password: ann.password },
   'POST /auth/password': { currentPassword: 'not my password', newPassword: 'a long secret' },
@@ -14,6 +14,7 @@ const bodiesIn = ({ ann, otherMaster }) => ({
   'POST /orders': buy,
   'PATCH /orders/:id': { qty: 200 },
   'POST /price-alerts': { symbol: 'PTT', condPriceOp: 'gte', condPrice: 99 },
+  'POST /reports': { masterId: master.id },
   'POST /follows': {
     masterId: otherMaster.id,
     mode: 'auto',
@@ -76,6 +77,9 @@ export async function buildWorld(api) {
   await send(master, 'POST /orders');
   await api.step();
   const [alert] = bodyOf(await ann.get('/alerts')).items;
+  bodyOf(await master.patch('/profile', { bio: 'Buy my course' }));
+  await send(ann, 'POST /reports');
+  const [report] = bodyOf(await api.admin.get('/admin/reports')).items;
 
   // A path's parameter is known by the word before it.
   const ids = {
@@ -86,6 +90,7 @@ export async function buildWorld(api) {
     orders: order.id,
     'price-alerts': priceAlert.id,
     quotes: 'PTT',
+    reports: report.id,
     'simulated-masters': master.id,
     strategies: strategy.id,
     tournaments: tournament.id,
