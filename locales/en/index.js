@@ -13,6 +13,7 @@ import performance from './performance.js';
 import ticket from './ticket.js';
 import copying from './copying.js';
 import bots from './bots.js';
+import follows from './follows.js';
 import masters from './masters.js';
 import tournaments from './tournaments.js';
 import practice from './practice.js';
@@ -33,6 +34,7 @@ export default mergeTexts([
   performance,
   ticket,
   copying,
+  follows,
   masters,
   bots,
   tournaments,
