@@ -2,44 +2,47 @@ import { Heap } from 'heap-js';
 
 const lowestFirst = (a, b) => a - b;
 
-/** Items filed under whole-number levels, taken out from the lowest level up. */
+/** Book entries filed under whole-number levels, taken out from the lowest level up. */
 export class Ladder {
   #levels = new Heap(lowestFirst);
-  #itemsAt = new Map();
+  #entriesAt = new Map();
 
   get isEmpty() {
-    return this.#itemsAt.size === 0;
+    return this.#entriesAt.size === 0;
   }
 
-  add(level, item) {
-    if (!this.#itemsAt.has(level)) {
-      this.#itemsAt.set(level, new Set());
+  /** Of two revisions of an order, a level keeps the later. */
+  add(level, entry) {
+    if (!this.#entriesAt.has(level)) {
+      this.#entriesAt.set(level, new Map());
       this.#levels.push(level);
     }
-    this.#itemsAt.get(level).add(item);
+    const entries = this.#entriesAt.get(level);
+    if (!(entries.get(entry.id)?.revision > entry.revision)) entries.set(entry.id, entry);
   }
 
-  /** An emptied level leaves the heap lazily. */
-  remove(level, item) {
-    const items = this.#itemsAt.get(level);
-    if (items?.delete(item) && items.size === 0) this.#itemsAt.delete(level);
+  /** Leaves a later revision. An emptied level leaves the heap lazily. */
+  remove(level, { id, revision }) {
+    const entries = this.#entriesAt.get(level);
+    if (entries?.get(id)?.revision <= revision) entries.delete(id);
+    if (entries?.size === 0) this.#entriesAt.delete(level);
   }
 
-  /** Takes out every level up to and including `reach`, and calls `take` with each item. */
+  /** Takes out every level up to and including `reach`, and calls `take` with each entry. */
   takeUpTo(reach, take) {
-    while (this.#levels.peek() <= reach) {
+    while (this.#levels.length > 0 && this.#levels.peek() <= reach) {
       const level = this.#levels.pop();
-      const items = this.#itemsAt.get(level) ?? [];
-      this.#itemsAt.delete(level);
-      for (const item of items) take(item);
+      const entries = this.#entriesAt.get(level);
+      this.#entriesAt.delete(level);
+      entries?.forEach(take);
     }
   }
 
   /** Pours the ladder with fewer levels into the other, and returns that one. */
   static merge(a, b) {
-    const [small, large] = a.#itemsAt.size < b.#itemsAt.size ? [a, b] : [b, a];
-    for (const [level, items] of small.#itemsAt) {
-      for (const item of items) large.add(level, item);
+    const [small, large] = a.#entriesAt.size < b.#entriesAt.size ? [a, b] : [b, a];
+    for (const [level, entries] of small.#entriesAt) {
+      entries.forEach((entry) => large.add(level, entry));
     }
     return large;
   }

@@ -10,7 +10,6 @@ import { TrailingStops } from './TrailingStops.js';
  *   it waits for its price alone.
  */
 export class SymbolBook {
-  #entries = new Map();
   #rising = new Ladder();
   // Filed under the negated price, so that the highest is reached first.
   #falling = new Ladder();
@@ -20,26 +19,23 @@ export class SymbolBook {
     this.trailing = new TrailingStops(marks);
   }
 
-  /** Replaces an earlier revision of the same order. */
   add(entry, last) {
-    this.remove(entry);
-    if (this.#entries.has(entry.id)) return;
-    this.#entries.set(entry.id, entry);
     if (entry.trail) this.trailing.add(entry, last);
     if (entry.volume != null) this.#volume.add(entry.volume, entry);
     if (!entry.needsBoth) this.#fileByPrice(entry);
   }
 
-  /** Leaves a later revision of the same order. */
-  remove({ id, revision }) {
-    const entry = this.#entries.get(id);
-    if (entry?.revision <= revision) this.#unfile(entry);
+  remove(entry) {
+    if (entry.trail) this.trailing.remove(entry);
+    if (entry.volume != null) this.#volume.remove(entry.volume, entry);
+    if (entry.atLeast != null) this.#rising.remove(entry.atLeast, entry);
+    if (entry.atMost != null) this.#falling.remove(-entry.atMost, entry);
   }
 
   /** Moves the entries that this quote triggers into `due`. */
   trigger({ last, volume }, due) {
     const take = (entry) => {
-      this.#unfile(entry);
+      this.remove(entry);
       due.push(entry);
     };
     this.#volume.takeUpTo(volume, (entry) =>
@@ -53,13 +49,5 @@ export class SymbolBook {
   #fileByPrice(entry) {
     if (entry.atLeast != null) this.#rising.add(entry.atLeast, entry);
     if (entry.atMost != null) this.#falling.add(-entry.atMost, entry);
-  }
-
-  #unfile(entry) {
-    this.#entries.delete(entry.id);
-    if (entry.trail) this.trailing.remove(entry);
-    if (entry.volume != null) this.#volume.remove(entry.volume, entry);
-    if (entry.atLeast != null) this.#rising.remove(entry.atLeast, entry);
-    if (entry.atMost != null) this.#falling.remove(-entry.atMost, entry);
   }
 }

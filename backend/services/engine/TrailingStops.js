@@ -25,7 +25,7 @@ export class TrailingStops {
   }
 
   remove(entry) {
-    markGroupOf(this.#groups, entry.markFrom).stops.remove(entry.trail, entry);
+    markGroupOf(this.#groups, entry.markFrom)?.stops.remove(entry.trail, entry);
   }
 
   trigger(last, take) {
