@@ -10,12 +10,12 @@ import { bookEntryOf } from './ledger/bookEntry.js';
 import { stillThere } from './ledger/portfolios.js';
 import { findPage } from './paging.js';
 
-const SOURCE = 'priceAlert';
+export const isPriceAlert = (entry) => entry.priceAlert;
 
-export const isPriceAlert = (entry) => entry.source === SOURCE;
-
-export const bookEntryOfAlert = (alert) =>
-  bookEntryOf({ ...orderLike(alert), portfolioId: alert.ownerId, revision: 0, source: SOURCE });
+export const bookEntryOfAlert = (alert) => ({
+  ...bookEntryOf({ ...orderLike(alert), portfolioId: alert.ownerId, revision: 0 }),
+  priceAlert: true,
+});
 
 async function tellBook({ session, publish }, ownerId, { added = [], removed = [] }) {
   await BookChange.collection.insertOne({ _id: newId(), added, removed }, { session });

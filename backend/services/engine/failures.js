@@ -7,10 +7,10 @@ export const SET_ASIDE = Symbol('set aside');
 
 /** Keeps a fault in one job or task from stopping the market. */
 export function createFailures(log) {
-  const setAside = new Set();
+  const setAside = new Map();
 
   return {
-    /** The names of what has been given up on, for the health check. */
+    /** Name → the error for which it was given up on. */
     setAside,
 
     /** Tries `work` three times, and then reports it and returns SET_ASIDE. An outage is thrown. */
@@ -21,8 +21,9 @@ export function createFailures(log) {
         } catch (err) {
           if (isOutage(err)) throw err;
           if (retries === RETRY_AFTER_MS.length) {
-            log.error({ err }, `${name} keeps failing, and is set aside. The market goes on`);
-            setAside.add(name);
+            const level = setAside.get(name) === err.message ? 'debug' : 'error';
+            log[level]({ err }, `${name} keeps failing, and is set aside. The market goes on`);
+            setAside.set(name, err.message);
             return SET_ASIDE;
           }
         }

@@ -1,5 +1,5 @@
-// Each lane has two queues of settlement: people's own orders, and behind them copies. A portfolio's
-// orders never overtake each other. One that is locked or at fault gets a queue to itself.
+// Each lane has two queues of settlement: people's own orders, and behind them crowds of copies. A
+// portfolio's orders never overtake each other. One that is locked or at fault gets its own queue.
 
 import { positionOf } from '../../../rules/desk/portfolio.js';
 import { isUnfilled } from '../../../rules/orders/conditions.js';
@@ -13,9 +13,12 @@ import { isPriceAlert, raisePriceAlerts } from '../priceAlerts.js';
 export const SETTLEMENT = {
   all: 'settle:',
   own: 'settle:own:',
-  copies: 'settle:copies:',
+  crowds: 'settle:crowds:',
   alone: 'settle:alone:',
 };
+
+// Fewer copies of one Master than this, on one tick, go with people's own orders.
+const SMALLEST_CROWD = 250;
 
 const ownerOf = ({ owner }) => owner;
 
@@ -34,20 +37,27 @@ function triggeredBy({ at, quotes, marks = {} }, entries) {
   return { due, at, prices: Object.fromEntries(prices) };
 }
 
-/**
- * The tasks that settle what a tick has triggered. `inCrowd` holds the owners whose copies are
- * still being settled, and gains this tick's.
- */
-export function settlementTasks(entries, tick, inCrowd = new Set()) {
+/** The Masters whose crowds are still being settled, and the owners who are in those crowds. */
+export const noCrowds = () => ({ masters: new Set(), owners: new Set() });
+
+function noteCrowds(orders, { masters, owners }) {
+  for (const [masterId, copies] of groupBy(orders, (order) => order.masterId)) {
+    if (masterId && copies.length >= SMALLEST_CROWD) masters.add(masterId);
+  }
+  const inPerson = new Set(orders.filter(({ masterId }) => !masters.has(masterId)).map(ownerOf));
+  for (const { owner } of orders) if (!inPerson.has(owner)) owners.add(owner);
+}
+
+/** The tasks that settle what a tick has triggered. `crowds` gains this tick's. */
+export function settlementTasks(entries, tick, crowds = noCrowds()) {
   const orders = entries.filter((entry) => !isPriceAlert(entry));
-  const inPerson = new Set(orders.filter(({ source }) => source !== 'copy').map(ownerOf));
-  for (const { owner } of orders) if (!inPerson.has(owner)) inCrowd.add(owner);
-  const own = orders.filter(({ owner }) => !inCrowd.has(owner));
-  const copies = orders.filter(({ owner }) => inCrowd.has(owner));
+  noteCrowds(orders, crowds);
+  const own = orders.filter(({ owner }) => !crowds.owners.has(owner));
+  const crowded = orders.filter(({ owner }) => crowds.owners.has(owner));
   const payloadOf = (batch) => triggeredBy(tick, batch);
   return [
     ...tasksFor('settle', SETTLEMENT.own, own, payloadOf),
-    ...tasksFor('settle', SETTLEMENT.copies, copies, payloadOf),
+    ...tasksFor('settle', SETTLEMENT.crowds, crowded, payloadOf),
     ...tasksFor('priceAlerts', 'priceAlerts:', entries.filter(isPriceAlert), payloadOf),
   ];
 }
@@ -63,7 +73,7 @@ export async function expiryTasks(at) {
 const onDueOrders =
   (work) =>
   async (ctx, { kind, queue, tickSeq, payload }) => {
-    const urgent = !queue.startsWith(SETTLEMENT.copies);
+    const urgent = !queue.startsWith(SETTLEMENT.crowds);
     const change = (owners, run, turn) => ctx.ledger.change(owners, run, { ...turn, urgent });
 
     async function workOn(desk, due) {

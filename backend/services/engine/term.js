@@ -1,16 +1,16 @@
-// Who goes first: the tick and people's own orders, then alerts and the settlement of copies, then
-// the placing of more copies. Each queue has one task in a lane at a time, so Masters take turns.
+// Who goes first: the tick and people's own orders, then all other tasks. Each queue has one task
+// in a lane at a time, so Masters take turns, and a crowd gets no more copies until its last are settled.
 
 import { payCopyCredit } from '../ledger/copyCredit.js';
 import { storeTasks } from '../ledger/tasks.js';
 import { createFailures } from './failures.js';
 import { createJobRunner } from './jobRunner.js';
 import { openMarketStore } from './marketStore.js';
-import { SETTLEMENT, settlementHandlers } from './settlement.js';
+import { noCrowds, SETTLEMENT, settlementHandlers } from './settlement.js';
 import { createTaskRunner } from './taskRunner.js';
 import { createTicker } from './ticker.js';
 
-const COPY_QUEUES = 'copies:';
+const masterCopiedIn = (queue) => /^copies:([^:]+)/.exec(queue)?.[1];
 
 /**
  * One engine's time in charge. All that it holds in memory comes from the database, so the answer
@@ -23,8 +23,9 @@ export function createTerm(processCtx, { term, jobs, fail }) {
     ...jobs.map((job) => job.tasks),
   );
   const failures = createFailures(log);
+  const crowds = noCrowds();
   const tasks = createTaskRunner(async (task) => {
-    if (task.queue.startsWith(COPY_QUEUES)) await lanesSettled();
+    if (crowds.masters.has(masterCopiedIn(task.queue))) await lanesSettled();
     else if (!task.queue.startsWith(SETTLEMENT.own)) await engine.giveWay();
     return failures.attempt(`Task ${task.kind}`, () => handlers[task.kind](ctx, task));
   });
@@ -34,7 +35,7 @@ export function createTerm(processCtx, { term, jobs, fail }) {
     return tasks.drain(queues);
   }
   // All but the portfolios that are waiting for a lock.
-  const lanesSettled = () => finish(SETTLEMENT.copies).then(engine.giveWay);
+  const lanesSettled = () => finish(SETTLEMENT.crowds).then(engine.giveWay);
 
   const engine = {
     transaction: (work) => lanes.run('jobs', { term }, work),
@@ -78,7 +79,7 @@ export function createTerm(processCtx, { term, jobs, fail }) {
       await tasks.wakeAll();
       await engine.settled();
       await hooks.start();
-      advance = await createTicker(ctx, { store, hooks, tasks, failures });
+      advance = await createTicker(ctx, { store, hooks, tasks, failures, crowds });
       if (!store.state.ready) await store.save({ ready: true });
     },
 

@@ -8,15 +8,17 @@ import { endingDay, rolledState } from '../../../rules/roll.js';
 import { Task } from '../../models/Task.js';
 import { storeTasks } from '../ledger/tasks.js';
 import { admitChanges, forgetChanges, loadOrderBook } from './admission.js';
-import { expiryTasks, SETTLEMENT, settlementTasks } from './settlement.js';
+import { expiryTasks, noCrowds, SETTLEMENT, settlementTasks } from './settlement.js';
 
 // What one transaction can store with a tick. Any more wait for the next.
 const MOST_TRIGGERED = 250_000;
 
-export async function createTicker({ config, market, engine }, { store, hooks, tasks, failures }) {
+export async function createTicker(
+  { config, market, engine },
+  { store, hooks, tasks, failures, crowds },
+) {
   const { calendar } = market;
   const { source } = store;
-  const inCrowd = new Set();
   let book = await loadOrderBook(market, store.state.marks);
 
   async function rollDay() {
@@ -49,11 +51,11 @@ export async function createTicker({ config, market, engine }, { store, hooks, t
       now: at,
       marks: book.marks(),
       payouts: [...previous.payouts, ...dividends],
-      setAside: [...failures.setAside],
+      setAside: [...failures.setAside.keys()],
     };
 
-    if (tasks.isIdle(SETTLEMENT.copies)) inCrowd.clear();
-    const owed = [...settlementTasks(due, next, inCrowd), ...(await hooks.tasksOfTick(next))];
+    if (tasks.isIdle(SETTLEMENT.crowds)) Object.assign(crowds, noCrowds());
+    const owed = [...settlementTasks(due, next, crowds), ...(await hooks.tasksOfTick(next))];
     await store.save(next, async (session, publish) => {
       await source.store(previous, next, session);
       await forgetChanges(changeIds, session);

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import mongoose from 'mongoose';
 import jobs from '../../jobs/index.js';
-import { settlementTasks } from '../../services/engine/settlement.js';
+import { noCrowds, settlementTasks } from '../../services/engine/settlement.js';
 import { useMarket } from '../orders/support.js';
 
 const turns = [];
@@ -18,32 +18,26 @@ jobs.push({
 const market = useMarket();
 const TICK = { at: new Date(0), quotes: [{ symbol: 'PTT', last: 40_00, volume: 0 }] };
 // Ids that end alike share a lane.
-const due = (name, source, id = name) => ({
+const due = (name, masterId, id = name) => ({
   id,
   owner: `${name}-00`,
   revision: 0,
   symbol: 'PTT',
-  source,
+  masterId,
 });
-const queuesOf = (tasks) =>
-  tasks.map(({ queue, payload }) => [queue, payload.due.map(({ id }) => id)]);
+const ownIn = (tasks) =>
+  tasks.find(({ queue }) => queue === 'settle:own:0').payload.due.map(({ id }) => id);
 
-test('own orders settle apart from copies, and never overtake their owner’s copies', () => {
-  const inCrowd = new Set();
-  const first = [due('ann', 'copy'), due('bob', 'copy'), due('bob', 'manual', 'bob’s own')];
-  assert.deepEqual(queuesOf(settlementTasks(first, TICK, inCrowd)), [
-    ['settle:own:0', ['bob', 'bob’s own']],
-    ['settle:copies:0', ['ann']],
-  ]);
-  const second = [due('ann', 'manual'), due('cat', 'manual')];
-  assert.deepEqual(queuesOf(settlementTasks(second, TICK, inCrowd)), [
-    ['settle:own:0', ['cat']],
-    ['settle:copies:0', ['ann']],
-  ]);
+test('own orders and small crowds settle ahead of a large one, but not of their owner’s copies', () => {
+  const crowds = noCrowds();
+  const crowd = Array.from({ length: 1000 }, (_, index) => due(`follower${index}`, 'large'));
+  const first = [...crowd, due('ann', 'small'), due('follower1', null, 'own order')];
+  assert.deepEqual(ownIn(settlementTasks(first, TICK, crowds)), ['follower1', 'own order', 'ann']);
+  assert.deepEqual(ownIn(settlementTasks([due('follower2'), due('ann')], TICK, crowds)), ['ann']);
 });
 
 test('440 portfolios of one lane with 500 due orders each make 440 small tasks', () => {
-  const entries = Array.from({ length: 440 * 500 }, (_, id) => due(id % 440, 'manual', id));
+  const entries = Array.from({ length: 440 * 500 }, (_, id) => due(id % 440, null, id));
   const tasks = settlementTasks(entries, TICK);
   assert.equal(tasks.length, 440);
   assert.ok(tasks.every((task) => mongoose.mongo.BSON.calculateObjectSize(task) < 100_000));
