@@ -10,6 +10,7 @@ export { default as MasterProfile } from '../screens/MasterProfileScreen';
 export { default as TickerDetail } from '../screens/TickerDetailScreen';
 export { default as News } from '../screens/NewsScreen';
 export { default as RealBroker } from '../screens/RealBrokerScreen';
+export { default as Chart } from '../screens/ChartScreen';
 export { default as OrderTicket } from '../screens/OrderTicketScreen';
 export { default as Orders } from '../screens/OrdersScreen';
 export { default as OrderDetail } from '../screens/OrderDetailScreen';

@@ -15,6 +15,7 @@ export const PUSHED = [
   { name: 'TickerDetail', path: 'ticker/:symbol' },
   { name: 'News', path: 'news' },
   { name: 'RealBroker', path: 'real-broker' },
+  { name: 'Chart', path: 'chart/:symbol' },
   { name: 'OrderTicket', path: 'ticket/:symbol' },
   { name: 'Orders', path: 'orders' },
   { name: 'OrderDetail', path: 'orders/:id' },

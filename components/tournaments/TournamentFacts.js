@@ -14,7 +14,7 @@ import TournamentClock from './TournamentClock';
 export default function TournamentFacts({ tournament }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { name, metric, period, startAt, endAt, prizes } = tournament;
+  const { metric, period, startAt, endAt, prizes } = tournament;
 
   return (
     <Stack gap={8}>

@@ -82,6 +82,7 @@ export async function playScene(api, { hours = 8, minutesApart = 60 } = {}) {
     News: '/news',
     RealBroker: '/real-broker',
     TickerDetail: '/ticker/PTT',
+    Chart: '/chart/PTT',
     OrderTicket: `/ticket/PTT?${new URLSearchParams({ side: 'buy', qty: 1000, ...dip, ...busy })}`,
     PriceAlerts: '/price-alerts',
     NewPriceAlert: '/price-alerts/PTT',

@@ -5,6 +5,7 @@ import kit from './kit.js';
 import shell from './shell.js';
 import engine from './engine.js';
 import home from './home.js';
+import chart from './chart.js';
 import market from './market.js';
 import news from './news.js';
 import trading from './trading.js';
@@ -27,6 +28,7 @@ export default mergeTexts([
   shell,
   engine,
   home,
+  chart,
   market,
   news,
   trading,

@@ -1,96 +1,142 @@
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useFormat from '../../../hooks/useFormat';
-import useWidth from '../../../hooks/useWidth';
 import { mergeCandles } from '../../../rules/market/candles';
-import { toneOf } from '../../../styles/theme';
+import { colors, radius, spacing, toneOf } from '../../../styles/theme';
 import useCrosshair from '../../charts/useCrosshair';
 import AppText from '../../ui/AppText';
-import Change from '../../ui/Change';
-import Row from '../../ui/Row';
-import { placeFills, withLast } from './chartLayout';
-import PricePlot, { placeCandles, PLOT_HEIGHT } from './PricePlot';
+import { layOut, placeEvents, PRICE_AXIS, withLast } from './chartLayout';
+import { newsToneOf } from './EventMarks';
+import LevelLines from './LevelLines';
+import PricePlot from './PricePlot';
+import Readout, { pricesText } from './Readout';
+import { studiesOf } from './studies';
+import usePanAndPinch from './usePanAndPinch';
+import { clamp, fitted, WHOLE } from './viewport';
+import ZoomButtons from './ZoomButtons';
 
-const MOST_CANDLES = 60;
-const MOST_POINTS = 144;
+const CLOSE_UP = { count: 60, back: 0 };
 
-function pricesText({ open, high, low, close }, format) {
-  return {
-    open: format.price(open),
-    close: format.price(close),
-    high: format.price(high),
-    low: format.price(low),
-  };
-}
-
-/** The figures of the touched candle, or of the whole chart when there is none. */
-function Readout({ candle, heading }) {
+/** All that stays the same while the chart is panned or touched. */
+function useSeries({
+  quote: { symbol, last, prevClose },
+  chart,
+  range,
+  chosenStudies,
+  fills,
+  news,
+}) {
   const { t } = useTranslation();
   const format = useFormat();
-  return (
-    <View testID="chart-readout">
-      <Row>
-        <AppText variant="tiny" tone="dim" numberOfLines={1} style={styles.heading}>
-          {heading}
-        </AppText>
-        <AppText numeric variant="tiny" tone="muted">
-          {t('market.volumeShort', { volume: format.volume(candle.volume) })}
-        </AppText>
-        <Change variant="tiny" value={(candle.close / candle.open - 1) * 100} />
-      </Row>
-      <AppText numeric variant="tiny" tone="muted">
-        {t('priceChart.ohlc', pricesText(candle, format))}
-      </AppText>
-    </View>
-  );
+  return useMemo(() => {
+    const candles = withLast(chart.items, last);
+    const [whole] = mergeCandles(candles, 1);
+    const prices = pricesText(whole, format);
+    return {
+      candles,
+      whole,
+      base: range === '1D' ? prevClose : (chart.earlier.at(-1) ?? whole.open),
+      label: t('chart.label', { symbol, range: t(`chart.ranges.${range}`), ...prices }),
+      studies: studiesOf(chosenStudies, candles, chart.earlier),
+      fills: placeEvents(fills, candles, chart.interval),
+      news: placeEvents(news, candles, chart.interval),
+    };
+  }, [symbol, last, prevClose, chart, range, chosenStudies, fills, news, t, format]);
 }
 
-export default function PriceChart({ quote, chart, range, asCandles, levels, fills }) {
+/** In a page, a touch reads it. When `full` it fills its parent, and pans and zooms. */
+export default function PriceChart({ full, asCandles, levels, onMoveLevel, ...source }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const [width, onLayout] = useWidth();
-  const [touchX, touchHandlers] = useCrosshair();
-  const live = withLast(chart.items, quote.last);
-  const candles = mergeCandles(live, asCandles ? MOST_CANDLES : MOST_POINTS);
-  const [whole] = mergeCandles(candles, 1);
-  const under = Math.round(placeCandles(candles.length, width).invert(touchX));
-  const touched = touchX === null ? null : Math.min(Math.max(under, 0), candles.length - 1);
-  const formatMoment = chart.interval === '1d' ? format.date : format.dateTime;
-  const label = t('priceChart.label', {
-    symbol: quote.symbol,
-    range: t(`priceChart.ranges.${range}`),
-    ...pricesText(whole, format),
+  const { candles, whole, base, label, studies, fills, news } = useSeries(source);
+  const [size, setSize] = useState(null);
+  const [wanted, setView] = useState(full ? CLOSE_UP : WHOLE);
+  const total = candles.length;
+  const view = fitted(wanted, total);
+  const reading = useCrosshair();
+  const moving = usePanAndPinch({
+    view,
+    total,
+    width: size?.width - PRICE_AXIS,
+    onChange: setView,
   });
+  const [touchX, touchHandlers] = full ? moving : reading;
+
+  const prices = levels.map(({ price }) => price);
+  const withRsi = studies.some(({ indicator }) => indicator === 'rsi');
+  const layout = size && layOut({ candles, view, prices, withRsi, ...size });
+  const touched =
+    layout && touchX !== null
+      ? clamp(Math.round(layout.x.invert(touchX)), layout.from, layout.to - 1)
+      : null;
+  const story = news.find(({ index }) => index === touched);
+  const formatMoment = source.chart.interval === '1d' ? format.date : format.dateTime;
 
   return (
     <>
       {touched === null ? (
-        <Readout candle={whole} heading={t('priceChart.touchTip')} />
+        <Readout
+          candle={whole}
+          base={base}
+          heading={t(full ? 'chart.moveTip' : 'chart.touchTip')}
+        />
       ) : (
-        <Readout candle={candles[touched]} heading={formatMoment(candles[touched].at)} />
+        <Readout
+          candle={candles[touched]}
+          base={candles[touched - 1]?.close ?? base}
+          heading={formatMoment(candles[touched].at)}
+        />
       )}
       <View
-        accessible
-        role="img"
-        aria-label={label}
-        style={styles.area}
-        onLayout={onLayout}
-        {...touchHandlers}
+        style={full ? styles.full : styles.inPage}
+        // A hidden screen measures 0 on the web.
+        onLayout={({
+          nativeEvent: {
+            layout: { width, height },
+          },
+        }) => width > 0 && setSize({ width, height })}
       >
-        {width > 0 && (
-          <PricePlot
-            tone={toneOf(whole.close - whole.open)}
-            fills={placeFills(fills, candles, chart.interval)}
-            formatTime={{ '1D': format.time, '1Y': format.date }[range] ?? format.day}
-            {...{ candles, asCandles, levels, touched, width }}
-          />
+        <View
+          accessible
+          role="img"
+          aria-label={label}
+          testID="price-chart"
+          style={styles.plot}
+          {...touchHandlers}
+        >
+          {layout && (
+            <PricePlot
+              tone={toneOf(whole.close - base)}
+              formatTime={
+                { LIVE: format.time, '1D': format.time, '1Y': format.date }[source.range] ??
+                format.day
+              }
+              {...{ candles, layout, asCandles, studies, fills, news, touched }}
+            />
+          )}
+        </View>
+        {layout && <LevelLines {...{ levels, layout }} onMove={onMoveLevel} />}
+        {story && (
+          <AppText variant="tiny" tone={newsToneOf(story)} style={styles.story}>
+            {story.headline}
+          </AppText>
         )}
       </View>
+      {full && <ZoomButtons total={total} onChange={setView} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  area: { height: PLOT_HEIGHT, userSelect: 'none' },
-  heading: { flex: 1 },
+  inPage: { height: 230, touchAction: 'pan-y', userSelect: 'none' },
+  full: { flex: 1, touchAction: 'none', userSelect: 'none' },
+  plot: { flex: 1 },
+  story: {
+    backgroundColor: colors.raised,
+    borderRadius: radius.sm,
+    padding: spacing.sm,
+    pointerEvents: 'none',
+    position: 'absolute',
+  },
 });

@@ -4,94 +4,94 @@ import Svg, { Circle, Line } from 'react-native-svg';
 import useFormat from '../../../hooks/useFormat';
 import { colors } from '../../../styles/theme';
 import ChartLabel from '../../charts/ChartLabel';
-import { linearScale, niceTicks } from '../../charts/scales';
+import { niceTicks } from '../../charts/scales';
 import SeriesPath from '../../charts/SeriesPath';
 import { CandleBodies, VolumeBars } from './CandleShapes';
-import { priceDomain, spreadLabels } from './chartLayout';
-import { FillMarks, LevelLabels, LevelLines } from './OwnMarks';
+import { barsOf } from './chartLayout';
+import { FillMarks, NewsMarks } from './EventMarks';
+import StudyLines, { RsiGuides } from './StudyLines';
 
-export const PLOT_HEIGHT = 230;
-const PRICE_AXIS = 50;
-const PRICE_FLOOR = 172;
-const VOLUME_FLOOR = 212;
-const VOLUME_HEIGHT = 34;
+const NARROWEST_BAR = 4.5;
+const TIME_LABEL_WIDTH = 70;
 
-/** Candles are evenly spaced, so hours when the market was closed take no room. */
-export const placeCandles = (count, width) =>
-  linearScale([-0.5, count - 0.5], [0, width - PRICE_AXIS]);
+function Axes({ candles, layout, formatTime }) {
+  const format = useFormat();
+  const { width, height, right, from, to, domain, x, y } = layout;
+  const end = Math.min(right, x(to - 1));
+  const times = [
+    { anchor: 'start', index: from, at: 0 },
+    { anchor: 'end', index: to - 1, at: end },
+    { anchor: 'middle', index: Math.round(x.invert(end / 2)), at: end / 2 },
+  ].slice(0, Math.max(1, end / TIME_LABEL_WIDTH));
+  const ticks = niceTicks(...domain, Math.round(layout.floor / 48)).filter((tick) => y(tick) > 6);
+  return (
+    <>
+      {ticks.map((tick, place) => (
+        <Fragment key={place}>
+          <Line x2={right} y1={y(tick)} y2={y(tick)} stroke={colors.hairline} />
+          <ChartLabel x={width} y={y(tick) + 4} anchor="end">
+            {format.price(tick)}
+          </ChartLabel>
+        </Fragment>
+      ))}
+      {times.map(({ anchor, index, at }) => (
+        <ChartLabel key={anchor} x={at} y={height - 3} anchor={anchor}>
+          {formatTime(candles[index].at)}
+        </ChartLabel>
+      ))}
+    </>
+  );
+}
 
 export default function PricePlot({
   candles,
+  layout,
   asCandles,
   tone,
-  levels,
+  studies,
   fills,
+  news,
   touched,
-  width,
   formatTime,
 }) {
-  const format = useFormat();
-  const right = width - PRICE_AXIS;
-  const x = placeCandles(candles.length, width);
-  const barWidth = Math.min(10, (right / candles.length) * 0.7);
-  const [low, high] = priceDomain(
-    candles,
-    levels.map((level) => level.price),
-  );
-  const y = linearScale([low, high], [PRICE_FLOOR, 0]);
-  const across = (price) => ({ x1: 0, x2: right, y1: y(price), y2: y(price) });
-  const placedLevels = spreadLabels(
-    levels.map((level) => ({
-      ...level,
-      y: y(level.price),
-      beyond: Number(level.price > high) - Number(level.price < low),
-    })),
-    0,
-    PRICE_FLOOR,
-  );
-  const points = candles.map((candle, index) => ({ x: index, y: candle.close }));
-  const ticks = niceTicks(low, high, 4).filter((tick) => y(tick) > 6);
-  const times = { start: 0, middle: Math.floor(candles.length / 2), end: candles.length - 1 };
+  const { width, height, right, bottom, floor, from, to, x, y } = layout;
+  const candleWidth = x(1) - x(0);
+  const size = Math.ceil(NARROWEST_BAR / candleWidth);
+  const bars = {
+    candles: barsOf(candles, from, to, size),
+    x,
+    barWidth: Math.min(14, candleWidth * size * 0.7),
+  };
+  const inView = ({ index }) => index >= from && index < to;
+  const closes = () =>
+    candles.slice(from, to).map(({ close }, step) => ({ x: from + step, y: close }));
 
   return (
     <View style={styles.inert}>
-      <Svg width={width} height={PLOT_HEIGHT}>
-        {ticks.map((tick) => (
-          <Fragment key={tick}>
-            <Line {...across(tick)} stroke={colors.hairline} />
-            <ChartLabel x={width} y={y(tick) + 4} anchor="end">
-              {format.price(tick)}
-            </ChartLabel>
-          </Fragment>
-        ))}
-        {Object.entries(times).map(([anchor, index]) => (
-          <ChartLabel key={anchor} x={x(index)} y={PLOT_HEIGHT - 3} anchor={anchor}>
-            {formatTime(candles[index].at)}
-          </ChartLabel>
-        ))}
-        <VolumeBars {...{ candles, x, barWidth }} floor={VOLUME_FLOOR} height={VOLUME_HEIGHT} />
+      <Svg width={width} height={height}>
+        <Axes {...{ candles, layout, formatTime }} />
+        {layout.volumePane.bottom < bottom && <RsiGuides layout={layout} />}
+      </Svg>
+      {/* A drawing of its own, so that a half-hidden candle stops short of the prices. */}
+      <Svg width={right} height={height} style={styles.inert}>
+        <VolumeBars {...bars} pane={layout.volumePane} />
         {asCandles ? (
-          <CandleBodies {...{ candles, x, y, barWidth }} />
+          <CandleBodies {...bars} y={y} />
         ) : (
-          <SeriesPath
-            line={{ points, color: tone, area: true }}
-            {...{ x, y }}
-            floor={PRICE_FLOOR}
-          />
+          <SeriesPath line={{ points: closes(), color: tone, area: true }} {...{ x, y, floor }} />
         )}
-        <LevelLines levels={placedLevels} right={right} />
-        <FillMarks {...{ fills, x, y }} />
+        <StudyLines {...{ studies, layout }} />
+        <NewsMarks news={news.filter(inView)} {...{ x, floor }} />
+        <FillMarks fills={fills.filter(inView)} {...{ x, y }} />
         {touched !== null && (
           <>
-            <Line x1={x(touched)} x2={x(touched)} y1={0} y2={VOLUME_FLOOR} stroke={colors.dim} />
-            <Line {...across(candles[touched].close)} stroke={colors.dim} />
+            <Line x1={x(touched)} x2={x(touched)} y2={bottom} stroke={colors.dim} />
             <Circle cx={x(touched)} cy={y(candles[touched].close)} r={4} fill={colors.text} />
           </>
         )}
       </Svg>
-      <LevelLabels levels={placedLevels} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ inert: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({ inert: { pointerEvents: 'none', position: 'absolute' } });
