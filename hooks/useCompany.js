@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useGetCompanyQuery } from '../store/newsApi';
-import useFreshOnNews from './useFreshOnNews';
 
-/** `{usualVolume, company}`, once loaded. Given the market's `newsCount`, it keeps up with results. */
-export default function useCompany(symbol, newsCount) {
+/** `{usualVolume, company}`, once loaded. */
+export default function useCompany(symbol) {
   const { language } = useTranslation().i18n;
-  return useFreshOnNews(useGetCompanyQuery({ symbol, language }), newsCount).currentData;
+  return useGetCompanyQuery({ symbol, language }).currentData;
 }

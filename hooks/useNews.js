@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useGetNewsQuery } from '../store/newsApi';
-import useFreshOnNews from './useFreshOnNews';
+import useLiveQuery from './useLiveQuery';
 
 /** The newest page of news that passes `filter`, in the app's language. */
-export default function useNews(filter, newsCount) {
+export default function useNews(filter) {
   const { language } = useTranslation().i18n;
-  return useFreshOnNews(useGetNewsQuery({ ...filter, language }), newsCount);
+  return useLiveQuery(useGetNewsQuery, { ...filter, language });
 }

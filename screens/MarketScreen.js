@@ -15,13 +15,7 @@ import useLiveQuery from '../hooks/useLiveQuery';
 import useSteadyQuotes from '../hooks/useSteadyQuotes';
 import useTouchHold from '../hooks/useTouchHold';
 import { boundsOf, WHOLE_RANGE } from '../rules/market/filters';
-import {
-  CHART_POLL_MS,
-  QUOTE_POLL_MS,
-  useGetQuotesQuery,
-  useGetSparklinesQuery,
-  useGetWatchlistQuery,
-} from '../store/marketApi';
+import { useGetQuotesQuery, useGetSparklinesQuery, useGetWatchlistQuery } from '../store/marketApi';
 import { spacing } from '../styles/theme';
 
 const NONE = [];
@@ -36,8 +30,8 @@ const sidePct = ({ bidVol, offerVol }, side) =>
 export default function MarketScreen({ navigation }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const quotes = useLiveQuery(useGetQuotesQuery, undefined, QUOTE_POLL_MS);
-  const sparklines = useLiveQuery(useGetSparklinesQuery, undefined, CHART_POLL_MS);
+  const quotes = useLiveQuery(useGetQuotesQuery, undefined);
+  const sparklines = useLiveQuery(useGetSparklinesQuery, undefined);
   const watchlist = useGetWatchlistQuery();
   const board = quotes.data;
   const paths = sparklines.data ?? {};

@@ -12,20 +12,19 @@ import Screen from '../components/ui/Screen';
 import SectionTitle from '../components/ui/SectionTitle';
 import Segmented from '../components/ui/Segmented';
 import Stack from '../components/ui/Stack';
-import useFreshOnNews from '../hooks/useFreshOnNews';
 import useLiveQuery from '../hooks/useLiveQuery';
 import { normaliseSymbol, tickerOf } from '../rules/tickers';
-import { QUOTE_POLL_MS, useGetQuotesQuery, useGetWatchlistQuery } from '../store/marketApi';
+import { useGetWatchlistQuery } from '../store/marketApi';
 import { useGetCalendarQuery, useGetNewsPagesInfiniteQuery } from '../store/newsApi';
 import { useGetPortfolioQuery } from '../store/portfolioApi';
 import { spacing } from '../styles/theme';
 
-function Headlines({ symbols, newsCount, onOpen }) {
+function Headlines({ symbols, onOpen }) {
   const { t, i18n } = useTranslation();
   const filter = { symbols: symbols?.join(), limit: 20, language: i18n.language };
   return (
     <PagedList
-      query={useFreshOnNews(useGetNewsPagesInfiniteQuery(filter), newsCount)}
+      query={useLiveQuery(useGetNewsPagesInfiniteQuery, filter)}
       renderItem={({ item }) => <NewsRow item={item} onOpen={onOpen} />}
       empty={
         <EmptyState
@@ -38,9 +37,9 @@ function Headlines({ symbols, newsCount, onOpen }) {
   );
 }
 
-function Calendar({ symbols, newsCount, onOpen }) {
+function Calendar({ symbols, onOpen }) {
   const { t } = useTranslation();
-  const query = useFreshOnNews(useGetCalendarQuery({}), newsCount);
+  const query = useLiveQuery(useGetCalendarQuery, {});
   return (
     <PagedList
       query={query}
@@ -64,8 +63,6 @@ function useMyShares() {
 export default function NewsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const only = tickerOf(normaliseSymbol(String(route.params?.symbol)))?.symbol;
-  const newsCount = useLiveQuery(useGetQuotesQuery, undefined, QUOTE_POLL_MS).data?.market
-    .newsCount;
   const myShares = useMyShares();
   const [tab, setTab] = useState('headlines');
   const [mine, setMine] = useState(false);
@@ -106,7 +103,7 @@ export default function NewsScreen({ navigation, route }) {
         <List
           key={String(symbols)}
           symbols={symbols}
-          newsCount={newsCount}
+
           onOpen={only ? undefined : open}
         />
       )}

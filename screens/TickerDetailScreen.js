@@ -19,12 +19,11 @@ import Row from '../components/ui/Row';
 import Screen from '../components/ui/Screen';
 import SectionTitle from '../components/ui/SectionTitle';
 import Segmented from '../components/ui/Segmented';
-import useCompany from '../hooks/useCompany';
 import useLiveQuery from '../hooks/useLiveQuery';
 import useNews from '../hooks/useNews';
 import useOwnTrading from '../hooks/useOwnTrading';
 import { normaliseSymbol, tickerOf } from '../rules/tickers';
-import { QUOTE_POLL_MS, useGetQuoteQuery } from '../store/marketApi';
+import { useGetQuoteQuery } from '../store/marketApi';
 
 const TABS = ['trading', 'company', 'news'];
 // More than a year of one share's news, for the marks on its longest chart.
@@ -32,11 +31,9 @@ const MARKED_NEWS = 30;
 
 function Ticker({ symbol, navigation }) {
   const { t } = useTranslation();
-  const query = useLiveQuery(useGetQuoteQuery, symbol, QUOTE_POLL_MS);
+  const query = useLiveQuery(useGetQuoteQuery, symbol);
   const { portfolio, position, orders, fills, refetch } = useOwnTrading(symbol);
-  const newsCount = query.data?.market.newsCount;
-  const { usualVolume } = useCompany(symbol, newsCount) ?? {};
-  const news = useNews({ symbol, limit: MARKED_NEWS }, newsCount);
+  const news = useNews({ symbol, limit: MARKED_NEWS });
   const [tab, setTab] = useState(TABS[0]);
   const openTicket = (side, terms) =>
     navigation.navigate('OrderTicket', { symbol, side, ...terms });
@@ -71,7 +68,7 @@ function Ticker({ symbol, navigation }) {
       <QueryState query={query}>
         {(quote) => (
           <>
-            <TickerHeadline quote={quote} usualVolume={usualVolume} />
+            <TickerHeadline quote={quote} />
             <FirstFee portfolio={portfolio} />
             <ChartPanel
               avgCost={position?.avgCost}
@@ -107,7 +104,7 @@ function Ticker({ symbol, navigation }) {
           <DayFacts quote={query.data} />
         </>
       )}
-      {tab === 'company' && <CompanyCard symbol={symbol} newsCount={newsCount} />}
+      {tab === 'company' && <CompanyCard symbol={symbol} />}
       {tab === 'news' && <ShareNews symbol={symbol} query={news} />}
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import useFormat from '../../hooks/useFormat';
-import useFreshOnNews from '../../hooks/useFreshOnNews';
+import useLiveQuery from '../../hooks/useLiveQuery';
 import { useGetCalendarQuery, useGetCompanyQuery } from '../../store/newsApi';
 import EventRow from '../news/EventRow';
 import AppText from '../ui/AppText';
@@ -39,10 +39,10 @@ function Figures({ company }) {
   );
 }
 
-function CompanyCard({ symbol, newsCount }) {
+function CompanyCard({ symbol }) {
   const { t, i18n } = useTranslation();
-  const query = useGetCompanyQuery({ symbol, language: i18n.language });
-  const coming = useFreshOnNews(useGetCalendarQuery({ symbol }), newsCount).data?.items ?? [];
+  const query = useLiveQuery(useGetCompanyQuery, { symbol, language: i18n.language });
+  const coming = useLiveQuery(useGetCalendarQuery, { symbol }).data?.items ?? [];
   return (
     <QueryState query={query}>
       {({ company }) => (

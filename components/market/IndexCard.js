@@ -36,7 +36,7 @@ export default function IndexCard({ index, market, path }) {
           </Row>
           <MarketStatus market={market} />
         </Touchable>
-        <LatestNews newsCount={market.newsCount} />
+        <LatestNews />
       </Card>
       <Sheet visible={charting} title={t('market.indexName')} onClose={() => setCharting(false)}>
         {charting && <ChartPanel quote={index} />}

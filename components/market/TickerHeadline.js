@@ -20,10 +20,10 @@ function limitKeyOf({ bidVol, offerVol, changePct }) {
   return null;
 }
 
-export default function TickerHeadline({ quote, usualVolume }) {
+export default function TickerHeadline({ quote }) {
   const { t, i18n } = useTranslation();
   const format = useFormat();
-  const times = quote.volume / usualVolume;
+  const times = quote.volume / quote.usualVolume;
   const ticker = tickerOf(quote.symbol);
   const limitKey = limitKeyOf(quote);
   return (
@@ -35,11 +35,10 @@ export default function TickerHeadline({ quote, usualVolume }) {
           <AppText variant="tiny" tone="dim">
             {sectorOf(ticker, i18n.language)}
           </AppText>
-          {usualVolume ? (
-            <AppText variant="tiny" tone={times >= HEAVY_VOLUME ? 'teal' : 'dim'}>
-              {t('ticker.timesUsual', { times: format.number(times, 1) })}
-            </AppText>
-          ) : null}
+
+          <AppText variant="tiny" tone={times >= HEAVY_VOLUME ? 'teal' : 'dim'}>
+            {t('ticker.timesUsual', { times: format.number(times, 1) })}
+          </AppText>
         </Row>
         <Row wrap gap={10}>
           <FlashingPrice symbol={quote.symbol} price={quote.last} variant="display" testID="last" />

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import useLiveQuery from '../../hooks/useLiveQuery';
 import useNews from '../../hooks/useNews';
 import { causesOf, shownDayStart } from '../../rules/market/causes';
-import { QUOTE_POLL_MS, useGetQuotesQuery } from '../../store/marketApi';
+import { useGetQuotesQuery } from '../../store/marketApi';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import Change from '../ui/Change';
@@ -35,9 +35,9 @@ function Cause({ part, pct, news, symbol }) {
 
 export default function WhyItMoved({ quote }) {
   const { t } = useTranslation();
-  const { symbol, sessionOver, market } = quote;
-  const board = useLiveQuery(useGetQuotesQuery, undefined, QUOTE_POLL_MS).data;
-  const news = useNews({ affecting: symbol, limit: MOST_IN_A_DAY }, market.newsCount).data;
+  const { symbol, sessionOver } = quote;
+  const board = useLiveQuery(useGetQuotesQuery, undefined).data;
+  const news = useNews({ affecting: symbol, limit: MOST_IN_A_DAY }).data;
   if (!board || !news) return null;
 
   const dayStart = shownDayStart(quote);

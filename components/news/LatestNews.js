@@ -9,10 +9,10 @@ import Icon from '../ui/Icon';
 import Touchable from '../ui/Touchable';
 
 /** The newest headline, and the way to the rest. */
-function LatestNews({ newsCount }) {
+function LatestNews() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const latest = useNews({ limit: 1 }, newsCount).data?.items[0];
+  const latest = useNews({ limit: 1 }).data?.items[0];
   return (
     <Touchable
       testID="latest-news"

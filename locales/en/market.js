@@ -88,19 +88,6 @@ export default {
       sell: 'Offer {{price}}, {{volume}} shares. Sell with this limit',
     },
   },
-  priceChart: {
-    label: '{{symbol}} over {{range}}: from {{open}} to {{close}}, high {{high}}, low {{low}}',
-    period: 'Period',
-    ranges: { LIVE: 'Live', '1D': '1D', '1W': '1W', '1M': '1M', '1Y': '1Y' },
-    showCandles: 'Show candles',
-    showLine: 'Show line',
-    touchTip: 'Touch the chart to read prices',
-    empty: 'Nothing has traded in this period',
-    ohlc: 'O {{open}}  H {{high}}  L {{low}}  C {{close}}',
-    cost: 'Cost {{price}}',
-    order: { buy: 'Buy {{price}}', sell: 'Sell {{price}}' },
-    fills: { buy: 'You bought', sell: 'You sold' },
-  },
   glossary: {
     nav: 'NAV (net asset value) is what your portfolio is worth now: your cash, plus every share you hold at its last price.',
     boardLot:
