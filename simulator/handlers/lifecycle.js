@@ -1,5 +1,5 @@
 import { Refusal } from '../../rules/refusal.js';
-import { stopFollowsOn, storeFollow, unfollow } from '../copying.js';
+import { stopFollowsBy, stopFollowsOn } from '../copying.js';
 import { closeSessions } from '../people.js';
 import { change, removeWhere, where } from '../world.js';
 
@@ -11,9 +11,7 @@ function requireAnotherAdmin(world, id) {
 function stopActivity(world, desk, id) {
   desk.cancelAll(id, 'suspended');
   for (const strategy of where(world.strategies, { ownerId: id })) strategy.enabled = false;
-  for (const follow of where(world.follows, { followerId: id, active: true })) {
-    storeFollow(world, { ...follow, active: false, stopReason: 'followerSuspended' });
-  }
+  stopFollowsBy(world, desk, id);
   stopFollowsOn(world, desk, id, 'suspended');
 }
 
@@ -30,7 +28,7 @@ export function setSuspension(world, profile, suspended) {
 
 function closePortfolio(world, desk, id) {
   desk.cancelAll(id, 'accountDeleted');
-  where(world.follows, { followerId: id }).forEach((follow) => unfollow(world, desk, follow));
+  stopFollowsBy(world, desk, id, { remove: true });
   stopFollowsOn(world, desk, id, 'deleted');
 }
 
