@@ -7,6 +7,7 @@ import LanguageChoice from '../components/account/LanguageChoice';
 import NotificationSettings from '../components/account/NotificationSettings';
 import PasswordSheet from '../components/account/PasswordSheet';
 import ProfileSummary from '../components/account/ProfileSummary';
+import BioRow from '../components/masters/BioRow';
 import OptInSwitch from '../components/masters/OptInSwitch';
 import Banner from '../components/ui/Banner';
 import Card from '../components/ui/Card';
@@ -69,6 +70,7 @@ export default function ProfileScreen({ navigation }) {
       <Card>
         <OptInSwitch optedIn={profile.optedIn} isMaster={profile.isMaster} />
       </Card>
+      {profile.optedIn && <BioRow />}
 
       <SectionTitle title={t('account.language')} />
       <LanguageChoice onChange={changeLanguage} />

@@ -10,6 +10,7 @@ import { deleteReceipts } from '../accounts/receipts.js';
 import { anonymiseActions } from '../admin/actionLog.js';
 import { stopFollowsBy, stopFollowsOn } from '../copying/stopFollows.js';
 import { deleteWatchlist } from '../market/watchlist.js';
+import { deleteReportsOf } from '../masters/reports.js';
 import { deleteNavHistory } from '../nav/history.js';
 import { removePriceAlertsOf } from '../priceAlerts.js';
 import { removeStrategiesOf } from '../strategies/strategies.js';
@@ -26,6 +27,7 @@ export const eraseHistory = (id) =>
     PointEntry.collection.deleteMany({ profileId: id }),
     deleteNavHistory(id),
     deleteReceipts(id),
+    deleteReportsOf(id),
   ]);
 
 async function closePortfolio(desk, id) {
