@@ -20,11 +20,22 @@ export default function NavCard({ portfolio }) {
   return (
     <Card lead>
       <View>
-        <Row gap={6}>
-          <AppText variant="label" tone="teal">
-            {t('home.nav')}
-          </AppText>
-          <Hint title={t('home.nav')} text={t('home.navHint')} />
+        <Row between wrap gap={0}>
+          <Row gap={6}>
+            <AppText variant="label" tone="teal">
+              {t('home.nav')}
+            </AppText>
+            <Hint title={t('home.nav')} text={t('home.navHint')} />
+          </Row>
+          {fills > 0 && (
+            <Button
+              small
+              variant="ghost"
+              title={t('home.performance')}
+              style={styles.link}
+              onPress={() => navigation.navigate('Performance')}
+            />
+          )}
         </Row>
         <Row wrap gap={6} align="baseline" testID="nav">
           <AppText numeric variant="display">
@@ -52,17 +63,11 @@ export default function NavCard({ portfolio }) {
           value={format.baht(availableCash)}
         />
       )}
-      {fills > 0 && (
-        <Button
-          small
-          variant="secondary"
-          icon="chart-box-outline"
-          title={t('home.performance')}
-          onPress={() => navigation.navigate('Performance')}
-        />
-      )}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ change: { rowGap: 0 } });
+const styles = StyleSheet.create({
+  change: { rowGap: 0 },
+  link: { marginVertical: -12, paddingHorizontal: 0 },
+});

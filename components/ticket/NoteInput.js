@@ -7,13 +7,13 @@ export default function NoteInput({ ticket }) {
   const { t } = useTranslation();
   const { isMaster } = useProfile();
   const { note } = ticket.form;
-  const count = `${[...note.trim()].length}/${MAX_NOTE}`;
+  const count = note && ` · ${[...note.trim()].length}/${MAX_NOTE}`;
 
   return (
     <Field
       label={t('ticket.why')}
       placeholder={t('ticket.whyExample')}
-      help={`${t(isMaster ? 'ticket.whyIsShown' : 'ticket.whyIsKept')} · ${count}`}
+      help={`${t(isMaster ? 'ticket.whyIsShown' : 'ticket.whyIsKept')}${count}`}
       autoCapitalize="sentences"
       autoCorrect
       value={note}

@@ -7,6 +7,7 @@ import AppText from '../ui/AppText';
 import Change from '../ui/Change';
 import Row from '../ui/Row';
 import Stack from '../ui/Stack';
+import ComingEvents from './ComingEvents';
 import Remark from './Remark';
 
 /** The order in one sentence, what it would gain or lose, and what about it is probably not meant. */
@@ -40,6 +41,7 @@ export default function Summary({ ticket }) {
           text={t(`ticket.warnings.${name}`, figures)}
         />
       ))}
+      {review.isComplete && <ComingEvents ticket={ticket} />}
     </Stack>
   );
 }

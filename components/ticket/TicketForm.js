@@ -1,5 +1,4 @@
 import AttachedExits from './AttachedExits';
-import ComingEvents from './ComingEvents';
 import ConditionInputs from './ConditionInputs';
 import FillLimit from './FillLimit';
 import Likelihood from './Likelihood';
@@ -36,7 +35,6 @@ export default function TicketForm({ ticket, quote, withSummary, onReveal }) {
       )}
       {type !== 'market' && <ValidityInput ticket={ticket} />}
       {side === 'buy' && <AttachedExits ticket={ticket} onOpen={onReveal} />}
-      <ComingEvents ticket={ticket} />
       {type === 'conditional' && !protects && <FillLimit ticket={ticket} />}
       <NoteInput ticket={ticket} />
       {isComplete && <ReadBack ticket={ticket} quote={quote} />}

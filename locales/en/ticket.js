@@ -116,10 +116,14 @@ export default {
       limitMayMiss: 'If the price jumps past your limit, the order stays open and may never fill.',
     },
     events: {
+      results: 'Results on {{day}} {{time}}, in this order’s life',
+      dividend: 'XD on {{day}} {{time}} takes {{perShare}} off the price',
+    },
+    eventHints: {
       results:
-        'Results come on {{day}} at {{time}}, while this order is live. The price may jump past yours.',
+        'A share often jumps on its results, and can pass your price in one step. The order then fills at the new price, not at yours.',
       dividend:
-        'XD on {{day}} at {{time}}: the price drops by the {{perShare}} dividend, and this order’s prices stay as they are.',
+        'On its XD day a share drops by the dividend that it pays. Your order’s prices stay as they are, so that drop alone may trigger it.',
     },
     closed: 'The market is closed. Your order will wait for the next opening.',
     copying: {

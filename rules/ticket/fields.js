@@ -32,7 +32,8 @@ const priceThatLeans = (lean) => ({
 
 const VOLUME = {
   parse: typed.parseVolume,
-  print: countText,
+  // Nine digits do not fit the field, and a round volume is the same number in millions.
+  print: (volume) => (volume >= 1e6 && volume % 1e4 === 0 ? `${volume / 1e6}M` : countText(volume)),
   relative: {
     isNamedIn: typed.saysTimes,
     read(text, usual) {

@@ -169,7 +169,7 @@ test('steppers move by lots, ticks and half percents, and mend a value that is o
   assert.deepEqual([step('condPrice', '', -1), step('trailPct', '50', 1)], ['34.98', '50']);
   assert.deepEqual(
     [step('condPrice', '3%', 1), step('condVolumeMin', '1.25M', 1)],
-    ['3.5', '1,300,000'],
+    ['3.5', '1.3M'],
   );
 });
 
