@@ -67,7 +67,9 @@ test('slider, sort, side and search combine, and rows stay put until sorted agai
     ],
   });
   await open(await api.newUser(), '/market');
+  await page.getByRole('button', { name: /^Sort by/ }).click();
   await page.getByRole('tab', { name: 'Gainers' }).click();
+  await button(page, '% change').click();
 
   const [low, high] = await Promise.all(
     (await page.getByRole('slider').all()).map((thumb) => thumb.boundingBox()),
@@ -75,9 +77,9 @@ test('slider, sort, side and search combine, and rows stay put until sorted agai
   const [x, y] = [low.x + low.width / 2, low.y + low.height / 2];
   await page.mouse.move(x, y);
   await page.mouse.down();
-  await page.mouse.move(x + ((high.x - low.x) * 40) / 60, y, { steps: 4 });
+  await page.mouse.move(x + ((high.x - low.x) * 25) / 28, y, { steps: 4 });
   await page.mouse.up();
-  await expect(page.getByText('+10% to +30%')).toBeVisible();
+  await expect(button(page, '+10% to +30%')).toBeVisible();
   await expect.poll(() => listed(page)).toEqual(['KTB', 'PTT', 'SCB', 'KBANK']);
 
   await button(page, 'Buy side').click();

@@ -6,7 +6,7 @@ import { PROFILES } from './parameters.js';
 
 const QUARTER_DAYS = 365.25 / 4;
 const DAYS_TO_XD = 35;
-const HIGHEST_DIVIDEND = 0.06; // of the price
+const HIGHEST_DIVIDEND = 0.05; // of the price
 /** Earnings beat their estimate by this many percent for a surprise of one. */
 const SURPRISE_PCT = 8;
 

@@ -47,6 +47,28 @@ test('search takes a symbol or part of either name, as people type them', () => 
   assert.deepEqual(found({ q: '[a-z]*' }, ALL), []);
 });
 
+test('search finds everyday names, and Thai however it is spaced or keyed', () => {
+  const sought = {
+    'ธนาคาร กสิกรไทย': 'KBANK',
+    'kasikorn bank': 'KBANK',
+    bangkokbank: 'BBL',
+    ไทยพาณิชย์: 'SCB',
+    'ปตท.สผ.': 'PTTEP',
+    'ปตท สผ': 'PTTEP',
+    'น\u0e4d\u0e49\u0e32มัน': 'OR',
+    เเอดวานซ์: 'ADVANC',
+    เดลตา: 'DELTA',
+    เซเว่น: 'CPALL',
+    '7-11': 'CPALL',
+    โฮมโปร: 'HMPRO',
+    ปูนซีเมนต์: 'SCC',
+    'mr diy': 'MRDIYT',
+  };
+  for (const [q, symbol] of Object.entries(sought))
+    assert.deepEqual(found({ q }, ALL), [symbol], q);
+  assert.deepEqual(found({ q: 'ptt' }, ALL), ['OR', 'PTT', 'PTTEP', 'PTTGC']);
+});
+
 test('quotes sort by change and volume, after the symbols that begin with the search', () => {
   const sorted = (sort) => symbolsOf(sortQuotes(SOME, { sort })).join();
   assert.equal(sorted('gainers'), 'PTT,KBANK,SCB,AOT');

@@ -54,7 +54,9 @@ function react(market, index, { kind, surprise, change }, moment) {
 
   if (confirmed) {
     share.interest += CONFIRMED.interest;
-    drift(CONFIRMED.drift * within(surprise, -1, 1));
+    // The newest word on a company ends any drift the other way.
+    share.drifts = share.drifts.filter(({ perDay }) => perDay * surprise > 0);
+    drift(model.driftAfter(surprise));
   } else if (kind === 'rumour') {
     const moved = Math.log(share.value / before);
     if (moved > 0) share.hype += moved;

@@ -10,7 +10,7 @@ const halfLife = (steps) => 0.5 ** (1 / steps);
 export const within = (value, least, most) => Math.min(Math.max(value, least), most);
 
 /** The part of a share's variance that comes with no news. */
-export const WALK_VARIANCE = 0.65;
+export const WALK_VARIANCE = 0.58;
 export const GAP_VARIANCE = 0.24;
 export const ANCHOR_PULL = 1 - halfLife(1200);
 /** Every share's expected return a day. It offsets the drag of volatility on a typical share. */
@@ -41,6 +41,9 @@ export const NEWS = {
 export const LARGEST_JUMP = 0.2;
 export const LARGEST_SURPRISE = { results: 2.5, other: 3 };
 export const CONFIRMED = { drift: 0.001, days: 40, volume: 0.5, interest: 0.3 };
+/** The daily drift after confirmed news. Even a small surprise has most of it. */
+export const driftAfter = (surprise) =>
+  CONFIRMED.drift * Math.sign(surprise) * within(Math.abs(surprise), 0.8, 1);
 /** What is left of a good rumour after a day. A bad one wears off as slowly as real news drifts. */
 export const HYPE_PERSISTENCE = halfLife(5);
 /** However much news agrees, and however far a price has strayed, it drifts no faster. */

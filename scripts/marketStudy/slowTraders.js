@@ -26,13 +26,19 @@ function expectedDrift({ recent, close, listPrice, sigma }, day) {
     if (kind === 'dividend' || isGoodRumour(item)) return 0;
     if (kind === 'rumour') return (-lasts * movePct) / 100 / CONFIRMED.days;
     const surprise = surprisePct ? surprisePct / 8 : movePct / 100 / NEWS[kind].sigmas / sigma;
-    return lasts * CONFIRMED.drift * within(surprise, -1, 1);
+    return lasts * model.driftAfter(surprise);
   }
   const hype = sumOf(
     recent[day].filter(isGoodRumour),
     (item) => (item.movePct / 100) * model.HYPE_PERSISTENCE ** (day - item.day),
   );
-  const lean = sumOf(recent[day], leanOf) - model.ANCHOR_PULL * Math.log(close[day] / listPrice);
+  const isOverruled = (item) =>
+    recent[day].some(
+      (later) =>
+        later.seq > item.seq && NEWS[later.kind]?.confirmed && later.movePct * leanOf(item) < 0,
+    );
+  const standing = recent[day].filter((item) => !isOverruled(item));
+  const lean = sumOf(standing, leanOf) - model.ANCHOR_PULL * Math.log(close[day] / listPrice);
   return within(lean, -LARGEST_DRIFT, LARGEST_DRIFT) - hype / 13 + lean / 1000;
 }
 

@@ -66,6 +66,29 @@ test('a weekend is closed until Monday at 10:00, and the chart skips it', async 
   );
 });
 
+test('after the close the last session is shown, and orders are judged on the next', async () => {
+  const read = async (path) => bodyOf(await ann.get(path));
+  await tickAt('2027-01-22T10:00', [{ symbol: 'AOT', prevClose: 50, last: 51 }]);
+  await tickAt('2027-01-22T16:29', [{ symbol: 'AOT', last: 60, volume: 7000 }]);
+  const { index } = await read('/quotes');
+  await marketAt('2027-01-24T11:00');
+
+  const { changePct, prevClose, volume, open, sessionOver, ceiling } = await read('/quotes/AOT');
+  assert.deepEqual(
+    [changePct, prevClose, volume, open, sessionOver, ceiling],
+    [20, 50, 7000, 51, true, 78],
+  );
+  assert.equal((await read('/quotes')).index.changePct, index.changePct);
+  const day = await read('/quotes/AOT/candles?range=1D');
+  assert.deepEqual([day.prevClose, day.items.map(({ close }) => close)], [50, [51, 60]]);
+  assert.deepEqual((await read('/sparklines')).AOT, [50, 51, 60]);
+  await buy({ symbol: 'AOT', type: 'limit', limitPrice: 78 });
+
+  await tickAt('2027-01-25T10:00');
+  const monday = await read('/quotes/AOT');
+  assert.deepEqual([monday.changePct, monday.prevClose, monday.sessionOver], [0, 60, undefined]);
+});
+
 test('case 18: an order placed on the evening before Songkran expires on Friday at 16:30', async () => {
   await tickAt('2027-04-12T16:29');
   assert.deepEqual(await marketAt('2027-04-12T17:00'), [

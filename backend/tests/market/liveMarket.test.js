@@ -60,6 +60,56 @@ test('after three days down it expires what is overdue and carries on from the s
   assert.ok((await storedState()).seq - stopped.seq < 600, 'missed ticks are not replayed');
 });
 
+/** Stops the engine, makes the day end, and starts it with these changes to the stored market. */
+async function reopenWith(changes) {
+  await api.restart({ env: { ROLE: 'api' } });
+  const { at, dayEndsAt } = await storedState();
+  const yesterday = { at: new Date(at - DAY), dayEndsAt: new Date(dayEndsAt - DAY) };
+  await MarketState.collection.updateOne({}, { $set: { ...yesterday, ...changes } });
+  await api.restart({ env: { ROLE: 'all' } });
+  await eventually(async () => new Date((await board()).market.at) > at);
+}
+
+test('a stop is warned the day before XD, and a dividend missed while down is paid once', async () => {
+  const notices = async (kind) =>
+    bodyOf(await ann.get('/alerts')).notices.filter((notice) => notice.kind === kind);
+  const cash = async () => bodyOf(await ann.get('/portfolio')).cash;
+  const place = async (terms) =>
+    bodyOf(await ann.post('/orders', { symbol: 'BBL', qty: 1000, ...terms }));
+  await place({ side: 'buy', type: 'market' });
+  await eventually(async () => (await cash()) < 1_000_000);
+  const { last } = bodyOf(await ann.get('/quotes/BBL'));
+  const stopAt = (part) =>
+    place({
+      side: 'sell',
+      type: 'conditional',
+      stopLoss: Math.round(last * part),
+      untilSold: true,
+    });
+  const near = await stopAt(0.85);
+  await stopAt(0.5);
+  const { calendar } = api.ctx.market;
+  const perShare = Math.round(last * 0.25) * 100;
+  const xdIn = (days) => ({
+    'companies.BBL.xd': { date: calendar.tradingDate(Date.now() + days * DAY), perShare },
+  });
+
+  await reopenWith(xdIn(1));
+  await eventually(async () => (await notices('stopNearDividend')).length > 0);
+  assert.deepEqual(
+    (await notices('stopNearDividend')).map(({ params }) => params.orderId),
+    [near.id],
+  );
+  bodyOf(await ann.delete(`/orders/${near.id}`));
+
+  const [before, { newsCount }] = [await cash(), (await board()).market];
+  await reopenWith(xdIn(-2));
+  await reopenWith({});
+  assert.equal(Math.round((await cash()) - before), perShare * 10);
+  const { items } = bodyOf(await ann.get('/news?symbol=BBL&kind=dividend'));
+  assert.equal(items.filter(({ id }) => id > newsCount).length, 1);
+});
+
 test('market:sample prints candles or ticks in baht, and explains bad options', async () => {
   const script = fileURLToPath(new URL('../../scripts/marketSample.js', import.meta.url));
   const sample = async (...options) =>
@@ -70,5 +120,8 @@ test('market:sample prints candles or ticks in baht, and explains bad options', 
   assert.deepEqual(Object.keys(days.PTT[0]), ['open', 'high', 'low', 'close', 'volume']);
   const { PTT } = await sample('--seed', '7', '--ticks', '4');
   assert.ok(PTT.length === 4 && PTT.every((last) => last > 28 && last < 53));
+  const { candles, news } = await sample('--seed', '7', '--days', '3', '--news');
+  assert.deepEqual(candles, days);
+  assert.ok(news.length > 0 && news.every(({ day, kind }) => day < 3 && kind));
   await assert.rejects(sample('--days', 'many'), /--days must be a whole number/);
 });

@@ -104,7 +104,7 @@ test('neither the seed nor the model’s state is published', async () => {
     await read('/quotes'),
     await read('/quotes/PTT'),
   ]);
-  assert.doesNotMatch(published, /test-seed|hidden|trend|sigma|draws/);
+  assert.doesNotMatch(published, /test-seed|hidden|drift|hype|sigma|draws/);
 });
 
 test('ticks build candles, which reach the chart and the sparkline as they close', async () => {
