@@ -3,8 +3,7 @@ import useIsLive from './useIsLive';
 import useKeptFresh from './useKeptFresh';
 
 /** A query that is up to date while its screen can be seen, and catches up when it comes back. */
-export default function useLiveQuery(useQuery, arg, ...rest) {
-  const options = rest.find((item) => typeof item === 'object');
+export default function useLiveQuery(useQuery, arg, options) {
   const live = useIsLive();
   const query = useQuery(arg, options);
   const { refetch, isUninitialized } = query;

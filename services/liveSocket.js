@@ -7,9 +7,10 @@ const RECONNECT_MS = { first: 500, longest: 5000 };
 
 /**
  * Keeps one socket open, and passes on its messages with each move made into a whole board. Each
- * attempt ends in `missed` or begins with it, so screens stay right even where sockets cannot pass.
+ * failure is passed on as `missed`, so screens stay right even where sockets cannot pass.
+ * `firstReadAt` lets the server say whether anything has changed since the app's first answers.
  */
-export function openLiveSocket(onMessage, token) {
+export function openLiveSocket(onMessage, { token, firstReadAt }) {
   let socket;
   let timer;
   let failures = 0;
@@ -37,18 +38,18 @@ export function openLiveSocket(onMessage, token) {
   function connect() {
     let board = null;
     socket = new WebSocket(`${client.defaults.baseURL.replace(/^http/, 'ws')}/live`);
-    socket.onopen = () => socket.send(JSON.stringify({ token }));
+    socket.onopen = () =>
+      socket.send(JSON.stringify({ token, sinceMs: Math.abs(Date.now() - firstReadAt) }));
     // A close follows every error.
     socket.onerror = () => {};
     socket.onclose = tryAgain;
     socket.onmessage = ({ data }) => {
       const message = JSON.parse(data);
-      const missed = !board;
       const fresh = message.move ? applyMove(board, message.move) : message.board;
       board = fresh ?? board;
-      if (!missed) failures = 0;
+      if (message.move) failures = 0;
       awaitWord();
-      onMessage({ missed, board: fresh, changed: message.changed });
+      onMessage({ ...message, board: fresh });
     };
     awaitWord();
   }

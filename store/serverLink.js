@@ -18,12 +18,17 @@ export function createServerLink() {
   const changes = createChanges();
   const cacheKeys = new Map();
   let handover = null;
+  let first = {};
+
+  const sinceFirstUse = (token) =>
+    (first = first.token === token ? first : { token, firstReadAt: Date.now() });
 
   /** A read that cannot reach the server is answered from the offline cache. */
   async function read(request, token, { dispatch, getState, queryCacheKey }) {
     const key = cacheKeyOf(request);
     const sameUser = () => getState().session.token === token;
     if (key) cacheKeys.set(queryCacheKey, key);
+    sinceFirstUse(token);
 
     function fromCache(outcome) {
       const saved = offlineCache.read(key);
@@ -75,7 +80,7 @@ export function createServerLink() {
   return {
     request,
     changes,
-    listen: openLiveSocket,
+    listen: (onMessage, token) => openLiveSocket(onMessage, sinceFirstUse(token)),
 
     /** Saves an answer that the app has moved with prices, so that offline shows the last ones. */
     keep(query, data) {

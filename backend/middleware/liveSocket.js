@@ -3,13 +3,13 @@ import { z } from 'zod';
 import { CLOSE, createListeners } from '../services/live/listeners.js';
 
 const SIGN_IN_WITHIN_MS = 10_000;
-const hello = z.object({ token: z.string() });
+const hello = z.object({ token: z.string(), sinceMs: z.number().optional() });
 
-function tokenIn(message) {
+function readHello(message) {
   try {
-    return hello.parse(JSON.parse(message)).token;
+    return hello.parse(JSON.parse(message));
   } catch {
-    return '';
+    return { token: '' };
   }
 }
 
@@ -21,13 +21,13 @@ export function serveLive(server, ctx, authenticate) {
   const sockets = new WebSocketServer({ noServer: true, path: '/api/live', maxPayload: 2048 });
   const listeners = createListeners(ctx, authenticate);
 
-  async function signIn(socket, token) {
-    const user = await authenticate(token);
+  async function signIn(socket, said) {
+    const user = await authenticate(said.token);
     if (socket.readyState !== socket.OPEN) return;
     if (!user) socket.close(CLOSE.signInRequired);
     else if (!ctx.market.isReady()) socket.close(CLOSE.tryAgainLater);
     else {
-      listeners.add(socket, user.id, token);
+      listeners.add(socket, user.id, said);
       // A revocation that came during the first check had no socket to close.
       listeners.checkTokens([user.id]);
     }
@@ -41,7 +41,7 @@ export function serveLive(server, ctx, authenticate) {
       clearTimeout(deadline);
       // An app has nothing more to say.
       socket.on('message', () => socket.terminate());
-      signIn(socket, tokenIn(message)).catch(() => socket.close(CLOSE.tryAgainLater));
+      signIn(socket, readHello(message)).catch(() => socket.close(CLOSE.tryAgainLater));
     });
   }
 

@@ -20,3 +20,15 @@ export function batchedReads(readMany, maxBatchSize) {
   );
   return (key) => loader.load(key);
 }
+
+const IDS_PER_READ = 500;
+
+/** A model's `findById`, batched. Callers in one batch share a document, so none may change it. */
+export const batchedFindById = (Model) =>
+  batchedReads(async (ids) => {
+    const found = await Model.collection
+      .find({ _id: { $in: ids } }, { batchSize: ids.length + 1 })
+      .toArray();
+    const byId = new Map(found.map((document) => [document._id, document]));
+    return ids.map((id) => byId.get(id));
+  }, IDS_PER_READ);

@@ -78,6 +78,30 @@ test('every device of a user, on any process, hears of their changes, and nobody
   }
 });
 
+test('an app that connects is told if its first answers may be out of date', (t) => {
+  let now = 0;
+  t.mock.method(performance, 'now', () => now);
+  const listeners = createListeners(api.ctx, () => true);
+  function isTold(user, sinceMs) {
+    const said = [];
+    const socket = Object.assign(new EventEmitter(), {
+      send: (text) => said.push(JSON.parse(text)),
+    });
+    listeners.add(socket, user, { sinceMs });
+    socket.emit('close');
+    return Boolean(said[0].missed);
+  }
+  now = 100_000;
+  listeners.tell(['Orders'], { ids: ['ann'] });
+  now = 110_000;
+  assert.deepEqual([isTold('ann', 1000), isTold('ann', 9000)], [false, true]);
+  assert.deepEqual(
+    [isTold('bob', 9000), isTold('bob', 60_000), isTold('bob')],
+    [false, true, true],
+  );
+  listeners.close();
+});
+
 test('a bad token is told nothing', async () => {
   for (const token of ['', 'junk', { $ne: null }]) {
     const live = connectLive(api.url, token);
@@ -120,11 +144,11 @@ test('a reader that falls behind is dropped, and the others are not', () => {
     });
   const [stuck, quick] = [socketThat(false), socketThat(true)];
   const listeners = createListeners(api.ctx, () => true);
-  [stuck, quick].forEach((socket, user) => listeners.add(socket, user));
+  [stuck, quick].forEach((socket, user) => listeners.add(socket, user, {}));
   stuck.bufferedAmount = LIVE_LIMITS.unreadBytes - 100;
   for (let tick = 0; tick < 50; tick += 1) listeners.sendBoard();
   assert.ok(stuck.bufferedAmount < LIVE_LIMITS.unreadBytes + 100);
-  assert.equal(quick.received, 51);
+  assert.equal(quick.received, 52);
   quick.terminate();
   listeners.close();
 });

@@ -2,6 +2,8 @@
 export const TOPICS = [
   'Portfolio',
   'Orders',
+  'Fills',
+  'Closes',
   'Follows',
   'Followers',
   'Points',

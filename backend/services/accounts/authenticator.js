@@ -1,33 +1,12 @@
 import { LRUCache } from 'lru-cache';
 import { Profile } from '../../models/Profile.js';
 import { Session } from '../../models/Session.js';
-import { batchedReads } from '../batchedReads.js';
+import { batchedFindById } from '../batchedReads.js';
 import { readToken } from './sessions.js';
 
 const REMEMBERED = 50_000;
-const TOKENS_PER_READ = 500;
 
-async function findByIds({ collection }, ids) {
-  const found = await collection.find({ _id: { $in: ids } }).toArray();
-  return new Map(found.map((document) => [document._id, document]));
-}
-
-async function readSignIns(claims) {
-  const [sessions, profiles] = await Promise.all([
-    findByIds(
-      Session,
-      claims.map(({ sessionId }) => sessionId),
-    ),
-    findByIds(
-      Profile,
-      claims.map(({ accountId }) => accountId),
-    ),
-  ]);
-  return claims.map(({ accountId, sessionId }) => ({
-    live: sessions.has(sessionId),
-    profile: profiles.get(accountId),
-  }));
-}
+const [findSession, findProfile] = [Session, Profile].map(batchedFindById);
 
 /**
  * Tells whose a token is, from memory once it has been seen. Only live sessions with a profile are
@@ -37,7 +16,6 @@ async function readSignIns(claims) {
 export function createAuthenticator({ config, bus }) {
   const claimsByToken = new LRUCache({ max: REMEMBERED });
   const sessionsByAccount = new LRUCache({ max: REMEMBERED });
-  const readSignIn = batchedReads(readSignIns, TOKENS_PER_READ);
   bus.on(['profileChanged', 'sessionRevoked', 'suspensionChanged', 'accountDeleted'], ({ ids }) =>
     ids.forEach((id) => sessionsByAccount.delete(id)),
   );
@@ -47,7 +25,7 @@ export function createAuthenticator({ config, bus }) {
     // Taken before the read: a fact that arrives meanwhile drops this map, and the result with it.
     const sessions = sessionsByAccount.get(accountId) ?? new Map();
     sessionsByAccount.set(accountId, sessions);
-    const { live, profile } = await readSignIn({ accountId, sessionId });
+    const [live, profile] = await Promise.all([findSession(sessionId), findProfile(accountId)]);
     if (!live) return null;
     if (!profile) return { id: accountId, sessionId };
     const { displayName, locale, role, suspended } = profile;

@@ -1,5 +1,6 @@
 // The open sockets of signed-in apps. docs/live-updates.md describes their messages.
 
+import { LRUCache } from 'lru-cache';
 import { boardOf } from '../../../rules/live/board.js';
 import { moveBetween } from '../../../rules/live/moves.js';
 
@@ -8,8 +9,11 @@ export const CLOSE = { signInRequired: 4401, tooManySockets: 4429, tryAgainLater
 
 const QUIET_MS = 4000;
 const DRIFT_MS = 60_000;
-// One change is told as several facts, and should cost the app one round of requests.
-const GATHER_MS = 30;
+// One change is told as several facts, and should cost the app one round of requests. What is not
+// urgent waits longer than a tick, so that a copy's order and its fill are told together.
+const GATHER_MS = { urgent: 30, usual: 1500 };
+// For how long it is remembered that a user had a change, and the time allowed for a message's way.
+const RECALL = { ms: 30_000, marginMs: 5000, users: 200_000 };
 // Each app answers word of a change with requests, so a crowd is told one after another.
 const MS_PER_LISTENER = 2;
 
@@ -26,10 +30,17 @@ export function createListeners({ market }, authenticate) {
   const byUser = new Map();
   // What every listener holds, and so what the next move starts from.
   let sent = null;
+  const changedAt = new LRUCache({ max: RECALL.users });
+  let allChangedAt = performance.now();
   const quiet = setInterval(sendBoard, QUIET_MS).unref();
 
   const listenersOf = (ids) => (ids ? ids.flatMap((id) => byUser.get(id) ?? []) : [...all]);
   const wholeBoard = () => (sent.message ??= asMessage({ board: sent.board }));
+
+  function mayHaveChanged(userId, sinceMs) {
+    const from = performance.now() - sinceMs - RECALL.marginMs;
+    return sinceMs > RECALL.ms || Math.max(allChangedAt, changedAt.get(userId) ?? 0) >= from;
+  }
 
   function sendBoard() {
     quiet.refresh();
@@ -82,7 +93,8 @@ export function createListeners({ market }, authenticate) {
   }
 
   return {
-    add(socket, userId, token) {
+    /** `sinceMs` is the age of the oldest answer that the app holds. */
+    add(socket, userId, { token, sinceMs = Infinity }) {
       const others = byUser.get(userId) ?? [];
       if (others.length >= LIVE_LIMITS.socketsPerAccount) return socket.close(CLOSE.tooManySockets);
       if (all.size === 0) sent = { board: boardOf(market) };
@@ -94,15 +106,20 @@ export function createListeners({ market }, authenticate) {
       byUser.set(userId, [...others, listener]);
       socket.on('pong', () => (listener.awaitsPong = false));
       socket.once('close', () => remove(listener));
+      if (mayHaveChanged(userId, sinceMs)) send(listener, asMessage({ missed: true }));
       return send(listener, wholeBoard());
     },
 
     sendBoard,
 
     /** Says that these topics have changed: to the users with these ids, or else to everyone. */
-    tell(topics, ids) {
+    tell(topics, { ids, urgent } = {}) {
+      const now = performance.now();
+      if (ids) ids.forEach((id) => changedAt.set(id, now));
+      else allChangedAt = now;
+      const waitMs = urgent ? GATHER_MS.urgent : GATHER_MS.usual;
       listenersOf(ids).forEach((listener, place) =>
-        tellOne(listener, topics, GATHER_MS + place * MS_PER_LISTENER),
+        tellOne(listener, topics, waitMs + place * MS_PER_LISTENER),
       );
     },
 

@@ -1,11 +1,14 @@
 import { TOPICS } from '../../../rules/live/topics.js';
-import { OWN_TOPICS, REVOKING_FACTS, SHARED_TOPICS } from './topics.js';
+import { OWN_TOPICS, REVOKING_FACTS, SHARED_TOPICS, URGENT_FACTS } from './topics.js';
 
 /** Passes on to the open apps what the bus tells. */
 export function relayFacts({ bus, config, market }, listeners) {
   for (const [fact, topics] of Object.entries(OWN_TOPICS)) {
+    const urgent = URGENT_FACTS.includes(fact);
     // The `ids` of raised alerts are the alerts' own.
-    bus.on(fact, ({ ids = [], followerIds = ids }) => listeners.tell(topics, followerIds));
+    bus.on(fact, ({ ids = [], followerIds = ids }) =>
+      listeners.tell(topics, { ids: followerIds, urgent }),
+    );
   }
   for (const [fact, topics] of Object.entries(SHARED_TOPICS)) {
     bus.on(fact, () => listeners.tell(topics));
@@ -19,7 +22,8 @@ export function relayFacts({ bus, config, market }, listeners) {
     ({ newsCount } = market.state);
   });
   // A step may stand for any length of time.
-  if (config.marketMode === 'scripted') bus.on('stepTaken', () => listeners.tell(TOPICS));
+  if (config.marketMode === 'scripted')
+    bus.on('stepTaken', () => listeners.tell(TOPICS, { urgent: true }));
 
   bus.on('factsMissed', () => {
     listeners.checkTokens();

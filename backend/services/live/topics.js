@@ -3,8 +3,8 @@
 /** Told to the users whom the fact names. */
 export const OWN_TOPICS = {
   portfolioChanged: ['Portfolio', 'Orders', 'Follows', 'Strategies'],
-  orderFilled: ['Points', 'Tournaments'],
-  portfolioReset: ['Profile', 'Masters', 'Tournaments'],
+  orderFilled: ['Fills', 'Points', 'Tournaments'],
+  portfolioReset: ['Closes', 'Profile', 'Masters', 'Tournaments'],
   noticeGiven: ['Points'],
   priceAlertChanged: ['PriceAlerts'],
   followChanged: ['Follows'],
@@ -18,9 +18,12 @@ export const OWN_TOPICS = {
   suspensionChanged: ['Profile'],
 };
 
+/** These go out at once, and take along whatever else was waiting. */
+export const URGENT_FACTS = ['orderFilled', 'noticeGiven', 'portfolioReset'];
+
 /** Told to everyone. */
 export const SHARED_TOPICS = {
-  dayRolled: ['Drifting', 'Portfolio', 'Profile', 'Points'],
+  dayRolled: ['Closes', 'Drifting', 'Portfolio', 'Profile', 'Points'],
   tournamentSaved: ['Tournaments'],
   pointRulesChanged: ['Tournaments'],
 };
