@@ -1,20 +1,22 @@
 import { createReadStream } from 'node:fs';
-import { createInterface } from 'node:readline';
+import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import mongoose from 'mongoose';
 import { SetupError } from '../config/SetupError.js';
-import { BACKUP_FORMAT } from './backup.js';
+import { BACKUP_FORMAT, DOCUMENTS_AT_ONCE } from './backup.js';
 import { refuseNewerFormat, UNFINISHED_RESTORE } from './migrate.js';
 
 const { EJSON } = mongoose.mongo.BSON;
-const BATCH = 1000;
 
-async function* entriesOf(file) {
-  const input = createGunzip();
-  createReadStream(file)
-    .on('error', (error) => input.destroy(error))
-    .pipe(input);
-  for await (const line of createInterface({ input })) yield EJSON.parse(line, { relaxed: false });
+async function* linesOf(file) {
+  const input = pipeline(createReadStream(file), createGunzip(), () => {}).setEncoding('utf8');
+  let unfinished = '';
+  for await (const text of input) {
+    const lines = (unfinished + text).split('\n');
+    unfinished = lines.pop();
+    yield* lines;
+  }
+  if (unfinished) yield unfinished;
 }
 
 /** Reads the whole file before anything is written. Resolves with its count of documents. */
@@ -22,7 +24,8 @@ export async function checkBackup(file) {
   let header;
   let count = 0;
   try {
-    for await (const entry of entriesOf(file)) {
+    for await (const line of linesOf(file)) {
+      const entry = JSON.parse(line);
       header ??= entry;
       if (entry.document) count += 1;
     }
@@ -44,19 +47,26 @@ async function claimEmpty(db) {
   for (const name of names) if (name !== UNFINISHED_RESTORE) await db.dropCollection(name);
 }
 
-export async function restoreBackup(file) {
+export async function restoreBackup(file, onProgress = () => {}) {
   const { db } = mongoose.connection;
   await claimEmpty(db);
   let target;
   const batch = [];
-  const flush = () => batch.length > 0 && target.insertMany(batch.splice(0));
+  let count = 0;
 
-  for await (const { collection, options, indexes, document } of entriesOf(file)) {
+  async function flush() {
+    if (batch.length === 0) return;
+    onProgress((count += batch.length));
+    await target.insertMany(batch.splice(0));
+  }
+
+  for await (const line of linesOf(file)) {
+    const { collection, options, indexes, document } = EJSON.parse(line, { relaxed: false });
     if (collection) {
       await flush();
       target = await db.createCollection(collection, options);
       if (indexes.length > 0) await db.command({ createIndexes: collection, indexes });
-    } else if (document && batch.push(document) === BATCH) await flush();
+    } else if (document && batch.push(document) === DOCUMENTS_AT_ONCE) await flush();
   }
   await flush();
   await db.dropCollection(UNFINISHED_RESTORE);

@@ -21,7 +21,7 @@ export const FACTS = new Set([
   // Copying
   'followChanged',
   'followerCountChanged',
-  'alertsRaised', // { signal, followerIds, ids }
+  'alertsRaised', // { fill, followerIds, ids, followIds, modes }
   'alertChanged', // copied, skipped, dismissed or read
   'masterPaid',
   'optInChanged',
