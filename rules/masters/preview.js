@@ -107,7 +107,7 @@ function trackingOf(amount, master, prices) {
  * Copying by allocation starts with all of `viewerNav` in cash.
  */
 export function previewOf({ past, market, terms: { settings, mirror }, viewerNav }) {
-  const { allocationPct, perTradeCap, budget, amount, ...protections } = settings;
+  const { allocationPct, perTradeCap, amount, ...protections } = settings;
   const record = masterDays(past, market);
   const replay = (sizing, startCash) =>
     replayCopying(record, {
@@ -121,7 +121,7 @@ export function previewOf({ past, market, terms: { settings, mirror }, viewerNav
   return previewView({
     days: Math.max(1, Math.floor((market.now - start.startAt) / DAY)),
     masterNavs: [navOf(start.master, start.prices), ...days.map(({ masterNav }) => masterNav)],
-    byAllocation: allocationPct && replay({ allocationPct, perTradeCap, budget }, viewerNav),
+    byAllocation: allocationPct && replay({ allocationPct, perTradeCap }, viewerNav),
     withAmount: amount && {
       ...replay({ amount }, amount),
       ...trackingOf(amount, past.master, market.prices),

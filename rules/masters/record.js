@@ -51,13 +51,15 @@ export function skillOfSeries(series, closes, now) {
   return skillOf(returnsOf(year.map(({ nav }) => nav)), returnsOf(indexLevelsFor(year, closes)));
 }
 
-function closedPeriod(series, closes) {
-  const navs = series.map(({ nav }) => nav);
+function closedPeriod(series, closes, firstDate) {
+  // A short record is held against the index on its own days.
+  const [, date] = [firstDate, series[0].date].sort();
+  const navs = fromDate(series, firstDate).map(({ nav }) => nav);
   return {
     outline: outlineOf(navs),
     drawdown: drawdownOf(navs),
     swing: deviation(returnsOf(navs)) ?? 0,
-    indexStart: indexLevelsFor(series.slice(0, 1), closes)[0],
+    indexStart: indexLevelsFor([{ date }], closes)[0],
   };
 }
 
@@ -66,7 +68,7 @@ export function closedRecord(series, closes, now) {
   const periods = Object.fromEntries(
     PERIODS.map((period) => [
       period,
-      closedPeriod(lastDays(series, now, PERIOD_DAYS[period]), closes),
+      closedPeriod(series, closes, closeDateBefore(now, PERIOD_DAYS[period])),
     ]),
   );
   return {

@@ -102,6 +102,8 @@ test('the preview gives what a Follower with the same settings really made', asy
   const settings = { allocationPct: 3, perTradeCapThb: 20_000 };
   const path = `/masters/${master.id}/preview?${new URLSearchParams(settings)}`;
   await follow(copier, master, settings);
+  const matcher = await api.newUser();
+  bodyOf(await matcher.post('/follows', { masterId: master.id, mode: 'auto', amountThb: 300_000 }));
   for (const move of [
     ['buy', 5000, 'CPALL', 40],
     ['buy', 100, 'ADVANC', 360],
@@ -111,13 +113,16 @@ test('the preview gives what a Follower with the same settings really made', asy
     await api.step();
   }
 
-  const preview = bodyOf(await api.admin.get(path));
+  const preview = bodyOf(await api.admin.get(`${path}&amountThb=300000`));
   const { nav } = bodyOf(await copier.get('/portfolio'));
   assert.equal(nav, 1_002_400);
   assert.deepEqual(
     [preview.days, preview.profit, preview.fees, preview.trades, preview.copied, preview.tooSmall],
     [90, 2400, 100, 3, 2, 1],
   );
+  const matched = bodyOf(await matcher.get('/portfolio')).nav - 1_000_000;
+  assert.equal(preview.withAmount.profit.toFixed(2), matched.toFixed(2));
+  assert.equal(preview.master.returnPct, (await rowOf(api, master)).returnPct);
   bodyOf(await master.patch('/profile', { isMaster: false }));
 });
 
@@ -133,16 +138,23 @@ test('paging neither repeats nor skips a Master while ranks move', async () => {
   assert.equal(rest.next, null);
 });
 
-test('a cursor from before a restart goes on from its place', async () => {
-  const kept = await ranking();
-  const { next } = await ranking('limit=2');
+test('a process that never saw a cursor goes on in its order, after ranks have moved', async () => {
+  const idsOf = ({ items }) => items.map(({ id }) => id);
+  await quote(api, 'AOT', 70);
+  const [whole, first] = [await ranking(), await ranking('limit=1')];
+  await quote(api, 'AOT', 30);
   await api.restart();
-  assert.deepEqual((await ranking(`cursor=${next}`)).items, kept.items.slice(2));
+  assert.deepEqual(
+    [...idsOf(first), ...idsOf(await ranking(`cursor=${first.next}`))],
+    idsOf(whole),
+  );
 });
 
 test('bad input is refused with its field', async () => {
   for (const [path, field] of [
     ['/masters?sort=luck', 'sort'],
+    ['/masters?period=5Y', 'period'],
+    [`/masters/${bold.id}/preview?amountThb=lots`, 'amountThb'],
     ['/masters?risk=11', 'risk'],
     ['/masters?cursor=%7B', 'cursor'],
     [`/masters/${bold.id}/preview?allocationPct=101&perTradeCapThb=5`, 'allocationPct'],

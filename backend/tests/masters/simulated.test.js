@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import { DAY, HOUR } from '../../../rules/calendar.js';
+import { DAY, HOUR, MINUTE } from '../../../rules/calendar.js';
+import { Order } from '../../models/Order.js';
 import { Trade } from '../../models/Trade.js';
 import { audit } from '../../services/audit/audit.js';
 import { bodyOf, startTestBackend } from '../support/index.js';
@@ -38,14 +39,75 @@ test('a restart creates none of them again', async () => {
   assert.deepEqual(await ranking(), bots);
 });
 
+test('names, descriptions and reasons come in the reader’s language', async () => {
+  const thai = { 'Accept-Language': 'th' };
+  const path = `/masters/${named('Day Trader Bot').id}`;
+  const profile = bodyOf(await api.admin.get(path, undefined, thai));
+  for (const text of [
+    profile.displayName,
+    profile.bio,
+    ...profile.trades.map(({ note }) => note),
+  ]) {
+    assert.match(text, /[ก-ฮ]/);
+  }
+  assert.ok(
+    profile.mistake === 'overtrading' && profile.feesPct > 10 && profile.tradesPerWeek > 50,
+  );
+  const { items } = bodyOf(await api.admin.get(`/masters?q=${encodeURIComponent('เดย์ เทรด')}`));
+  assert.deepEqual([items.length, items[0].displayName], [1, 'Day Trader Bot']);
+});
+
+test('the sort by skill is the same for every period', async () => {
+  const scoresIn = async (period) =>
+    bodyOf(await api.admin.get(`/masters?sort=skill&period=${period}`)).items.map(
+      ({ skillScore }) => skillScore,
+    );
+  const scores = await scoresIn('1M');
+  assert.deepEqual(
+    await scoresIn('1Y'),
+    scores.toSorted((a, b) => b - a),
+  );
+  assert.ok(scores[0] > 90 && scores.at(-1) < 10);
+});
+
+test('a preview finds the return that the ranking shows, dividends included', async () => {
+  const { id, returnPct } = named('Wide Net Bot');
+  const preview = bodyOf(await api.admin.get(`/masters/${id}/preview?amountThb=1000000`));
+  assert.equal(preview.master.returnPct, returnPct);
+  assert.ok(Math.abs(preview.withAmount.returnPct - returnPct) < 1);
+});
+
+test('a newcomer every ten minutes makes no bot trade', async () => {
+  // Its next sale is days away, and on flat prices it has nothing else to do.
+  const bot = named('Wide Net Bot');
+  for (const ms of [8 * HOUR, 1000, 8 * HOUR, 1000]) await wait(ms);
+  const since = api.ctx.market.now();
+  for (let newcomer = 0; newcomer < 6; newcomer += 1) {
+    await follow(await api.newUser(), bot);
+    await wait(10 * MINUTE);
+  }
+  assert.equal(await Order.countDocuments({ portfolioId: bot.id, createdAt: { $gt: since } }), 0);
+});
+
+test('a stop-loss from a bot’s past still guards it, and tells its Followers why', async () => {
+  const bot = named('Good News Bot');
+  const user = await api.newUser();
+  await follow(user, bot, { mode: 'alert' });
+  const { symbol, stopLoss } = await Order.findOne({ portfolioId: bot.id, status: 'waiting' });
+  await api.step({ quotes: [{ symbol, last: stopLoss / 100 }] });
+  const alert = bodyOf(await user.get('/alerts')).items.find((one) => one.symbol === symbol);
+  assert.equal(alert.side, 'sell');
+  assert.match(alert.masterNote, /stop-loss/);
+});
+
 test('they keep trading, a few times a day', async () => {
   const since = api.ctx.market.now();
-  for (let turn = 0; turn < 9; turn += 1) {
+  for (let turn = 0; turn < 6; turn += 1) {
     await wait(8 * HOUR);
     await api.step();
     await ranking();
   }
-  const perBotAndDay = (await Trade.countDocuments({ at: { $gt: since } })) / 24 / 3;
+  const perBotAndDay = (await Trade.countDocuments({ at: { $gt: since } })) / 24 / 2;
   assert.ok(perBotAndDay > 0.5 && perBotAndDay < 6, `${perBotAndDay}`);
   assert.deepEqual(await audit(), []);
 });
