@@ -1,19 +1,17 @@
 import { api } from './api';
 
-export const QUOTE_POLL_MS = 2000;
-export const CHART_POLL_MS = 30_000;
-
 const marketApi = api.injectEndpoints({
   endpoints: (build) => ({
     getQuotes: build.query({ query: () => '/quotes' }),
     getQuote: build.query({ query: (symbol) => `/quotes/${symbol}` }),
     getCandles: build.query({
       query: ({ symbol, range }) => ({ url: `/quotes/${symbol}/candles`, params: { range } }),
+      providesTags: ['Drifting'],
     }),
-    getSparklines: build.query({ query: () => '/sparklines' }),
+    getSparklines: build.query({ query: () => '/sparklines', providesTags: ['Drifting'] }),
     getFills: build.query({
       query: (symbol) => ({ url: '/trades', params: { symbol } }),
-      providesTags: ['Portfolio'],
+      providesTags: ['Fills'],
     }),
     getWatchlist: build.query({ query: () => '/watchlist', providesTags: ['Watchlist'] }),
     setWatched: build.mutation({
