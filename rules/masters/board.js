@@ -9,8 +9,11 @@ import { badCursor } from '../paging.js';
 import { SYMBOLS } from '../tickers.js';
 import { indexView, masterView } from '../views/masters.js';
 import { isMaster } from './eligibility.js';
-import { matchesFilter, rankStandings, standingOf } from './ranking.js';
+import { matchesFilter, rankedIds, standingOf } from './ranking.js';
 import { PERIOD_DAYS, USUAL_PERIOD, lastDays } from './record.js';
+
+// How many rows one board ranks again for cursors. Past that, they go on in the present order.
+const MOST_RANKED_AGAIN = 5000;
 
 const RADIX = 36;
 const CURSOR = new RegExp(`^([0-9a-z]{1,11}(?:-[0-9a-z]{1,6}){${SYMBOLS.length}})\\.(\\d{1,9})$`);
@@ -47,18 +50,28 @@ export function createBoard({
   const moment = { now: market.now(), prices: market.prices(), level: market.state.index.last };
   const masters = candidates
     .filter(({ portfolio }) => isMaster(portfolio, moment.now))
-    .map((master) => ({
-      ...master,
-      portfolio: withDividends(master.portfolio, market.state.payouts),
-    }));
+    .map((master) => {
+      const portfolio = withDividends(master.portfolio, market.state.payouts);
+      return portfolio === master.portfolio ? master : { ...master, portfolio };
+    });
   const masterById = new Map(masters.map((master) => [master.portfolio._id, master]));
   const stampNow = stampOf(edition, moment.prices);
 
+  const standingsAt = (period, prices) => {
+    const then = { ...moment, prices };
+    return masters.map((master) => standingOf(master, period, then));
+  };
+  const standingsNow = {};
+  let rankedAgain = 0;
+
   const orderOf = (sort, period, stamp) =>
     keepOrder(`${sort} ${period} ${stamp}`, () => {
-      const then = { ...moment, prices: pricesIn(stamp) };
-      const standings = masters.map((master) => standingOf(master, period, then));
-      return rankStandings(standings, sort).map(({ id }) => id);
+      if (stamp === stampNow) {
+        return rankedIds((standingsNow[period] ??= standingsAt(period, moment.prices)), sort);
+      }
+      if (rankedAgain >= MOST_RANKED_AGAIN) return orderOf(sort, period, stampNow);
+      rankedAgain += masters.length;
+      return rankedIds(standingsAt(period, pricesIn(stamp)), sort);
     });
 
   return {

@@ -66,12 +66,13 @@ export function standingOf(master, period, { now, prices, level }) {
   };
 }
 
-/** Best first. The return breaks a tie, and then the older account. */
-export function rankStandings(standings, sort) {
+/** Their ids, best first. The return breaks a tie, and then the older account. */
+export function rankedIds(standings, sort) {
   const score = SCORES[sort];
-  return [...standings].sort(
-    (a, b) => score(b) - score(a) || b.change - a.change || (a.id < b.id ? -1 : 1),
-  );
+  return standings
+    .map((standing) => ({ id: standing.id, change: standing.change, score: score(standing) }))
+    .sort((a, b) => b.score - a.score || b.change - a.change || (a.id < b.id ? -1 : 1))
+    .map(({ id }) => id);
 }
 
 /** Whether a Master passes the search and the risk filter. */

@@ -6,10 +6,10 @@ import { FollowerCount } from '../../models/FollowerCount.js';
 import { Portfolio } from '../../models/Portfolio.js';
 import { Profile } from '../../models/Profile.js';
 import { SimulatedMaster } from '../../models/SimulatedMaster.js';
-import { readYears, yearPacker } from './yearOfNavs.js';
+import { readYears } from './yearOfNavs.js';
 
 // A batch takes some ten milliseconds of this thread, and other requests are served between batches.
-const BATCH_SIZE = 50;
+const BATCH_SIZE = 25;
 
 const CHANGES_TO_A_ROW = [
   'orderFilled',
@@ -47,20 +47,12 @@ export function createCandidates({ bus, market, dailyCloses }) {
   const knownAs = ({ _id, epoch }) =>
     byId.get(_id)?.portfolio.epoch === epoch ? byId.get(_id) : undefined;
 
-  /** `{year, closed}` by id, brought up to the last close. */
+  /** Each one's `closedRecord`, by id. */
   async function readRecords(portfolios) {
     if (portfolios.length === 0) return new Map();
     const now = market.now();
-    const [closes, years] = await Promise.all([
-      dailyCloses(),
-      readYears(portfolios, (portfolio) => knownAs(portfolio)?.year, now),
-    ]);
-    const pack = yearPacker(closes);
-    const recordOf = (series) => ({
-      year: pack(series),
-      closed: closedRecord(series, closes, now),
-    });
-    return new Map(portfolios.map(({ _id }, at) => [_id, recordOf(years[at])]));
+    const [closes, years] = await Promise.all([dailyCloses(), readYears(portfolios, now)]);
+    return new Map(portfolios.map(({ _id }, at) => [_id, closedRecord(years[at], closes, now)]));
   }
 
   async function readBatch(ids, isNewDay) {
@@ -73,16 +65,14 @@ export function createCandidates({ bus, market, dailyCloses }) {
     const records = await readRecords(optedIn.filter((one) => isNewDay || !knownAs(one)));
     return optedIn.map((portfolio) => {
       const id = portfolio._id;
-      const { year, closed } = records.get(id) ?? knownAs(portfolio);
-      const candidate = candidateOf({
+      return candidateOf({
         portfolio,
-        closed,
+        closed: records.get(id) ?? knownAs(portfolio).closed,
         profile: profiles.get(id),
         style: bots.get(id)?.style,
         followers: followers.get(id)?.count,
         copyTotals: totals.get(id),
       });
-      return { ...candidate, year };
     });
   }
 

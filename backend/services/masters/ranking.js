@@ -22,7 +22,7 @@ export function createRanking(ctx) {
   async function currentBoard() {
     const [candidates, closes] = await Promise.all([currentCandidates(), ctx.dailyCloses()]);
     const { state } = market;
-    const now = +market.now();
+    const now = performance.now();
     if (kept.candidates !== candidates || kept.state !== state || now >= kept.until) {
       const edition = randomInt(2 ** 40);
       const board = createBoard({ candidates, closes, market, edition, keepOrder });

@@ -1,9 +1,9 @@
-// A year of closes for each of thousands of Masters. Each is kept as two plain lists, `{dates, navs}`,
-// which take a tenth of the memory that an object for each day would.
-
 import { YEAR_DAYS, lastDays, navSeries } from '../../../rules/masters/record.js';
+import { MasterYear } from '../../models/MasterYear.js';
 import { NavSnapshot } from '../../models/NavSnapshot.js';
 import { historyStart } from '../nav/history.js';
+
+const STORED_AFTER_DAYS = 7;
 
 const seriesOf = ({ dates, navs }) => dates.map((date, day) => ({ date, nav: navs[day] }));
 
@@ -23,31 +23,37 @@ const readAfter = (ids, date) =>
     ])
     .toArray();
 
-/** Each portfolio's series, reading only the days after the year that `keptOf` gives for it. */
-export async function readYears(portfolios, keptOf, now) {
+function storeYears(years) {
+  const writes = years.map(({ portfolio: { _id, epoch }, series }) => {
+    const dates = series.map(({ date }) => date).join();
+    const replacement = { epoch, dates, navs: series.map(({ nav }) => nav) };
+    return { replaceOne: { filter: { _id }, replacement, upsert: true } };
+  });
+  return writes.length > 0 && MasterYear.collection.bulkWrite(writes, { ordered: false });
+}
+
+/** Each portfolio's last year of closes: its stored year, and the snapshots since. */
+export async function readYears(portfolios, now) {
+  const ids = portfolios.map(({ _id }) => _id);
+  const stored = await MasterYear.collection.find({ _id: { $in: ids } }).toArray();
   const known = portfolios.map((portfolio) => {
-    const kept = keptOf(portfolio);
-    return kept ? seriesOf(kept) : navSeries(portfolio, []);
+    const year = stored.find(
+      ({ _id, epoch }) => _id === portfolio._id && epoch === portfolio.epoch,
+    );
+    return year ? seriesOf({ ...year, dates: year.dates.split(',') }) : navSeries(portfolio, []);
   });
   const [oldestEnd] = known.map((series) => series.at(-1).date).sort();
   const [, after] = [oldestEnd, historyStart(now, YEAR_DAYS)].sort();
-  const rows = await readAfter(
-    portfolios.map(({ _id }) => _id),
-    after,
-  );
+  const rows = await readAfter(ids, after);
 
-  return portfolios.map(({ _id: id, epoch }, at) => {
-    const row = rows.find(({ _id }) => _id.id === id && _id.epoch === epoch);
-    const added = row ? seriesOf(row).filter(({ date }) => date > known[at].at(-1).date) : [];
-    return lastDays([...known[at], ...added], now, YEAR_DAYS);
+  const years = portfolios.map((portfolio, at) => {
+    const row = rows.find(({ _id }) => _id.id === portfolio._id && _id.epoch === portfolio.epoch);
+    const lastKnown = known[at].at(-1).date;
+    const added = row ? seriesOf(row).filter(({ date }) => date > lastKnown) : [];
+    return { portfolio, added, series: lastDays([...known[at], ...added], now, YEAR_DAYS) };
   });
+  await storeYears(years.filter(({ added }) => added.length >= STORED_AFTER_DAYS));
+  return years.map(({ series }) => series);
 }
 
-/** Returns a function that packs a series for keeping. All that it packs share their dates' text. */
-export function yearPacker(closes) {
-  const sharedDates = new Map(closes.map(({ date }) => [date, date]));
-  return (series) => ({
-    dates: series.map(({ date }) => sharedDates.get(date) ?? date),
-    navs: series.map(({ nav }) => nav),
-  });
-}
+export const deleteMasterYear = (_id) => MasterYear.collection.deleteOne({ _id });
