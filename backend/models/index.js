@@ -14,6 +14,7 @@ import './FollowerDay.js';
 import './Installation.js';
 import './Lease.js';
 import './MarketState.js';
+import './MasterYear.js';
 import './NavSnapshot.js';
 import './NewsItem.js';
 import './Notice.js';
