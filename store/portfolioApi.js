@@ -5,7 +5,7 @@ export const portfolioApi = api.injectEndpoints({
     getPortfolio: build.query({ query: () => '/portfolio', providesTags: ['Portfolio'] }),
     getPortfolioHistory: build.query({
       query: (range) => ({ url: '/portfolio/history', params: { range } }),
-      providesTags: ['Portfolio'],
+      providesTags: ['Closes'],
     }),
     resetPortfolio: build.mutation({
       query: () => ({ url: '/portfolio/reset', method: 'post' }),
