@@ -15,7 +15,7 @@ export default function HistoryCard({ symbol, amount, badge, detail, note, at, s
   return (
     <Card onPress={onPress} style={styles.card}>
       <Row between>
-        <Row wrap gap={6} style={styles.shrink}>
+        <Row wrap gap={6} style={styles.what}>
           <AppText variant="strong">{symbol}</AppText>
           {badge ? <Badge label={badge} tone="accent" /> : null}
           {at <= since && <Badge label={t('performance.beforeReset')} tone="dim" />}
@@ -27,7 +27,7 @@ export default function HistoryCard({ symbol, amount, badge, detail, note, at, s
           {detail}
         </AppText>
         <AppText variant="tiny" tone="dim">
-          {format.dateTime(at)}
+          {format.date(at)}
         </AppText>
       </Row>
       {note ? <AppText variant="caption">{`“${note}”`}</AppText> : null}
@@ -35,4 +35,4 @@ export default function HistoryCard({ symbol, amount, badge, detail, note, at, s
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 2 }, shrink: { flexShrink: 1 } });
+const styles = StyleSheet.create({ card: { gap: 2 }, what: { flex: 1 } });

@@ -11,6 +11,24 @@ export async function pass(api, ms, options) {
 }
 
 export default {
+  async 'a stop-limit, an exit and a dividend show in the results'(api) {
+    const ann = await api.newUser();
+    await api.quote('PTT', 40, { prevClose: 40 });
+    await ann.post('/orders', { ...market('buy', 1000, 'PTT'), trailPct: 20, note: '=งบดี' });
+    await api.step();
+    const stopLimit = { type: 'conditional', condPriceOp: 'lte', condPrice: 38, limitPrice: 37.5 };
+    await ann.post('/orders', { ...market('sell', 400, 'PTT'), ...stopLimit });
+    await api.step({ dividends: [{ symbol: 'PTT', perShare: 1.5 }] });
+    for (const last of [36, 37.6, 32]) {
+      await api.quote('PTT', last);
+      await ann.post('/orders', market('sell', 1000, 'PTT'));
+      for (const route of ['/portfolio', '/orders', '/portfolio/performance']) await ann.get(route);
+    }
+    assert.equal(bodyOf(await ann.get('/dividends?symbol=PTT')).items[0].amount, 1500);
+    assert.equal(bodyOf(await ann.get('/trades?side=sell')).items[0].exit, 'trailing');
+    assert.equal((await ann.get('/trades.csv')).status, 200);
+  },
+
   async 'quotes, charts and the watchlist'(api) {
     const ann = await api.newUser();
     await api.anonymous.get('/health');

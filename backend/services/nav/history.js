@@ -11,14 +11,6 @@ const LONGEST_CLOSURE_DAYS = 10;
 /** Snapshots after this date are all that the last `days` need. */
 export const historyStart = (now, days) => closeDateBefore(now, days + LONGEST_CLOSURE_DAYS);
 
-/** These portfolios' snapshots after a date, each portfolio's oldest first, of every epoch. */
-export const snapshotsAfter = (portfolioIds, date) =>
-  NavSnapshot.collection
-    .find({ portfolioId: { $in: portfolioIds }, date: { $gt: date } }, { batchSize: 100_000 })
-    .project({ _id: 0 })
-    .sort({ portfolioId: 1, date: 1 })
-    .toArray();
-
 /** The NAV at the last roll, or the starting cash if this epoch has seen none. */
 export async function previousNav({ _id, epoch, startCash }) {
   const last = await NavSnapshot.collection.findOne({ portfolioId: _id }, { sort: { date: -1 } });
@@ -30,7 +22,10 @@ export async function readNavSeries({ market }, portfolio, days) {
   const now = market.now();
   const nav = navOf(withDividends(portfolio, market.state.payouts), market.prices());
   const today = { date: market.calendar.tradingDate(now), nav };
-  const stored = await snapshotsAfter([portfolio._id], historyStart(now, days));
+  const stored = await NavSnapshot.collection
+    .find({ portfolioId: portfolio._id, date: { $gt: historyStart(now, days) } })
+    .sort({ date: 1 })
+    .toArray();
   const closes = stored.filter(({ epoch, date }) => epoch === portfolio.epoch && date < today.date);
   return [...lastDays(navSeries(portfolio, closes), now, days), today];
 }
