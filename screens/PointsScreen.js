@@ -12,7 +12,7 @@ import { useGetPointsInfiniteQuery } from '../store/pointsApi';
 export default function PointsScreen({ navigation }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const query = useLiveQuery(useGetPointsInfiniteQuery, undefined, 15_000);
+  const query = useLiveQuery(useGetPointsInfiniteQuery);
   const summary = query.data?.pages[0];
 
   const captionOf = ({ at, rank }) =>
