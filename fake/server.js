@@ -40,7 +40,7 @@ export async function startFake(settings) {
   const live = serveLive(server, world, userOf);
   world.onChange(() => {
     live.sendBoard();
-    live.tell(TOPICS);
+    live.tell(TOPICS, { urgent: true });
     live.checkTokens();
   });
 
