@@ -26,7 +26,7 @@ test('1D is measured from the previous close, and 1Y reads the touched day’s o
   await api.step({ quotes: [{ symbol: 'PTT', last: 39, prevClose: 40 }] });
   await open(user, '/ticker/PTT');
   const readout = page.getByTestId('chart-readout');
-  await expect(readout).toContainText('-2.50%');
+  await expect(readout).toContainText('−2.50%');
   await expect(page.getByTestId('chart-level')).toHaveText('Previous close 40.00');
 
   await page.getByRole('tab', { name: '1Y' }).click();

@@ -8,17 +8,20 @@ const RAW = /undefined|NaN|\[object|{{|\b[a-z]{3,}\.[a-zA-Z]{3,}/;
 
 test.use({ backendEnv: SCENE_ENV, viewport: { width: 320, height: 1400 } });
 
-test('every screen passes axe, and fits 320 wide in English and Thai', async ({
-  page,
-  api,
-  open,
-}) => {
-  test.slow();
-  const { user, paths } = await playScene(api);
-  const names = [...TABS, ...PUSHED].map(({ name }) => name);
-  expect(Object.keys(paths).sort()).toEqual(names.sort());
+const LARGE_TEXT = 1.4;
+let scene;
 
-  for (const locale of ['en', 'th']) {
+for (const locale of ['en', 'th']) {
+  test(`every screen passes axe in ${locale}, and fits 320 wide, with large text too`, async ({
+    page,
+    api,
+    open,
+  }) => {
+    test.slow();
+    const { user, paths } = (scene ??= await playScene(api));
+    const names = [...TABS, ...PUSHED].map(({ name }) => name);
+    expect(Object.keys(paths).sort()).toEqual(names.sort());
+
     await user.patch('/profile', { locale });
     await open(user);
     await settled(page);
@@ -26,11 +29,12 @@ test('every screen passes axe, and fits 320 wide in English and Thai', async ({
       await followLink(page, path);
       await settled(page);
       expect(new URL(page.url()).pathname).toBe(path.split('?')[0]);
-      expect.soft(await page.evaluate(findLayoutProblems), `${name} in ${locale}`).toEqual([]);
+      expect.soft(await page.evaluate(findLayoutProblems), name).toEqual([]);
       expect
-        .soft(await page.getByRole('main').innerText(), `${name} in ${locale}`)
-        .not.toMatch(RAW);
-      if (locale === 'en') await expectAccessible(page, name);
+        .soft(await page.evaluate(findLayoutProblems, LARGE_TEXT), `${name}, large`)
+        .toEqual([]);
+      expect.soft(await page.getByRole('main').innerText(), name).not.toMatch(RAW);
+      await expectAccessible(page, name);
     }
-  }
-});
+  });
+}

@@ -16,8 +16,8 @@ export const followLink = (page, path) =>
     await new Promise(requestAnimationFrame);
   }, path);
 
-/** Runs in the page. What sticks out sideways, and what is too small for a thumb. */
-export function findLayoutProblems() {
+/** Runs in the page. What sticks out sideways, and what is too small for a thumb, at a text size. */
+export function findLayoutProblems(textScale = 1) {
   const describe = (node) => node.getAttribute('aria-label') ?? node.textContent.slice(0, 40);
   const shown = (selector) =>
     [...document.querySelectorAll(selector)].filter(
@@ -27,13 +27,21 @@ export function findLayoutProblems() {
     Boolean(node) &&
     (getComputedStyle(node).overflowX === 'auto' || scrollsSideways(node.parentElement));
 
-  const overflowing = shown('[dir=auto], input').filter((node) => {
+  // As a phone's setting does: the text grows, and the boxes around it keep their rules.
+  const texts = shown('[dir=auto], input');
+  const enlarged = texts
+    .filter((node) => !/material/i.test(node.style.fontFamily))
+    .map((node) => [node, parseFloat(getComputedStyle(node).fontSize) * textScale])
+    .map(([node, size]) => node.animate({ fontSize: `${size}px` }, { fill: 'forwards' }));
+
+  const overflowing = texts.filter((node) => {
     const { left, right } = node.getBoundingClientRect();
     return (left < 0 || right > window.innerWidth) && !scrollsSideways(node);
   });
   const small = shown('button, [role=button], [role=tab]').filter(
     (node) => Math.min(node.offsetWidth, node.offsetHeight) < 44,
   );
+  enlarged.forEach((change) => change.cancel());
   return [
     ...overflowing.map((node) => `sticks out: ${describe(node)}`),
     ...small.map((node) => `${node.offsetWidth}x${node.offsetHeight}: ${describe(node)}`),

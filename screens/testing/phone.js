@@ -4,6 +4,8 @@ import { Linking } from 'react-native';
 import { Provider } from 'react-redux';
 import App from '../../App';
 import { spawnFake } from '../../fake/spawnFake';
+// Compiled here, so that no test's patience is spent on it.
+import '../../navigation/laterScreens';
 import { client, TIMEOUT_MS } from '../../services/client';
 import i18n from '../../services/i18n';
 import { tokenStore } from '../../services/tokenStore';
