@@ -1,3 +1,4 @@
+import { withDividends } from '../../../rules/desk/dividends.js';
 import { standingOfEntry } from '../../../rules/tournaments/entries.js';
 import { rankEntrants } from '../../../rules/tournaments/ranking.js';
 import { Entry } from '../../models/Entry.js';
@@ -8,13 +9,6 @@ const BATCH_SIZE = 1000;
 // Up to this size, a request that changes the order puts it right before it answers.
 const SMALL_TOURNAMENT = 200;
 const RUNNING = { status: 'active', stage: { $exists: false } };
-const SCORED_FIELDS = {
-  cash: 1,
-  'positions.symbol': 1,
-  'positions.qty': 1,
-  suspended: 1,
-  tallies: 1,
-};
 
 function* batchesOf(items) {
   for (let start = 0; start < items.length; start += BATCH_SIZE) {
@@ -22,12 +16,12 @@ function* batchesOf(items) {
   }
 }
 
-async function scoreBatch(tournament, entries, prices) {
+async function scoreBatch(tournament, entries, { prices, payouts }) {
   const ids = entries.map((entry) => entry.profileId).filter(Boolean);
-  const found = await Portfolio.collection
-    .find({ _id: { $in: ids } }, { projection: SCORED_FIELDS })
-    .toArray();
-  const portfolios = new Map(found.map((portfolio) => [portfolio._id, portfolio]));
+  const found = await Portfolio.collection.find({ _id: { $in: ids } }).toArray();
+  const portfolios = new Map(
+    found.map((portfolio) => [portfolio._id, withDividends(portfolio, payouts)]),
+  );
 
   return entries.map((entry) =>
     standingOfEntry(tournament, entry, portfolios.get(entry.profileId), prices),
@@ -41,10 +35,10 @@ async function scoreBatch(tournament, entries, prices) {
  */
 export async function rankTournament({ market, engine: { transaction } }, tournament) {
   const { _id: tournamentId, stage = RUNNING.stage } = tournament;
-  const prices = market.prices();
+  const valuation = { prices: market.prices(), payouts: market.state.payouts };
   const scored = [];
   for (const entries of batchesOf(await Entry.collection.find({ tournamentId }).toArray())) {
-    scored.push(...(await scoreBatch(tournament, entries, prices)));
+    scored.push(...(await scoreBatch(tournament, entries, valuation)));
   }
   const updates = rankEntrants(scored)
     .filter(({ entry, score, place }) => score !== entry.score || place !== entry.place)
