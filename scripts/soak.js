@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import os from 'node:os';
 import { InvalidArgumentError, Option, program } from 'commander';
 import { runOrExplain } from '../backend/config/SetupError.js';
@@ -7,8 +8,15 @@ import { createCleanUps } from '../backend/tests/faults/cleanUps.js';
 import { startCluster } from '../backend/tests/faults/cluster.js';
 import { runDrill } from '../backend/tests/faults/drill.js';
 import { startOneMachine } from '../backend/tests/faults/oneMachine.js';
+import { runNode } from './run.js';
 
 const RESUME_TARGET_MS = 10_000;
+const PROPERTY_TESTS = [
+  'backend/services/engine/orderBook.test.js',
+  'backend/tests/orders/engineProperty.test.js',
+  'backend/tests/orders/booksProperty.test.js',
+  'backend/tests/copying/followGraph.test.js',
+];
 
 function count(text) {
   if (!/^\d{1,4}$/.test(text)) throw new InvalidArgumentError('Give a whole number below 10,000.');
@@ -20,12 +28,19 @@ const { kills, failovers, seed, only } = program
   .description('Breaks a trading backend again and again, on loopback, and then checks its books.')
   .option('--kills <number>', 'how many times to kill -9 the backend or mongod', count, 100)
   .option('--failovers <number>', 'how many times to try each fault on the cluster', count, 5)
-  .option('--seed <number>', 'seed of the faults, their moments and the load', count, 1)
-  .addOption(new Option('--only <part>', 'run one part').choices(['crashes', 'cluster']))
+  .option(
+    '--seed <number>',
+    'seed of the market, the faults and the load; new each run',
+    count,
+    randomInt(10_000),
+  )
+  .addOption(
+    new Option('--only <part>', 'run one part').choices(['crashes', 'cluster', 'properties']),
+  )
   .parse()
   .opts();
 
-/** Kills drawn at random until there are enough, and then one freeze. */
+/** Kills drawn at random until there are enough, and then each of the other faults once. */
 function crashPlan(names) {
   const draw = randomFor(seed, 'plan').uniform;
   const killers = names.filter((name) => name.startsWith('kill'));
@@ -41,8 +56,16 @@ function crashPlan(names) {
 }
 
 const PARTS = {
-  crashes: { start: startOneMachine, plan: crashPlan },
-  cluster: { start: startCluster, plan: (names) => Array(failovers).fill(names).flat() },
+  crashes: () => drill(startOneMachine, crashPlan),
+  cluster: () => drill(startCluster, (names) => Array(failovers).fill(names).flat()),
+  properties: () =>
+    runNode(
+      `A property test on seed ${seed}`,
+      ['--test', '--test-reporter=spec', ...PROPERTY_TESTS],
+      {
+        env: { PROPERTY_SEED: seed, FC_SEED: seed },
+      },
+    ),
 };
 
 const seconds = (ms) => `${(ms / 1000).toFixed(1)} s`;
@@ -67,10 +90,10 @@ function printRounds(names, rounds) {
   }
 }
 
-async function runPart({ start, plan }) {
+async function drill(start, plan) {
   const cleanUps = createCleanUps();
   try {
-    const site = await start(cleanUps);
+    const site = await start(cleanUps, seed);
     const names = Object.keys(site.faults);
     const onRound = ({ name, resumedMs }) => console.error(`${name}: ${seconds(resumedMs)}`);
     const { rounds, counts, problems } = await runDrill(site, plan(names), { seed, onRound });
@@ -86,5 +109,5 @@ async function runPart({ start, plan }) {
 await runOrExplain(async () => {
   await findMongod(console.error);
   console.log(`Node ${process.version}, ${os.availableParallelism()} cores, seed ${seed}\n`);
-  for (const name of only ? [only] : Object.keys(PARTS)) await runPart(PARTS[name]);
+  for (const name of only ? [only] : Object.keys(PARTS)) await PARTS[name]();
 });

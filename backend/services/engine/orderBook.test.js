@@ -62,7 +62,10 @@ test('the book triggers exactly what a scan does, and keeps every high-water mar
   };
 
   const events = fc.array(anyEvent, { maxLength: 120, size: 'max' });
-  fc.assert(fc.property(events, check), { seed: 4, numRuns: 600 });
+  fc.assert(fc.property(events, check), {
+    seed: Number(process.env.PROPERTY_SEED ?? 4),
+    numRuns: 600,
+  });
   assert.ok(triggered.size >= 8, 'every shape of trigger fired at least once');
 });
 

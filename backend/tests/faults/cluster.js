@@ -15,9 +15,9 @@ const allMembersUp = () =>
   });
 
 /** Two API processes and two engines on a three-node replica set. */
-export async function startCluster(cleanUps) {
+export async function startCluster(cleanUps, seed) {
   const replicaSet = await startReplicaSet(cleanUps);
-  const crowd = await seedCrowd(replicaSet.uri);
+  const crowd = await seedCrowd(replicaSet.uri, seed);
   await connect(replicaSet.uri);
   cleanUps.add(disconnect);
   const running = { api: new Set(), engine: new Set() };

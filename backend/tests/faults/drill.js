@@ -3,7 +3,7 @@ import { randomFor } from '../../../rules/market/random.js';
 import { eventually } from '../support/index.js';
 import { startLoad } from './load.js';
 import { createTickLog } from './tickLog.js';
-import { requireSettled, verdictOn } from './verdict.js';
+import { QUIET_TICKS, requireSettled, verdictOn } from './verdict.js';
 
 // Longer than a tick, so that a fault may land on any moment of one.
 const LONGEST_CALM_MS = 1500;
@@ -45,6 +45,11 @@ export async function runDrill(site, faultNames, { seed, onRound = () => {} }) {
     await load.finish();
     await eventually(requireSettled, PATIENCE);
     await collectTicks();
+    const { length } = tickLog.states;
+    await eventually(
+      () => collectTicks().then(() => tickLog.states.length >= length + QUIET_TICKS),
+      PATIENCE,
+    );
   } catch (error) {
     await load.abandon();
     throw new Error(`${error.message}\n${logOf(site).slice(-20).join('\n')}`, { cause: error });
@@ -52,12 +57,14 @@ export async function runDrill(site, faultNames, { seed, onRound = () => {} }) {
 
   const evidence = { crowd: site.crowd, promised: load.promised, states: tickLog.states };
   const { problems, counts } = await verdictOn(evidence);
-  const failedRequests = logOf(site).filter((line) => line.includes('Request failed'));
+  const logged = logOf(site).filter((line) =>
+    /Request failed|is set aside|A listener failed/.test(line),
+  );
   const { unavailable, cutOff } = load.stats;
   return {
     rounds,
     evidence,
     counts: { ...counts, unavailable, cutOff },
-    problems: [...load.failures, ...failedRequests, ...problems],
+    problems: [...load.failures, ...logged, ...problems],
   };
 }

@@ -2,12 +2,27 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { randomFor } from '../../../rules/market/random.js';
 import { bodyOf } from '../support/index.js';
 import { createCaller } from './caller.js';
+import { SYMBOLS } from './crowd.js';
 
-const SYMBOLS = ['PTT', 'AOT', 'CPALL'];
 const FILL_WITHIN_MS = 90_000;
 
+const near = (last, percent) => Math.round(last * (100 + percent)) / 100;
+
+// Close enough to the price that a few ticks may reach them.
+const RESTING_BUYS = [
+  (last) => ({ type: 'limit', limitPrice: near(last, -0.03) }),
+  (last) => ({
+    type: 'conditional',
+    condPriceOp: 'lte',
+    condPrice: last,
+    limitPrice: near(last, -0.03),
+  }),
+  (last) => ({ takeProfit: near(last, 0.2), stopLoss: near(last, -0.2) }),
+  () => ({ trailPct: 0.1 }),
+];
+
 /**
- * Steady orders, cancels and copies. Each person has one request out at a time. `promised` keeps
+ * Steady orders, cancels and copies. `promised` keeps
  * everything that a server has acknowledged, for checking against the database afterwards.
  */
 export function startLoad({ crowd, urls, seed }) {
@@ -29,7 +44,7 @@ export function startLoad({ crowd, urls, seed }) {
     symbol: SYMBOLS[Math.floor(draw() * SYMBOLS.length)],
     side: draw() < 0.55 ? 'buy' : 'sell',
     type: 'market',
-    qty: 100,
+    qty: 1000,
   });
 
   const tradeAtMarket = (user, draw) => place(user, anyOrder(draw));
@@ -42,6 +57,15 @@ export function startLoad({ crowd, urls, seed }) {
     await sleep(draw() * 500);
     const { status } = await call(user, 'delete', `/orders/${order.id}`);
     return status === 200 && promised.cancels.add(order.id);
+  }
+
+  async function leaveOrders(user, draw) {
+    const order = { ...anyOrder(draw), side: 'buy', qty: 100 };
+    const { last } = bodyOf(await call(user, 'get', `/quotes/${order.symbol}`));
+    await place(user, {
+      ...order,
+      ...RESTING_BUYS[Math.floor(draw() * RESTING_BUYS.length)](last),
+    });
   }
 
   async function copyByHand(user) {
@@ -66,6 +90,7 @@ export function startLoad({ crowd, urls, seed }) {
   const busy = [
     ...keepBusy(crowd.masters, tradeAtMarket, 2000),
     ...keepBusy(crowd.traders, tradeAndCancel, 300),
+    ...keepBusy(crowd.traders, leaveOrders, 1500),
     ...keepBusy(crowd.handFollowers, copyByHand, 1000),
   ];
 
@@ -88,7 +113,6 @@ export function startLoad({ crowd, urls, seed }) {
       let order;
       while (order?.status !== 'filled') {
         if (Date.now() > deadline) throw new Error('Trading did not resume');
-        // Also when the day's roll has expired the first one.
         if (order?.status !== 'open') {
           order = await place(prober, { symbol: 'PTT', side: 'buy', type: 'market', qty: 100 });
         }

@@ -25,9 +25,10 @@ export function createTickLog() {
         while (stored.version < newest.version) {
           const { _id, updateDescription } = await changes.next();
           position = { resumeAfter: _id };
+          if (!updateDescription.updatedFields.version) continue;
           stored = { ...stored, ...updateDescription.updatedFields };
-          const { version, seq, at, quotes } = unpackMarket(stored);
-          states.push({ version, seq, at, prices: pricesOf(quotes) });
+          const { version, seq, at, quotes, marks } = unpackMarket(stored);
+          states.push({ version, seq, at, prices: pricesOf(quotes), marks });
         }
       } finally {
         await changes.close();

@@ -1,6 +1,8 @@
 // What the audit cannot know: what clients were told, and which ticks were published.
 
+import { isMetBy, isUnfilled } from '../../../rules/orders/conditions.js';
 import { Alert } from '../../models/Alert.js';
+import { CashRecord } from '../../models/CashRecord.js';
 import { CopyTotals } from '../../models/CopyTotals.js';
 import { Order, UNFILLED_ORDERS } from '../../models/Order.js';
 import { Task } from '../../models/Task.js';
@@ -8,13 +10,16 @@ import { Trade } from '../../models/Trade.js';
 import { audit } from '../../services/audit/audit.js';
 import { groupBy } from '../../services/groupBy.js';
 
+/** A drill ends with this many ticks in which nobody places anything. */
+export const QUIET_TICKS = 3;
+
 const all = (Model, filter) => Model.collection.find(filter).toArray();
 
-/** Throws, saying what is left, until every order has finished and nothing is owed. */
+/** Throws, saying what is left, until every market order has finished and nothing is owed. */
 export async function requireSettled() {
   // Twice, since work moves from orders to tasks and back between the reads.
   for (let pass = 0; pass < 2; pass += 1) {
-    const orders = await Order.countDocuments(UNFILLED_ORDERS);
+    const orders = await Order.countDocuments({ ...UNFILLED_ORDERS, type: 'market' });
     const tasks = await Task.aggregate().sortByCount('queue');
     if (orders + tasks.length > 0) {
       throw new Error(`Left over: ${orders} orders, and tasks ${JSON.stringify(tasks)}`);
@@ -30,8 +35,8 @@ function* brokenPromises({ promised, crowd }, orders) {
     if (stored.get(id)?.status !== 'cancelled') yield `The cancel of order ${id} was lost`;
   }
   const automatic = new Set(crowd.autoFollowers.map(({ id }) => id));
-  for (const { _id, portfolioId } of orders) {
-    if (automatic.has(portfolioId) || promised.orders.has(_id)) continue;
+  for (const { _id, portfolioId, parentId } of orders) {
+    if (automatic.has(portfolioId) || promised.orders.has(parentId ?? _id)) continue;
     yield `Order ${_id} exists, but its owner was never told so`;
   }
 }
@@ -49,6 +54,15 @@ function* wrongTicks(states, trades) {
   for (const { _id, tickSeq, symbol, price } of trades) {
     const published = bySeq.get(tickSeq)?.[0].prices[symbol];
     if (price !== published) yield `Trade ${_id} is at ${price}, but its tick at ${published}`;
+  }
+}
+
+function* missedTriggers(states, orders) {
+  for (const order of orders.filter(isUnfilled)) {
+    const { _id, symbol } = order;
+    const meets = ({ prices, marks }) =>
+      isMetBy(order, { last: prices[symbol], volume: 1, marks: marks[symbol] });
+    if (states.slice(-QUIET_TICKS).every(meets)) yield `Order ${_id} is met, but still waits`;
   }
 }
 
@@ -79,10 +93,13 @@ async function* wrongCopies({ crowd }, orders, trades) {
 /** `problems` is empty if nothing was lost and nothing happened twice. */
 export async function verdictOn(drill) {
   const orders = await all(Order, { createdAt: { $gte: drill.crowd.since } });
-  const trades = await all(Trade, { at: { $gte: drill.crowd.since } });
+  // Resting orders go on filling after the last tick that was collected.
+  const collected = { $lte: drill.states.at(-1).seq };
+  const trades = await all(Trade, { at: { $gte: drill.crowd.since }, tickSeq: collected });
   const problems = [
     ...brokenPromises(drill, orders),
     ...wrongTicks(drill.states, trades),
+    ...missedTriggers(drill.states, orders),
     ...(await audit()),
   ];
   for await (const problem of wrongCopies(drill, orders, trades)) problems.push(problem);
@@ -95,6 +112,15 @@ export async function verdictOn(drill) {
       acknowledgedCancels: drill.promised.cancels.size,
       fills: trades.length,
       copies: trades.filter(({ source }) => source === 'copy').length,
+      ...Object.fromEntries(
+        [
+          ...groupBy(
+            orders.filter(({ status }) => status === 'filled'),
+            ({ kind }) => kind,
+          ),
+        ].map(([kind, { length }]) => [`${kind}Fills`, length]),
+      ),
+      dividends: await CashRecord.countDocuments({ kind: 'dividend' }),
       alerts: await Alert.countDocuments(),
     },
   };
