@@ -5,14 +5,15 @@ import { answerSteps } from './scriptedSteps.js';
 import { createTerm } from './term.js';
 
 const TICK_MS = 1000;
-const RENEW_EVERY_MS = 1000;
 const RETRY_AFTER_MS = 250;
 
 const pause = (ms, signal) => sleep(ms, true, { signal }).catch(() => false);
 
+const nextSecond = (signal) => pause(TICK_MS - (Date.now() % TICK_MS), signal);
+
 /** Seconds that were missed, in a slow tick or a weekend's sleep, are simply gone. */
 async function tickEverySecond(term, over) {
-  while (await pause(TICK_MS - (Date.now() % TICK_MS), over)) await term.tickLive();
+  while (await nextSecond(over)) await term.tickLive();
 }
 
 /** Runs the market for as long as this process holds the lease and nothing fails. */
@@ -23,7 +24,7 @@ async function lead(ctx, { number, jobs, stopping, onLeading }) {
   const term = createTerm(ctx, { term: number, jobs, fail });
 
   const renewing = (async () => {
-    while (await pause(RENEW_EVERY_MS, over)) {
+    while (await nextSecond(over)) {
       if (!(await renewLease(number))) throw new Deposed('Another engine has taken over');
     }
   })().catch(fail);

@@ -38,9 +38,13 @@ export async function takeLease(sessionIds, unrenewed = null) {
 
 /** False once another engine has taken over. */
 export async function renewLease(term) {
-  const { matchedCount } = await Lease.collection.updateOne({ ...ENGINE, term }, [
-    { $set: extended },
-  ]);
+  // It reaches the disk with the tick of the same second. Lost, it would only hasten a takeover.
+  const options = { writeConcern: { w: 1, journal: false } };
+  const { matchedCount } = await Lease.collection.updateOne(
+    { ...ENGINE, term },
+    [{ $set: extended }],
+    options,
+  );
   return matchedCount === 1;
 }
 

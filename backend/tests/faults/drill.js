@@ -18,6 +18,7 @@ const logOf = (site) => site.everStarted.flatMap(({ stderr }) => stderr.trim().s
 export async function runDrill(site, faultNames, { seed, onRound = () => {} }) {
   const draw = randomFor(seed, 'faults').uniform;
   const tickLog = createTickLog();
+  await collectTicks();
   const load = startLoad({ crowd: site.crowd, urls: site.urls, seed });
   const rounds = [];
 
