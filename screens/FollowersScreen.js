@@ -11,8 +11,6 @@ import useLiveQuery from '../hooks/useLiveQuery';
 import { useGetFollowersQuery } from '../store/followsApi';
 import { toneOf } from '../styles/theme';
 
-const POLL_MS = 10_000;
-
 function Following({ summary: { followers, history, copies, points, followersProfit } }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -68,7 +66,7 @@ function Following({ summary: { followers, history, copies, points, followersPro
 
 export default function FollowersScreen() {
   const { t } = useTranslation();
-  const query = useLiveQuery(useGetFollowersQuery, undefined, POLL_MS);
+  const query = useLiveQuery(useGetFollowersQuery);
   return (
     <Screen title={t('followers.title')} onRefresh={query.refetch}>
       <QueryState query={query}>{(summary) => <Following summary={summary} />}</QueryState>
