@@ -46,6 +46,8 @@ export async function startTestBackend({ env, child = false } = {}) {
     Object.assign(api, { ctx: backend.ctx, child: backend.child, url: backend.url });
     api.config = await withInstallation(config);
     api.env.PORT = new URL(api.url).port;
+    // An API process with no engine beside it is never healthy.
+    if (config.role === 'api' && api.ctx?.market.isReady()) return;
     await eventually(async () => (await api.anonymous.get('/health')).status === 200);
   }
 
