@@ -108,4 +108,4 @@ export function pageOf(list, query, view) {
   return { items: items.map((item) => view(item)), next };
 }
 
-export const newestFirst = (list, query, view) => pageOf(list.toReversed(), query, view);
+export const newestFirst = (list, query, view) => pageOf([...list].reverse(), query, view);

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import useInPractice from '../../hooks/useInPractice';
+import useLessonMarks from '../../hooks/useLessonMarks';
 import usePreference from '../../hooks/usePreference';
 import { useGetFollowsQuery } from '../../store/followsApi';
 import IconLine from '../account/IconLine';
@@ -7,22 +9,27 @@ import Card from '../ui/Card';
 import Icon from '../ui/Icon';
 import SectionTitle from '../ui/SectionTitle';
 
-/** Points a newcomer to a first trade and a first follow, until each is done or they skip it. */
+const STEPS = [
+  { name: 'practise', icon: 'school', tone: 'gold', screen: 'Practice' },
+  { name: 'trade', icon: 'cart-outline', tone: 'up', screen: 'Market' },
+  { name: 'follow', icon: 'crown', tone: 'accent', screen: 'Masters' },
+];
+const SHOWN = 2;
+
+/** Leads a newcomer to a lesson, a first trade and a first follow, until each is done or skipped. */
 export default function FirstSteps({ hasTraded }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [skipped, setSkipped] = usePreference('firstStepsSkipped');
-  const { data: follows } = useGetFollowsQuery(undefined, { skip: skipped });
-  const steps = [
-    !hasTraded && { name: 'trade', icon: 'cart-outline', tone: 'up', screen: 'Market' },
-    follows?.items.length === 0 && {
-      name: 'follow',
-      icon: 'crown',
-      tone: 'gold',
-      screen: 'Masters',
-    },
-  ].filter(Boolean);
-  if (skipped || steps.length === 0) return null;
+  const hidden = useInPractice() || skipped;
+  const { data: follows } = useGetFollowsQuery(undefined, { skip: hidden });
+  const isDue = {
+    practise: Object.keys(useLessonMarks()).length === 0,
+    trade: !hasTraded,
+    follow: follows?.items.length === 0,
+  };
+  const steps = STEPS.filter(({ name }) => isDue[name]).slice(0, SHOWN);
+  if (hidden || steps.length === 0) return null;
   return (
     <>
       <SectionTitle
@@ -31,7 +38,7 @@ export default function FirstSteps({ hasTraded }) {
         onAction={() => setSkipped(true)}
       />
       {steps.map(({ name, screen, ...look }) => (
-        <Card key={name} onPress={() => navigation.navigate(screen)}>
+        <Card key={name} testID={`first-step-${name}`} onPress={() => navigation.navigate(screen)}>
           <IconLine title={t(`home.steps.${name}`)} text={t(`home.steps.${name}Text`)} {...look}>
             <Icon name="chevron-right" tone="muted" />
           </IconLine>

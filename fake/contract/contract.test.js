@@ -8,6 +8,7 @@ import backendRoutes from '../../backend/routes/index.js';
 import { startTestBackend } from '../../backend/tests/support/index.js';
 import { makeMaster } from '../../backend/tests/support/makeMaster.js';
 import { SEED } from '../../simulator/market.js';
+import ROOM_ROUTES from '../../simulator/routes.js';
 import { HANDLERS, keyOf } from '../routes.js';
 import { spawnFake } from '../spawnFake.js';
 import { transcribing } from './transcript.js';
@@ -40,6 +41,15 @@ after(() => Promise.all(servers.map((server) => server.stop())));
 
 test('the stand-in has a handler for each of the backend’s routes, and no other', () => {
   assert.deepEqual(Object.keys(HANDLERS).sort(), backendRoutes.map(keyOf).sort());
+});
+
+test('a practice room reads each of its routes with the backend’s own schemas', () => {
+  for (const [key, schemas] of Object.entries(ROOM_ROUTES)) {
+    const route = backendRoutes.find((candidate) => keyOf(candidate) === key);
+    for (const part of ['params', 'query', 'body']) {
+      assert.ok(route && schemas[part] === route[part], `${key}: ${part}`);
+    }
+  }
 });
 
 for (const [name, scenario] of Object.entries(SCENARIOS)) {
