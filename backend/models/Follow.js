@@ -33,6 +33,7 @@ export const followFields = {
 const schema = new mongoose.Schema(followFields, { versionKey: false });
 
 schema.index({ followerId: 1, masterId: 1 }, { unique: true });
+schema.index({ followerId: 1, _id: -1 });
 // Holds all that alerting needs, so a Master's Followers are read from the index alone.
 schema.index({ masterId: 1, active: 1, followerId: 1, _id: 1, mode: 1, sinceTick: 1 });
 schema.index({ lossLimit: 1 }, { partialFilterExpression: { lossLimit: { $gt: 0 } } });

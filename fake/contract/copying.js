@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { bodyOf } from '../../backend/tests/support/client.js';
+import { DAY } from '../../rules/calendar.js';
 import { market } from './trading.js';
 
 async function newFollower(api, master, settings) {
@@ -77,5 +78,33 @@ export default {
     await ann.get('/portfolio');
     await master.get('/points');
     await master.get('/followers');
+  },
+
+  async 'an amount matches a portfolio, and its results outlive the follow'(api) {
+    const master = await api.newUser({ master: true });
+    await api.quote('CPALL', 40, { prevClose: 40 });
+    await trade(api, master, 'buy', 20_000);
+    const size = { amountThb: 50_000, allocationPct: undefined, perTradeCapThb: undefined };
+    const ann = await newFollower(api, master, { mode: 'auto', ...size });
+    const bob = await newFollower(api, master, { mode: 'alert' });
+    await bob.get(`${bob.follow}/holdings`);
+    await bob.post(`${bob.follow}/buys`, { symbol: 'CPALL' });
+    await ann.post(`${ann.follow}/funds`, { amountThb: 50_000 });
+    await master.post('/orders', { ...market('sell', 5000, 'CPALL'), note: 'Taking some off' });
+    await api.quote('CPALL', 41);
+    await api.quote('CPALL', 42);
+    assert.equal(bodyOf(await ann.get(ann.follow)).holdings[0].qty, 1500);
+
+    const { now } = bodyOf(await ann.get('/alerts'));
+    await api.step({ at: new Date(Date.parse(now) + DAY) });
+    await ann.post(`${ann.follow}/funds`, { amountThb: -60_000 });
+    await ann.get(`${ann.follow}/comparison`);
+    await ann.delete(`${ann.follow}?shares=sell`);
+    await bob.post('/portfolio/reset');
+    await api.quote('CPALL', 43);
+    assert.ok(bodyOf(await ann.get('/follows?status=past')).profit > 0);
+    await ann.get(`${ann.follow}/comparison`);
+    await bob.get(`${bob.follow}?status=any`);
+    assert.equal(bodyOf(await ann.get('/alerts')).notices[0].kind, 'copyDigest');
   },
 };

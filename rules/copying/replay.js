@@ -37,6 +37,7 @@ export function openReplay({ settings, mirror, startCash, startAt, master, price
     portfolio,
     mirrored: follow.mirrored,
     guard,
+    follow: () => follow,
     profit: () => profitOf(portfolio, follow._id, prices),
     halted: () => follow.halted,
 

@@ -5,7 +5,7 @@ import { FEED_PAGE } from '../../../rules/copying/limits.js';
 import { Alert } from '../../models/Alert.js';
 import { Notice } from '../../models/Notice.js';
 import { readHistories } from '../../services/feed/histories.js';
-import { limit, whenPrice } from '../orders/support.js';
+import { limit, when, whenPrice } from '../orders/support.js';
 import { bodyOf, createClient, spawnBackend } from '../support/index.js';
 import { assertHas, assertRefused, useCopying } from './support.js';
 
@@ -220,4 +220,38 @@ test('alerts and notices are deleted after 90 days', async () => {
   await market.pass(2 * DAY);
   const { items, notices } = await follower.feed();
   assert.deepEqual([items.map(({ qty }) => qty), notices], [[200], []]);
+});
+
+test('no live price is part of a cursor', async () => {
+  const { master, follower } = await alerted();
+  await master.place('buy', 100, when({ condVolumeMin: 1e9 }));
+  const before = await follower.feed();
+  await market.quote(30);
+  const after = await follower.feed();
+  assert.deepEqual([before.pending[0].suggestedQty, after.pending[0].suggestedQty], [200, 300]);
+  assert.equal(after.cursor, before.cursor);
+});
+
+test('with `changes`, entries that the caller has come as their positions', async () => {
+  const { master, follower } = await alerted();
+  await master.trades('buy', 100);
+  await master.trades('buy', 200);
+  const { cursor } = await follower.feed();
+  await master.trades('buy', 300);
+  const { items } = bodyOf(await follower.get(`/alerts?after=${cursor}&changes=1`));
+  assert.deepEqual([items[0].qty, ...items.slice(1)], [300, 0, 1]);
+  assert.deepEqual(
+    bodyOf(await follower.get('/alerts?after=lost&changes=1')),
+    await follower.feed(),
+  );
+});
+
+test("a restless Master's orders are answered once, at the end of a held poll", async (t) => {
+  const { master, follower } = await alerted();
+  const placeTen = () =>
+    Promise.all(Array.from({ length: 10 }, () => master.place('buy', 100, limit(30))));
+  for (let burst = 0; burst < 4; burst += 1) await master.place('buy', 100, limit(30));
+  const reads = t.mock.method(Alert.collection, 'find');
+  const { pending } = await pollDuring(follower, () => placeTen().then(placeTen));
+  assert.deepEqual([pending.length, reads.mock.callCount()], [24, 1]);
 });

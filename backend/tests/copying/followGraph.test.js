@@ -8,30 +8,13 @@ import { Trade } from '../../models/Trade.js';
 import { audit } from '../../services/audit/audit.js';
 import { bodyOf } from '../support/index.js';
 import { makeMaster } from '../support/makeMaster.js';
+import { anySettings, anyTrade, seeded, SYMBOLS, trade } from './arbitraries.js';
 import { useCopying } from './support.js';
 
 const market = useCopying();
 const PEOPLE = 5;
-const SYMBOLS = ['PTT', 'AOT'];
 
 const someone = fc.nat(PEOPLE - 1);
-const sometimes = (value) => fc.option(value, { freq: 2 });
-const anySettings = fc.record({
-  mode: fc.constantFrom('auto', 'auto', 'auto', 'alert'),
-  allocationPct: fc.integer({ min: 1, max: 100 }),
-  perTradeCapThb: fc.constantFrom(3000, 30_000, 1_000_000),
-  keepOwnShares: fc.boolean(),
-  budgetThb: sometimes(fc.constantFrom(20_000, 200_000)),
-  maxPriceMovePct: sometimes(fc.constant(3)),
-  lossLimitThb: sometimes(fc.constantFrom(2000, 50_000)),
-  sellOnLossLimit: fc.boolean(),
-});
-const anyTrade = fc.record({
-  who: someone,
-  symbol: fc.constantFrom(...SYMBOLS),
-  side: fc.constantFrom('buy', 'sell'),
-  share: fc.constantFrom(0.3, 0.5, 1),
-});
 const anyScenario = fc.record({
   // A ring through everyone, so that there is always a cycle, and then any other follows.
   ring: fc.array(anySettings, { minLength: PEOPLE, maxLength: PEOPLE }),
@@ -39,20 +22,13 @@ const anyScenario = fc.record({
   ticks: fc.array(
     fc.record({
       last: fc.integer({ min: 38, max: 42 }),
-      trades: fc.array(anyTrade, { minLength: 1, maxLength: 3 }),
+      trades: fc.array(fc.tuple(someone, anyTrade), { minLength: 1, maxLength: 3 }),
     }),
     { minLength: 6, maxLength: 6 },
   ),
 });
 
 const tick = (last) => market.api.step({ quotes: SYMBOLS.map((symbol) => ({ symbol, last })) });
-
-async function trade(user, { symbol, side, share }) {
-  const { availableCash, positions } = bodyOf(await user.get('/portfolio'));
-  const held = positions.find((position) => position.symbol === symbol)?.availableQty ?? 0;
-  const qty = 100 * Math.floor((share * (side === 'buy' ? availableCash / 200 : held)) / 100);
-  if (qty > 0) bodyOf(await user.post('/orders', { symbol, side, qty, type: 'market' }));
-}
 
 async function buildGraph({ ring, others }) {
   const people = await Promise.all(ring.map(() => market.api.newUser()));
@@ -77,12 +53,12 @@ async function runUntilQuiet(ids) {
 }
 
 test('any follow graph comes to rest with one alert a fill, no trade copied twice and balanced books', async () => {
-  let relayed = 0;
+  let [relayed, weighted] = [0, 0];
   const property = fc.asyncProperty(anyScenario, async (scenario) => {
     const { people, follows } = await buildGraph(scenario);
     const ids = people.map(({ id }) => id);
     for (const { last, trades } of scenario.ticks) {
-      for (const wanted of trades) await trade(people[wanted.who], wanted);
+      for (const [who, wanted] of trades) await trade(people[who], wanted);
       await tick(last);
     }
     await runUntilQuiet(ids);
@@ -107,6 +83,8 @@ test('any follow graph comes to rest with one alert a fill, no trade copied twic
     assert.ok(copies.every((order) => order.copy.originOwnerId !== order.portfolioId));
     assert.ok(copies.every((order) => order.reason !== 'insufficientShares'));
     relayed += copies.filter((order) => order.sourceRef !== order.copy.originId).length;
+    const withAmount = follows.filter(({ amountThb }) => amountThb).map(({ id }) => id);
+    weighted += copies.filter((order) => withAmount.includes(order.origin)).length;
 
     const automatic = follows.filter(({ mode }) => mode === 'auto').map(({ id }) => id);
     const unskipped = alerts.filter((alert) => automatic.includes(alert.followId) && !alert.note);
@@ -117,11 +95,7 @@ test('any follow graph comes to rest with one alert a fill, no trade copied twic
     assert.deepEqual(await audit(), []);
   });
 
-  const { FC_SEED = 19, FC_RUNS = 4 } = process.env;
-  await fc.assert(property, {
-    seed: Number(FC_SEED),
-    numRuns: Number(FC_RUNS),
-    endOnFailure: true,
-  });
+  await fc.assert(property, seeded({ seed: 19, runs: 4 }));
+  assert.ok(weighted > 0, 'no follow with an amount ever copied');
   assert.ok(relayed > 0, 'no copy was ever copied on');
 });

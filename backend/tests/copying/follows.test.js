@@ -10,13 +10,7 @@ import { assertHas, assertRefused, AUTO, useCopying } from './support.js';
 
 const market = useCopying();
 
-/** A Follower who holds 200 copied shares. */
-async function invested(settings, options) {
-  const pair = await market.pair(settings, options);
-  await pair.master.trades('buy', 1000);
-  await market.quote(40);
-  return pair;
-}
+const { invested } = market;
 
 test('a follow is stored as asked, and keeps own shares unless told otherwise', async () => {
   const { master, follower, follow } = await market.pair({ perTradeCapThb: 12_345.67 });

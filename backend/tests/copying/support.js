@@ -17,10 +17,13 @@ export function useCopying() {
       ...user,
       feed,
       alert: async () => (await feed()).items[0],
+      copies: async (edits = {}) => user.post(`/alerts/${(await feed()).items[0].id}/copy`, edits),
       orders: async () => bodyOf(await user.get('/orders')).items,
       shares: async () => (await user.portfolio()).positions[0]?.qty ?? 0,
-      follows: async (master, settings) =>
-        bodyOf(await user.post('/follows', { masterId: master.id, ...AUTO, ...settings })),
+      async follows(master, settings) {
+        const size = settings?.amountThb ? { mode: 'auto' } : AUTO;
+        return bodyOf(await user.post('/follows', { masterId: master.id, ...size, ...settings }));
+      },
 
       /** A market order, and the tick that fills it. */
       async trades(side, qty, price = 40) {
@@ -48,6 +51,22 @@ export function useCopying() {
       const path = `/follows/${follow.id}`;
       return { master, follower, follow, path, read: async () => bodyOf(await follower.get(path)) };
     },
+
+    /** The same, once the Master has bought 1,000 at 40 and the copy has filled: 200 by default. */
+    async invested(settings, options) {
+      const pair = await market.pair(settings, options);
+      await pair.master.trades('buy', 1000);
+      if (settings?.mode === 'alert') bodyOf(await pair.follower.copies());
+      await market.quote(40);
+      return pair;
+    },
+
+    /** A tick in the last second of the trading day. */
+    lastTick: (last) =>
+      market.api.step({
+        at: new Date(market.api.ctx.market.state.dayEndsAt - 1000),
+        quotes: [{ symbol: 'PTT', last }],
+      }),
 
     /** Moves the clock on without a tick. */
     pass: (ms) =>
