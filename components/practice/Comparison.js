@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useFormat from '../../hooks/useFormat';
+import { DAY } from '../../rules/calendar';
 import { colorOf } from '../../styles/theme';
 import LineChart from '../charts/LineChart';
 import AppText from '../ui/AppText';
@@ -28,7 +29,10 @@ export default function Comparison({ plan, result }) {
     color,
     points: percents.map((y, x) => ({ x, y })),
   }));
-  const timeAt = (x) => (plan.days > 2 ? format.day : format.time)(result.times[Math.round(x)]);
+  const timeAt = (x) =>
+    (result.times.at(-1) - result.times[0] > DAY / 2 ? format.day : format.time)(
+      result.times[Math.round(x)],
+    );
 
   return (
     <Card testID="comparison">

@@ -9,6 +9,7 @@ import Coach from './Coach';
 import Debrief from './Debrief';
 import PausedFor from './PausedFor';
 import RoomBar from './RoomBar';
+import Score from './Score';
 
 const NO_SPOTS = [];
 // Nothing stays pushed behind the debrief, so that going back leaves the room.
@@ -47,6 +48,7 @@ export default function RoomFrame({ sitting, screen, navigation, realAlerts, chi
         {step && (!stop || onTicket) && sitting.plan.texts ? (
           <Coach {...{ sitting, step, onTicket, navigation }} />
         ) : null}
+        {step && !stop && !onTicket && sitting.plan.mood ? <Score score={view.score} /> : null}
         {!onTicket && realAlerts}
       </View>
       <SafeAreaInsetsContext value={roomInsets}>

@@ -3,13 +3,13 @@ import { colors, spacing, tint } from '../../styles/theme';
 import Icon from '../ui/Icon';
 import Row from '../ui/Row';
 
-/** A message under the room's bar, with an `action` beside it or more `below`. */
-export default function Strip({ icon, tone = 'gold', action, below, testID, children }) {
+/** A message under the room's bar, with an `action` beside it or more `below`. Read out unless `quiet`. */
+export default function Strip({ icon, tone = 'gold', action, below, quiet, testID, children }) {
   return (
     <View testID={testID} style={styles.strip}>
       <Row gap={10}>
         <Icon name={icon} tone={tone} />
-        <View aria-live="polite" style={styles.words}>
+        <View aria-live={quiet ? 'off' : 'polite'} style={styles.words}>
           {children}
         </View>
         {action}

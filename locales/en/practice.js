@@ -13,7 +13,7 @@ export default {
     resume: 'Resume: {{name}}',
 
     freePlay: 'Free play',
-    freePlayText: 'Can you beat the index? {{market}}',
+    freePlayText: 'Can you beat the index?\n{{market}}',
     playNow: 'Play now',
     choose: 'Other markets',
     chooseAnother: 'Choose a market or lesson',

@@ -12,7 +12,7 @@ export default {
     resume: 'เล่นต่อ: {{name}}',
 
     freePlay: 'ซ้อมอิสระ',
-    freePlayText: 'จะชนะดัชนีได้ไหม {{market}}',
+    freePlayText: 'จะชนะดัชนีได้ไหม\n{{market}}',
     playNow: 'เล่นเลย',
     choose: 'เลือกตลาด',
     chooseAnother: 'เลือกตลาดหรือบทเรียน',

@@ -3,6 +3,12 @@ import { toBaht } from '../../rules/money.js';
 
 const percentFrom = (from, to) => (to / from - 1) * 100;
 
+/** The user's return and the index's so far, in percent. */
+export const scoreOf = ({ stage, start }) => ({
+  you: percentFrom(start.nav, stage.situation().nav),
+  index: percentFrom(stage.path[0].index, stage.world.market.state.index.last),
+});
+
 /**
  * How a finished room went: the user beside each rival and the index, in baht and percent, and a
  * lesson's debrief, which is `{passed, points: [[text, figures]]}`.

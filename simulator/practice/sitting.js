@@ -2,7 +2,7 @@
 
 import { createLink } from './link.js';
 import { createPlayer, SPEEDS } from './player.js';
-import { resultOf } from './result.js';
+import { resultOf, scoreOf } from './result.js';
 import { openRoom, replay } from './room.js';
 
 const TICKS_A_BREATH = 200;
@@ -53,6 +53,7 @@ export async function openSitting(plan, { save, translate, localeNow, breathe })
       at: +stage.world.market.now(),
       day: room.day(),
       progress: step ? stage.ticks / stage.lastTick : 1,
+      score: scoreOf(room),
       speed: player.speed,
       canRun: player.canRun(),
       running: player.isRunning(),

@@ -1,4 +1,4 @@
-import { navOf, positionOf } from '../../rules/desk/portfolio.js';
+import { navOf } from '../../rules/desk/portfolio.js';
 import { where } from '../world.js';
 
 /**
@@ -8,9 +8,7 @@ import { where } from '../world.js';
 export function situationOf(world, { id, fills }) {
   const portfolio = world.portfolios.get(id);
   const prices = world.market.prices();
-  const held = Object.fromEntries(
-    portfolio.positions.map(({ symbol }) => [symbol, positionOf(portfolio, symbol).qty]),
-  );
+  const held = Object.fromEntries(portfolio.positions.map(({ symbol, qty }) => [symbol, qty]));
   const styleOf = (masterId) => world.bots.find((bot) => bot.id === masterId).style;
   return {
     prices,

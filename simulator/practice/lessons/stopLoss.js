@@ -58,11 +58,10 @@ export default {
   holdings: { GULF: 3000, TOP: 3000 },
   events: [
     { at: [1, '10:30'], climate: trending({ GULF: -17 }) },
-    { at: [1, '15:00'], climate: trending({}) },
     {
       at: [2, '10:00'],
-      news: [{ kind: 'company', symbol: 'TOP', movePct: -11 }],
-      climate: trending({ TOP: -12 }),
+      news: [{ kind: 'company', symbol: 'TOP', movePct: -9 }],
+      climate: trending({ GULF: -6, TOP: -16 }),
     },
   ],
   steps: [
