@@ -22,6 +22,8 @@ const bodiesIn = ({ ann, master, otherMaster }) => ({
     perTradeCapThb: 50_000,
   },
   'PATCH /follows/:id': { allocationPct: 20 },
+  'POST /follows/:id/buys': { symbol: 'PTT' },
+  'POST /follows/:id/funds': { amountThb: 1000 },
   'POST /alerts/read': { ids: [] },
   'POST /alerts/:id/copy': {},
   'PUT /practice/lessons/:id': { passed: true },
