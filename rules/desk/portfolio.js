@@ -72,13 +72,6 @@ export function availableQty(portfolio, symbol) {
   return position ? position.qty - position.heldQty : 0;
 }
 
-/** What a new order placed by hand may use. */
-export const meansOf = (portfolio, symbol) => ({
-  cash: availableCash(portfolio),
-  shares: availableQty(portfolio, symbol),
-  owned: positionOf(portfolio, symbol)?.qty ?? 0,
-});
-
 /** `prices` is { SYMBOL: last }. */
 export const navOf = (portfolio, prices) =>
   portfolio.positions.reduce((nav, { symbol, qty }) => nav + qty * prices[symbol], portfolio.cash);

@@ -1,6 +1,6 @@
 import { calendarFor, fromBangkok } from '../calendar.js';
 import { createDesk } from './desk.js';
-import { openPortfolio, positionOf } from './portfolio.js';
+import { availableCash, availableQty, openPortfolio, positionOf } from './portfolio.js';
 
 /** For tests: one portfolio on a desk, where every share is quoted alike. */
 export function setUp(startCash) {
@@ -34,6 +34,12 @@ export function setUp(startCash) {
     );
   return { desk, portfolio, place, tick, trade, lots };
 }
+
+export const meansOf = (portfolio, symbol) => ({
+  cash: availableCash(portfolio),
+  shares: availableQty(portfolio, symbol),
+  owned: positionOf(portfolio, symbol)?.qty ?? 0,
+});
 
 export const copied = (followId) => ({
   source: 'copy',
