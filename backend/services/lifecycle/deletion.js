@@ -11,6 +11,7 @@ import { anonymiseActions } from '../admin/actionLog.js';
 import { stopFollowsBy, stopFollowsOn } from '../copying/stopFollows.js';
 import { deleteWatchlist } from '../market/watchlist.js';
 import { deleteReportsOf } from '../masters/reports.js';
+import { deleteMasterYear } from '../masters/yearOfNavs.js';
 import { deleteNavHistory } from '../nav/history.js';
 import { removePriceAlertsOf } from '../priceAlerts.js';
 import { removeStrategiesOf } from '../strategies/strategies.js';
@@ -28,6 +29,7 @@ export const eraseHistory = (id) =>
     deleteNavHistory(id),
     deleteReceipts(id),
     deleteReportsOf(id),
+    deleteMasterYear(id),
   ]);
 
 async function closePortfolio(desk, id) {
