@@ -11,9 +11,9 @@ import LoadingOverlay from '../components/ui/LoadingOverlay';
 import QueryState from '../components/ui/QueryState';
 import Screen from '../components/ui/Screen';
 import useFormat from '../hooks/useFormat';
-import useHasRoom from '../hooks/useHasRoom';
 import useLiveQuery from '../hooks/useLiveQuery';
 import useOrderTicket from '../hooks/useOrderTicket';
+import usePinned from '../hooks/usePinned';
 import useSendTicket from '../hooks/useSendTicket';
 import useToast from '../hooks/useToast';
 import { isUnfilled } from '../rules/orders/conditions';
@@ -21,7 +21,7 @@ import { useGetQuoteQuery } from '../store/marketApi';
 import { useGetOrderQuery } from '../store/ordersApi';
 import { useGetPortfolioQuery } from '../store/portfolioApi';
 
-// A card that has just opened is scrolled to this far below the top, where the quantity stays in view.
+// On a tall screen, a card that has just opened is scrolled only to this far below the top.
 const REVEALED_AT = 190;
 
 /** After a new order: Ticker Detail, in the ticket's place unless that is where it came from. */
@@ -38,7 +38,7 @@ function Ticket({ title, params, quote, portfolio, edited, navigation, onRefresh
   const format = useFormat();
   const toast = useToast();
   const toastFill = useFillToast(portfolio);
-  const hasRoom = useHasRoom();
+  const pinned = usePinned();
   const scroller = useRef(null);
   const { alertId, followId, editId } = params;
   const isCopy = Boolean(alertId ?? followId);
@@ -64,7 +64,7 @@ function Ticket({ title, params, quote, portfolio, edited, navigation, onRefresh
     <TicketFooter
       ticket={ticket}
       isEdit={Boolean(edited ?? earlier)}
-      withSummary={hasRoom}
+      pinned={pinned}
       notice={earlier && t('ticket.stands', { sentence: sentenceOf(earlier, t, format) })}
       blocker={blocker}
       onSend={send}
@@ -86,8 +86,10 @@ function Ticket({ title, params, quote, portfolio, edited, navigation, onRefresh
       <TicketForm
         ticket={ticket}
         quote={quote}
-        withSummary={!hasRoom}
-        onReveal={(y) => scroller.current.scrollTo({ y: hasRoom ? y - REVEALED_AT : y })}
+        pinned={pinned}
+        onReveal={(y) =>
+          scroller.current.scrollTo({ y: pinned.consequences ? y - REVEALED_AT : y })
+        }
       />
       <LoadingOverlay visible={busy} />
       <DiscardGuard unsaved={!sent && ticket.isWorthKeeping} message={t('ticket.unsent')} />

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { launch, press, type, withStandIn } from './testing/phone';
 
 const fake = withStandIn();
@@ -38,4 +39,14 @@ test('cancelling an order that has just filled says so', async () => {
   await press('Yes, cancel');
   await screen.findByText('This order has already finished');
   expect(await screen.findByText('At ฿33.50', { includeHiddenElements: true })).toBeTruthy();
+});
+
+test('a copy past its follow’s budget is warned, with the keyboard up too', async () => {
+  await launch(await fake.newUser(), 'ticket/PTT?alertId=any&qty=200&budgetLeft=5000');
+  const warning = /passes the follow’s budget \(฿5,000 left\)/;
+  await screen.findByText(warning);
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 400 } }));
+  expect(screen.getAllByText(warning)).toHaveLength(1);
+  await type('Quantity', '100');
+  expect(screen.queryByText(warning)).toBeNull();
 });

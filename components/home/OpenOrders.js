@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import OrderRow from '../orders/OrderRow';
+import OrderCard from '../orders/OrderCard';
 import MenuRow from '../ui/MenuRow';
 import QueryState from '../ui/QueryState';
 import SectionTitle from '../ui/SectionTitle';
@@ -9,7 +9,7 @@ export default function OpenOrders({ query, hasTraded }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const rowOf = (order) => (
-    <OrderRow
+    <OrderCard
       key={order.id}
       order={order}
       onPress={() => navigation.navigate('OrderDetail', { id: order.id })}

@@ -52,7 +52,11 @@ export default function PositionGuard({ position }) {
           onPress={() => navigation.navigate('OrderDetail', { id: stop.orderId })}
         />
       ) : (
-        <ProtectButton key={qty - protectedQty} position={position} style={styles.action} />
+        <ProtectButton
+          key={[qty, ...stops.map(({ orderId }) => orderId)].join()}
+          position={position}
+          style={styles.action}
+        />
       )}
     </Row>
   );

@@ -7,12 +7,13 @@ import Banner from '../ui/Banner';
 import Button from '../ui/Button';
 import Figures from '../ui/Figures';
 import Stack from '../ui/Stack';
-import Summary from './Summary';
+import Consequences from './Consequences';
+import Sentence from './Sentence';
 
 const FIGURES = { gross: 'total', fee: 'fee', net: 'net' };
 
 /** The live total, fee and net, which stay in view above the button. */
-export default function TicketFooter({ ticket, isEdit, withSummary, notice, blocker, onSend }) {
+export default function TicketFooter({ ticket, isEdit, pinned, notice, blocker, onSend }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { form, review, otherOrder } = ticket;
@@ -29,7 +30,12 @@ export default function TicketFooter({ ticket, isEdit, withSummary, notice, bloc
   return (
     <Stack gap={8}>
       <Banner text={notice} />
-      {withSummary && <Summary ticket={ticket} />}
+      {pinned.sentence && (
+        <Stack gap={2}>
+          <Sentence ticket={ticket} />
+          {pinned.consequences && <Consequences ticket={ticket} />}
+        </Stack>
+      )}
       <Banner tone="down" text={blocker || failure} />
       <Spot name="ticket-fee">
         <Figures items={figures} />

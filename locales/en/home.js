@@ -7,7 +7,8 @@ export default {
     today: 'today',
     cash: 'Cash',
     available: 'Available to trade',
-    availableHint: 'Your cash, less what your open buy orders are holding.',
+    availableHint:
+      'Your cash, less what your open buy orders are holding and what you have set aside for copying.',
     chart: 'Chart of your NAV, {{range}}',
     range: 'Chart range',
     ranges: { '1W': '1W', '1M': '1M', '1Y': '1Y' },

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 
-const ROOMY_HEIGHT = 660;
+const HEIGHT_NEEDED = { sentence: 540, consequences: 660 };
 
-/** Whether the screen is tall enough, at this text size and with the keyboard as it is, to pin more. */
-export default function useHasRoom() {
+/** What the ticket has room to pin above its button, at this text size and with the keyboard as it is. */
+export default function usePinned() {
   const { height, fontScale } = useWindowDimensions();
   const [isTyping, setIsTyping] = useState(false);
 
@@ -16,5 +16,9 @@ export default function useHasRoom() {
     return () => listeners.forEach((listener) => listener.remove());
   }, []);
 
-  return !isTyping && height / fontScale >= ROOMY_HEIGHT;
+  const room = isTyping ? 0 : height / fontScale;
+  return {
+    sentence: room >= HEIGHT_NEEDED.sentence,
+    consequences: room >= HEIGHT_NEEDED.consequences,
+  };
 }
