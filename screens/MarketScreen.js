@@ -98,7 +98,7 @@ export default function MarketScreen({ navigation }) {
           items={rows}
           keyExtractor={(quote) => quote.symbol}
           renderItem={renderRow}
-          gap={spacing.xs}
+          gap={3}
           header={header}
           empty={<EmptyState icon={icon} title={t(emptyKey)} text={t(`${emptyKey}Help`)} />}
           onRefresh={refresh}

@@ -1,4 +1,3 @@
-import { newsPageOf } from '../../rules/market/newsPages.js';
 import { quoteDetailOf } from '../../rules/market/quoteBoard.js';
 import { slicePage } from '../../rules/paging.js';
 import {
@@ -10,7 +9,6 @@ import {
   symbolParams,
 } from '../../rules/requests/market.js';
 import { calendarView } from '../../rules/views/news.js';
-import { readNews } from '../services/market/news.js';
 import { readWatchlist, unwatch, watch } from '../services/market/watchlist.js';
 
 export default [
@@ -52,7 +50,7 @@ export default [
     access: 'account',
     summary: 'The simulated news, newest first',
     query: newsQuery,
-    handle: (ctx, { query, locale }) => newsPageOf(ctx.market, readNews, query, locale),
+    handle: (ctx, { query, locale }) => ctx.quoteBoard.news(query, locale),
   },
   {
     method: 'get',

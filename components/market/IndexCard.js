@@ -48,6 +48,6 @@ export default function IndexCard({ index, market, path }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 6, paddingBottom: 0, paddingTop: spacing.sm },
+  card: { gap: 4, paddingBottom: 0, paddingTop: spacing.sm },
   figures: { flex: 1, rowGap: 0 },
 });

@@ -50,7 +50,7 @@ function QuoteRow({ symbol, last, prevClose, changePct, volume, note, path, watc
 export default memo(QuoteRow);
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', flexDirection: 'row', minHeight: sizes.touch, paddingVertical: 2 },
+  card: { alignItems: 'center', flexDirection: 'row', minHeight: sizes.touch, paddingVertical: 1 },
   names: { flex: 1 },
   volume: { flexShrink: 1 },
   figures: { alignItems: 'flex-end', minWidth: 58 },

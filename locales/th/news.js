@@ -24,7 +24,7 @@ export default {
       economy: 'เศรษฐกิจ',
       dividend: 'ปันผล',
     },
-    coming: { results: 'ผลประกอบการจำลองรายไตรมาส', dividend: 'XD จำลอง: หุ้นละ {{perShare}}' },
+    coming: { results: 'ผลประกอบการจำลอง', dividend: 'XD จำลอง: หุ้นละ {{perShare}}' },
     meaning: {
       results: {
         good: 'กำไรดีกว่าที่คาด ในตลาดนี้หุ้นแบบนี้มักค่อย ๆ ขึ้นต่อราว 40 วันทำการ',

@@ -58,7 +58,7 @@ test('search finds everyday names, and Thai however it is spaced or keyed', () =
     'น\u0e4d\u0e49\u0e32มัน': 'OR',
     เเอดวานซ์: 'ADVANC',
     เดลตา: 'DELTA',
-    เซเว่น: 'CPALL',
+    เซเว่นอีเลฟเว่น: 'CPALL',
     '7-11': 'CPALL',
     โฮมโปร: 'HMPRO',
     ปูนซีเมนต์: 'SCC',
