@@ -10,9 +10,9 @@ const halfLife = (steps) => 0.5 ** (1 / steps);
 export const within = (value, least, most) => Math.min(Math.max(value, least), most);
 
 /** The part of a share's variance that comes with no news. */
-export const WALK_VARIANCE = 0.58;
+export const WALK_VARIANCE = 0.56;
 export const GAP_VARIANCE = 0.24;
-export const ANCHOR_PULL = 1 - halfLife(1200);
+export const ANCHOR_PULL = 1 - halfLife(800);
 /** Every share's expected return a day. It offsets the drag of volatility on a typical share. */
 export const DAILY_RETURN = 0.00018;
 /** Every share earns this much more a year, which pays for the dividends. */
@@ -35,8 +35,8 @@ export const NEWS = {
   results: { perDay: 0, sigmas: 2.7, confirmed: true },
   company: { perDay: 1, sigmas: 2.2, confirmed: true, goodPart: 0.5 },
   rumour: { perDay: 0.4, sigmas: 1.5, goodPart: 0.7 },
-  sector: { perDay: 1.2, sigmas: 1, goodPart: 0.5 },
-  economy: { perDay: 0.5, sigmas: 0.8, goodPart: 0.5 },
+  sector: { perDay: 1.2, sigmas: 1.15, goodPart: 0.5 },
+  economy: { perDay: 0.5, sigmas: 0.95, goodPart: 0.5 },
 };
 export const LARGEST_JUMP = 0.2;
 export const LARGEST_SURPRISE = { results: 2.5, other: 3 };

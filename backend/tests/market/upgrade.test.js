@@ -3,14 +3,17 @@ import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { DAY, HOUR } from '../../../rules/calendar.js';
 import { createPriceSource } from '../../../rules/market/priceSource.js';
+import { parseConfig } from '../../config/settings.js';
 import { startLocalDatabase } from '../../database/localDatabase.js';
 import { MarketState } from '../../models/MarketState.js';
+import { startBackend } from '../../server.js';
 import { unpackMarket } from '../../services/market/packedMarket.js';
 import {
   bodyOf,
+  createClient,
   removeFolder,
   runCommand,
-  startTestBackend,
+  TEST_SETTINGS,
   temporaryFolder,
 } from '../support/index.js';
 
@@ -26,9 +29,11 @@ test('an upgraded market has no made-up past, and carries on with news', async (
     removeFolder(folder);
   });
   assert.equal((await runCommand(env, 'restore', FORMAT_1)).code, 0);
-  const api = await startTestBackend({ env });
+  const api = await startBackend(parseConfig({ ...TEST_SETTINGS, DATA_DIR: folder, ...env }));
   running.push(api);
-  const read = async (path) => bodyOf(await api.admin.get(path));
+  const account = { username: 'reader', password: 'practice-makes-perfect' };
+  const { token } = bodyOf(await createClient(() => api.url).post('/auth/signup', account));
+  const read = async (path) => bodyOf(await createClient(() => api.url, token).get(path));
 
   assert.deepEqual((await read('/news')).items, []);
   const { company, last, market } = await read('/quotes/PTT');
