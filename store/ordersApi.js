@@ -1,7 +1,5 @@
 import { api, paged } from './api';
 
-export const ORDER_POLL_MS = 2000;
-
 const listOrders = (params) => ({ url: '/orders', params });
 const providesTags = ['Orders'];
 const invalidatesTags = ['Orders', 'Portfolio'];
