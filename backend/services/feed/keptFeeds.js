@@ -21,7 +21,7 @@ import { liveReader, readReaders } from './readers.js';
 
 // An outline takes up to 5 kB, and a full feed about 130 kB.
 const OUTLINES_KEPT = 20_000;
-const FEEDS_KEPT = 1000;
+export const FEEDS_KEPT = 1000;
 const FEEDS_PER_READ = 200;
 
 const isOpen = (view) => view.status === 'new';
