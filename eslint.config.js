@@ -3,7 +3,7 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 
-const NODE_FOLDERS = ['backend', 'bench', 'e2e', 'fake', 'scripts', 'simulator'];
+const NODE_FOLDERS = ['backend', 'bench', 'e2e', 'fake', 'scripts'];
 const SHARED_FOLDERS = ['rules', 'locales'];
 // From the top down: each may import only those after it.
 const APP_LAYERS = [
@@ -29,8 +29,10 @@ const IMPORT_DIRECTIONS = [
   ...downwards(BACKEND_LAYERS),
   ...downwards(['backend/services/engine', 'backend/services/ledger']),
   { target: APP_LAYERS, from: [...NODE_FOLDERS, 'rules/requests'] },
-  { target: SHARED_FOLDERS, from: [...APP_LAYERS, ...NODE_FOLDERS] },
-  { target: 'backend', from: [...APP_LAYERS, 'bench', 'e2e', 'fake', 'scripts'] },
+  { target: APP_LAYERS, from: 'simulator', except: ['practice/index.js'] },
+  { target: 'simulator', from: [...APP_LAYERS, ...NODE_FOLDERS] },
+  { target: SHARED_FOLDERS, from: [...APP_LAYERS, ...NODE_FOLDERS, 'simulator'] },
+  { target: 'backend', from: [...APP_LAYERS, 'bench', 'e2e', 'fake', 'scripts', 'simulator'] },
 ];
 
 const NO_CLOCK = 'The rules read no clock: pass the time in.';
@@ -73,9 +75,12 @@ export default defineConfig([
     languageOptions: { globals: globals.jest },
   },
   {
-    files: inside(['rules']),
+    // Both run inside the app, and a practice room is resumed by running them again.
+    files: inside(['rules', 'simulator']),
     ignores: ['**/*.test.js'],
     rules: {
+      'import/no-nodejs-modules': 'error',
+      'no-restricted-globals': ['error', 'Buffer', 'process'],
       'no-restricted-properties': ['error', { object: 'Date', property: 'now', message: NO_CLOCK }],
       'no-restricted-syntax': [
         'error',

@@ -25,6 +25,8 @@ export { default as Strategies } from '../screens/StrategiesScreen';
 export { default as StrategyEditor } from '../screens/StrategyEditorScreen';
 export { default as TournamentDetail } from '../screens/TournamentDetailScreen';
 export { default as Points } from '../screens/PointsScreen';
+export { default as Practice } from '../screens/PracticeScreen';
+export { default as PracticeRoom } from './PracticeRoom';
 export { default as Admin } from '../screens/admin/AdminScreen';
 export { default as AdminTournaments } from '../screens/admin/AdminTournamentsScreen';
 export { default as AdminTournament } from '../screens/admin/AdminTournamentScreen';

@@ -30,6 +30,8 @@ export const PUSHED = [
   { name: 'StrategyEditor', path: 'strategy/:id?' },
   { name: 'TournamentDetail', path: 'tournaments/:id' },
   { name: 'Points', path: 'points' },
+  { name: 'Practice', path: 'practice' },
+  { name: 'PracticeRoom', path: 'practice/:room' },
   { name: 'Admin', path: 'admin', admin: true },
   { name: 'AdminTournaments', path: 'admin/tournaments', admin: true },
   { name: 'AdminTournament', path: 'admin/tournament/:id?', admin: true },

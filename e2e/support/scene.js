@@ -102,6 +102,8 @@ export async function playScene(api, { hours = 8, minutesApart = 60 } = {}) {
     Strategies: '/strategies',
     StrategyEditor: `/strategy/${strategy.id}`,
     Profile: '/profile',
+    Practice: '/practice',
+    PracticeRoom: '/practice/stop-loss',
     Admin: '/admin',
     AdminTournaments: '/admin/tournaments',
     AdminTournament: '/admin/tournament',
