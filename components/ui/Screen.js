@@ -1,9 +1,11 @@
+import { useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useDeferredWhileCovered from '../../hooks/useDeferredWhileCovered';
 import { colors, spacing } from '../../styles/theme';
 import BackHeader from '../header/BackHeader';
 import BrandHeader from '../header/BrandHeader';
+import { ScrollerContext } from '../practice/Spot';
 import Glow from './Glow';
 import OfflineBanner from './OfflineBanner';
 import Refresher from './Refresher';
@@ -21,6 +23,8 @@ export default function Screen({
 }) {
   const insets = useSafeAreaInsets();
   const content = useDeferredWhileCovered(children);
+  const ownRef = useRef(null);
+  const scroller = scrollRef ?? ownRef;
   const pushed = title !== undefined;
   return (
     <View style={[styles.screen, pushed && { paddingBottom: insets.bottom }]}>
@@ -30,12 +34,12 @@ export default function Screen({
         <OfflineBanner />
         {scroll ? (
           <ScrollView
-            ref={scrollRef}
+            ref={scroller}
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
             refreshControl={onRefresh ? <Refresher onRefresh={onRefresh} /> : undefined}
           >
-            {content}
+            <ScrollerContext value={scroller}>{content}</ScrollerContext>
           </ScrollView>
         ) : (
           <View style={styles.fill}>{content}</View>
