@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { meansOf, openPortfolio } from '../desk/portfolio.js';
+import { openPortfolio } from '../desk/portfolio.js';
+import { meansOf } from '../desk/testDesk.js';
 import { checkOrder } from '../orders/validation.js';
 import { sizeSignal } from './sizing.js';
 

@@ -15,7 +15,9 @@ export function createClient(urlOf, token) {
       },
       body: body === undefined ? undefined : JSON.stringify(body),
     });
-    return { status: response.status, body: await response.json(), headers: response.headers };
+    const isCsv = response.headers.get('content-type')?.startsWith('text/csv');
+    const answer = await (isCsv ? response.text() : response.json());
+    return { status: response.status, body: answer, headers: response.headers };
   };
   return { token, ...Object.fromEntries(METHODS.map((method) => [method, call(method)])) };
 }
