@@ -14,10 +14,27 @@ config.resolver.blockList = [
 // The web build swaps in the few icons that the app uses: see scripts/iconSubset.js.
 const { ICON_SUBSET } = process.env;
 const ICON_FILE = /\/MaterialCommunityIcons\.(json|ttf)$/;
+
+// The stack navigator requires all of React Native for one export, which is 65 kB on the web.
+const STACK = path.join('@react-navigation', 'stack', path.sep);
+const isWholeImport = ({ originModulePath }, name, platform) =>
+  platform === 'web' &&
+  /^react-native(-web(\/dist\/index)?)?$/.test(name) &&
+  originModulePath.includes(STACK);
+
 config.resolver.resolveRequest = (context, name, platform) => {
+  if (isWholeImport(context, name, platform)) {
+    return {
+      type: 'sourceFile',
+      filePath: path.join(__dirname, 'navigation/interactionManager.js'),
+    };
+  }
   const swapped = ICON_SUBSET && ICON_FILE.test(name);
   const wanted = swapped ? path.join(ICON_SUBSET, path.basename(name)) : name;
   return context.resolveRequest(context, wanted, platform);
 };
+
+// Escaped, a Thai letter would take six bytes.
+config.transformer.minifierConfig.output.ascii_only = false;
 
 module.exports = config;

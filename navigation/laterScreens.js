@@ -1,6 +1,8 @@
 // Every screen but Home, fetched as one part once the first screen is up. Split further, Expo's web
 // build would move all that two parts share into the first screen's download.
 
+import '../services/laterTexts';
+
 export { default as Market } from '../screens/MarketScreen';
 export { default as Masters } from '../screens/MastersScreen';
 export { default as Tournaments } from '../screens/TournamentsScreen';

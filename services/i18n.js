@@ -1,6 +1,7 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { resources } from '../locales';
+import en from '../locales/en/firstScreen';
+import th from '../locales/th/firstScreen';
 import { setPageLanguage } from './webPage';
 
 const deviceLocale = new Intl.DateTimeFormat().resolvedOptions().locale;
@@ -8,7 +9,7 @@ const i18n = createInstance();
 
 i18n.on('languageChanged', setPageLanguage);
 i18n.use(initReactI18next).init({
-  resources,
+  resources: { en: { translation: en }, th: { translation: th } },
   lng: deviceLocale.startsWith('th') ? 'th' : 'en',
   fallbackLng: 'en',
   initAsync: false,

@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
     minHeight: 38,
     paddingHorizontal: 6,
   },
-  small: { minHeight: 30 },
+  small: { minHeight: 30, paddingHorizontal: 2 },
 });
