@@ -10,12 +10,12 @@ import { serveLive } from '../backend/middleware/liveSocket.js';
 import { urlOf } from '../backend/server.js';
 import { translate } from '../backend/services/translate.js';
 import { TOPICS } from '../rules/live/topics.js';
-import { controlRoutes, obeySwitches } from './controls.js';
-import { createMemoryReceipts } from './receipts.js';
 import { addDemo } from '../simulator/demo.js';
 import { authenticate } from '../simulator/people.js';
-import routes, { PARTS } from './routes.js';
 import { createWorld } from '../simulator/world.js';
+import { controlRoutes, obeySwitches } from './controls.js';
+import { createMemoryReceipts } from './receipts.js';
+import routes, { PARTS } from './routes.js';
 
 const FOR_TESTS = { PORT: '0', DEMO_MASTERS: 'off' };
 

@@ -19,19 +19,19 @@ function outcomeOf(order, t, format) {
 }
 
 /** Says why the room stopped by itself: one of the user's orders, or the news that they skipped to. */
-export default function PausedFor({ stop: { order, news }, onGoOn }) {
+export default function PausedFor({ stop: { order, headline }, onGoOn }) {
   const { t } = useTranslation();
   const format = useFormat();
   return (
     <Strip
-      icon={news ? 'newspaper-variant-outline' : 'lightning-bolt'}
+      icon={headline ? 'newspaper-variant-outline' : 'lightning-bolt'}
       testID="paused-for"
       action={<Button small title={t('practice.goOn')} onPress={onGoOn} />}
     >
       <AppText variant="tiny" tone="gold">
-        {t(news ? 'practice.pausedForNews' : 'practice.pausedForOrder')}
+        {t(headline ? 'practice.pausedForNews' : 'practice.pausedForOrder')}
       </AppText>
-      <AppText variant="label">{news ? news.headline : outcomeOf(order, t, format)}</AppText>
+      <AppText variant="label">{headline ?? outcomeOf(order, t, format)}</AppText>
     </Strip>
   );
 }

@@ -121,6 +121,20 @@ test('it pauses on the very tick that fires an order, and a skip stops at the ne
   assert.deepEqual([player.isRunning(), player.stoppedFor.news.seq], [false, newsCount + 1]);
 });
 
+test('a sitting says what it stopped for, and shows the screens the same moment', async () => {
+  const sitting = await sit(withoutBots(WEEK));
+  const messages = [];
+  sitting.link.listen((message) => messages.push(message));
+  sitting.seek();
+  sitting.pass(3_600_000);
+  sitting.show();
+
+  const { data } = await sitting.link.request({ url: '/news', params: { limit: 1 } });
+  assert.deepEqual(sitting.view().stop, { headline: data.items[0].headline });
+  assert.ok(messages.at(-1).changed.includes('News'));
+  assert.equal(Date.parse(messages.at(-1).board.market.at), sitting.view().at);
+});
+
 test('each mood shows in a month', () => {
   const monthsOf = (mood) =>
     [0.1, 0.4, 0.7].map(

@@ -1,5 +1,6 @@
 // A room as the app holds it: its player, its link, and a view of both for the bar and the coach.
 
+import { headlineOf } from '../../rules/market/headlines.js';
 import { createLink } from './link.js';
 import { createPlayer, SPEEDS } from './player.js';
 import { resultOf, scoreOf } from './result.js';
@@ -7,9 +8,9 @@ import { openRoom, replay } from './room.js';
 
 const TICKS_A_BREATH = 200;
 
-/** What the player paused for, as the API would show it. */
+/** What the player paused for: a headline, or an order as the API shows it. */
 function stopView(room, { fill, order, news }, locale) {
-  if (news) return { news: room.request({ url: '/news', params: { limit: 1 } }, locale).items[0] };
+  if (news) return { headline: headlineOf(news, locale) };
   return { order: room.request({ url: `/orders/${fill?.orderId ?? order._id}` }, locale) };
 }
 
