@@ -65,8 +65,8 @@ test('a roll that is run again, over several batches, stores each close once', a
     date: '2030-01-01',
     prices: market.prices(),
   };
-  await snapshotNavs(bus, day);
-  await snapshotNavs(bus, day);
+  await snapshotNavs({ market, engine: bus }, day);
+  await snapshotNavs({ market, engine: bus }, day);
   assert.equal(
     await NavSnapshot.countDocuments({ date: day.date }),
     await Portfolio.countDocuments(),
