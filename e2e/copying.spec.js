@@ -140,3 +140,127 @@ test('a follow is edited, paused, resumed and ended with a sale', async ({ page,
   await page.getByRole('tab', { name: 'Pending' }).click();
   await expect(page.getByText('Follow a Master to get alerts')).toBeVisible();
 });
+
+test('an amount matches the portfolio, gives funds back and stays as a past follow', async ({
+  page,
+  api,
+  open,
+}) => {
+  const { master, user, masterOrders } = await meet(api);
+  await masterOrders('buy', 20_000);
+  await open(user, `/masters/${master.id}`);
+  await button(page, 'Follow').click();
+  await expect(page.getByRole('switch', { name: 'Start with their holdings' })).toBeChecked();
+  await page.getByRole('tab', { name: 'Match their portfolio' }).click();
+  await button(page, 'Start copying').click();
+  await expect(page.getByText('Not enough cash')).toBeVisible();
+  await page.getByRole('textbox', { name: 'Match their portfolio with' }).fill('๕๐,๐๐๐');
+  await button(page, 'Start copying').click();
+  await button(page, 'My copies').click();
+  await quote(api);
+  await quote(api, 44);
+  await expect(page.getByTestId('copy-profit')).toContainText('+7.87%');
+  await button(page, 'Why you differ from the Master').click();
+  await expect(page.getByTestId('gap-feesPct')).toContainText('−0.13%');
+  await expectAccessible(page);
+
+  await button(page, 'Add or take out funds').click();
+  await page.getByRole('tab', { name: 'Take out' }).click();
+  await page.getByRole('textbox', { name: 'Amount' }).fill('30,000');
+  await expect(page.getByText('a part of every holding is sold')).toBeVisible();
+  await button(page, 'Take out').click();
+  await expect(page.getByText('Its shares are being sold')).toBeVisible();
+  await quote(api, 44);
+  expect(bodyOf(await user.get('/portfolio')).availableCash).toBe(80_000);
+
+  await button(page, 'Unfollow').click();
+  await button(page, 'Keep the shares').click();
+  await expect(button(page, 'Follow')).toBeVisible();
+  await page.goto('/follows');
+  await expect(page.getByTestId('copy-profit')).toContainText('+฿3,887.20');
+  await page.getByRole('tab', { name: 'Past' }).click();
+  await page.getByRole('button', { name: /Profit/ }).click();
+  await expect(page.getByText('You unfollowed on')).toBeVisible();
+});
+
+test("an alert-only follow opens on the Master's holdings, to buy the same", async ({
+  page,
+  api,
+  open,
+}) => {
+  const { master, user, masterOrders } = await meet(api);
+  await masterOrders('buy', 5000);
+  await open(user, `/masters/${master.id}`);
+  await button(page, 'Follow').click();
+  await page.getByRole('tab', { name: 'Alert only' }).click();
+  await button(page, 'Start following').click();
+  await button(page, 'Buy the same').click();
+  await expect(page.getByRole('textbox', { name: 'Quantity' })).toHaveValue('200');
+  await button(page, 'Place buy order').click();
+  await expect(page.getByText('Order placed: Buy 200 PTT')).toBeVisible();
+  await quote(api);
+  expect(bodyOf(await user.get('/follows')).items[0].holdings[0].qty).toBe(200);
+});
+
+test('the sheet opens fresh, asks before dropping text and sends only changes', async ({
+  page,
+  api,
+  open,
+}) => {
+  const { user, follow } = await meet(api, { mode: 'auto' });
+  const path = `/follows/${follow.id}`;
+  const allocation = page.getByLabel('Allocation of cash');
+  await open(user, path);
+  await button(page, 'Edit').click();
+  await allocation.fill('55');
+  await page.keyboard.press('Escape');
+  await button(page, 'Discard').click();
+  await button(page, 'Edit').click();
+  await expect(allocation).toHaveValue('10');
+
+  bodyOf(await user.patch(path, { lossLimitThb: 3000 }));
+  await allocation.fill('20');
+  await button(page, 'Save').click();
+  await expect(page.getByText('20% of cash a trade')).toBeVisible();
+  await button(page, 'Edit').click();
+  await expect(page.getByRole('textbox', { name: 'Loss limit' })).toHaveValue('3,000');
+});
+
+test('a card says what became of its copy, and advises only what still applies', async ({
+  page,
+  api,
+  open,
+}) => {
+  const { user, follow, masterOrders } = await meet(api, { mode: 'auto', maxPriceMovePct: 1 });
+  const change = async (fields) => bodyOf(await user.patch(`/follows/${follow.id}`, fields));
+  const card = (text) => page.getByTestId('alert').filter({ hasText: text });
+  await open(user, '/alerts');
+  await masterOrders('buy', 100, { note: 'Cheap after results' });
+  await quote(api, 42);
+  await expect(card('Cheap after results')).toContainText('Not filled');
+
+  await change({ paused: true });
+  await masterOrders('buy', 200);
+  await expect(card('Not copied: paused')).toContainText('Resume the follow');
+  await change({ paused: false, budgetThb: 1000 });
+  await expect(card('Not copied: paused')).not.toContainText('Resume the follow');
+  await button(page, 'Copy now').click();
+  await expect(page.getByText(/budget.*1,000/)).toBeVisible();
+});
+
+test('an alert past the newest 50 can be dismissed', async ({ page, api, open }) => {
+  const { master, user, masterOrders } = await meet(api, { mode: 'alert' });
+  await masterOrders('buy', 700);
+  const order = { symbol: 'PTT', side: 'buy', qty: 100, type: 'market' };
+  await Promise.all(Array.from({ length: 50 }, () => master.post('/orders', order)));
+  await quote(api);
+  await open(user, '/alerts');
+  const oldest = page.getByTestId('alert').filter({ hasText: 'Bought 700' });
+  await page.getByTestId('alert').first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 20_000);
+    await expect(oldest).toBeVisible({ timeout: 500 });
+  }).toPass();
+  await button(oldest, 'Dismiss').click();
+  await expect(oldest).toHaveCount(0);
+});

@@ -6,7 +6,6 @@ import { Order, UNFILLED_ORDERS } from '../../models/Order.js';
 import { Task } from '../../models/Task.js';
 import { Trade } from '../../models/Trade.js';
 import { audit } from '../../services/audit/audit.js';
-import { bodyOf } from '../support/index.js';
 import { makeMaster } from '../support/makeMaster.js';
 import { anySettings, anyTrade, seeded, SYMBOLS, trade } from './arbitraries.js';
 import { useCopying } from './support.js';
