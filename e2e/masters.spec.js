@@ -123,6 +123,8 @@ test('a bio is written, shared, reported and cleared', async ({ page, context, a
   await open(master, path);
   await page.getByText('Add a bio').click();
   await page.getByLabel('How do you trade?').fill(bio);
+  await button(dialog(page), 'Close').last().click();
+  await button(page, 'Keep editing').click();
   await button(page, 'Save').click();
   await expect(page.getByText('Edit my bio')).toBeVisible();
   await expect(page.getByText(bio)).toBeVisible();

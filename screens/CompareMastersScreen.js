@@ -54,13 +54,13 @@ export default function CompareMastersScreen({ navigation, route }) {
         />
       ) : (
         <Row wrap style={styles.chips}>
-          {profiles.map(({ id, displayName, simulated, tone }) => (
+          {profiles.map(({ id, displayName, tone }) => (
             <Chip
               key={id}
               selected
               icon="close"
               tone={tone}
-              label={simulated ? `${displayName} · ${t('common.simulated')}` : displayName}
+              label={displayName}
               onPress={() => remove(id)}
             />
           ))}

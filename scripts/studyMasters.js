@@ -13,7 +13,7 @@ import { SKILLED_FROM } from '../rules/statistics/skill.js';
 const { values: options } = parseArgs({
   options: {
     markets: { type: 'string', default: '100' },
-    seed: { type: 'string', default: 'study' },
+    seed: { type: 'string', default: 'masters' },
     hours: { type: 'string', default: 'always' },
   },
 });
@@ -23,7 +23,7 @@ const AGES = [30, QUARTER, YEAR];
 const RECORDS_A_MARKET = 10;
 
 /** Traders with no skill, who go through the same desk as the bots. */
-function lucklessStyles({ uniform }) {
+function randomStyles({ uniform }) {
   const picker = (slots, holdDays, invested = 0.9) => ({
     score: uniform,
     slots,
@@ -32,8 +32,10 @@ function lucklessStyles({ uniform }) {
   });
   let firstSight;
   return {
-    'Eight shares at random': picker(8, 30),
-    'Three shares at random': picker(3, 30),
+    'Twenty shares at random, kept': picker(20, YEAR),
+    'Eight shares at random, kept': picker(8, YEAR),
+    'Eight shares at random, changed monthly': picker(8, 30),
+    'Three shares at random, changed monthly': picker(3, 30),
     'One share at random, changed weekly': picker(1, 7),
     'One share at random, kept': picker(1, YEAR),
     'A twentieth in one share, the rest in cash': picker(1, 30, 0.05),
@@ -58,7 +60,7 @@ function study(seed) {
 
   const random = randomFor(seed, 'luck');
   const luck = Array.from({ length: RECORDS_A_MARKET }).flatMap(() =>
-    Object.entries(lucklessStyles(random)).map(([kind, style]) => {
+    Object.entries(randomStyles(random)).map(([kind, style]) => {
       STYLES[kind] = style;
       const series = seriesOf(kind);
       return { kind, scores: AGES.map((age) => skillScoreOn(series, age)) };

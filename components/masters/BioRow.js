@@ -6,6 +6,7 @@ import useToast from '../../hooks/useToast';
 import { BIO_MAX } from '../../rules/displayName';
 import { useUpdateProfileMutation } from '../../store/profileApi';
 import SettingSheet from '../account/SettingSheet';
+import ConfirmDialog from '../ui/ConfirmDialog';
 import Field from '../ui/Field';
 import MenuRow from '../ui/MenuRow';
 
@@ -13,6 +14,7 @@ function BioSheet({ bio, onClose }) {
   const { t } = useTranslation();
   const toast = useToast();
   const form = useForm({ bio });
+  const [leaving, setLeaving] = useState(false);
   const [updateProfile] = useUpdateProfileMutation();
 
   const save = () =>
@@ -22,8 +24,29 @@ function BioSheet({ bio, onClose }) {
       toast(t('bio.saved'));
     });
 
+  // In the sheet's place, since two modals that close at once can freeze an iPhone.
+  if (leaving) {
+    return (
+      <ConfirmDialog
+        danger
+        visible
+        title={t('common.discardTitle')}
+        message={t('bio.unsaved')}
+        confirmLabel={t('common.discard')}
+        cancelLabel={t('common.keepEditing')}
+        onConfirm={onClose}
+        onCancel={() => setLeaving(false)}
+      />
+    );
+  }
+
   return (
-    <SettingSheet title={t('bio.title')} onSave={save} {...{ form, onClose }}>
+    <SettingSheet
+      title={t('bio.title')}
+      onSave={save}
+      form={form}
+      onClose={() => (form.changed ? setLeaving(true) : onClose())}
+    >
       <Field
         multiline
         autoCapitalize="sentences"

@@ -82,6 +82,12 @@ export default function Comparison({ profiles }) {
           variant="tiny"
           cells={masters.map(({ displayName, tone }) => [displayName, tone])}
         />
+        {masters.some(({ simulated }) => simulated) && (
+          <TableRow
+            variant="tiny"
+            cells={masters.map(({ simulated }) => [simulated ? t('common.simulated') : '', 'dim'])}
+          />
+        )}
         <Divider />
         {rowsOf(t, format).map(([label, cellOf]) => (
           <TableRow

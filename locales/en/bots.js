@@ -11,7 +11,8 @@ export default {
       'Holds only the five shares that rose most on confirmed good news. Swings hard. Stop-loss at 15%.',
     wideNet:
       'Spreads its money over sixteen shares with good news, so that no single one matters much. Stop-loss at 15%.',
-    calmNews: 'Picks the ten calmest shares among those with good news. Stop-loss at 10%.',
+    calmNews:
+      'Holds ten shares, each the calmest of those with fresh good news when it was bought. Stop-loss at 10%.',
     newsTally:
       'Counts each company’s good and bad stories of the last 40 trading days, and buys the best balance. Stop-loss at 15%.',
     volumeCheck:

@@ -94,7 +94,7 @@ export default {
     riskTitle: 'Risk, last {{days}} days',
     riskScore: 'Risk score',
     riskScoreHint:
-      'How much NAV swings from day to day: 1 barely moves, about 5 is like holding the whole index, and 10 is like one volatile share.',
+      'How much NAV swings from day to day: 1 barely moves, 5 or 6 is like holding the whole index, and 10 is like one volatile share.',
     maxDrawdown: 'Max drawdown',
     maxDrawdownHint: 'The deepest fall of NAV from a peak, on daily closes and the NAV now.',
     sharpe: 'Sharpe',
@@ -152,7 +152,7 @@ export default {
     noHolding_one: '{{count}} was a sale of shares that you would not have held.',
     noHolding_other: '{{count}} were sales of shares that you would not have held.',
     noPromise:
-      'The past is no promise. This replay fills at the Master’s prices, so no price guard stops it; real copies fill one quote later.',
+      'The past is no promise. This replay fills at the Master’s prices, so a maximum price move never stops it; real copies fill one quote later.',
   },
   skill: {
     title: 'Skill or luck',
@@ -217,6 +217,7 @@ export default {
     label: 'How do you trade?',
     help: '{{length}} of {{max}} characters. Everyone can read it while you are a Master.',
     saved: 'Bio saved',
+    unsaved: 'Your bio has not been saved.',
   },
   sharing: {
     share: 'Share',

@@ -1,5 +1,5 @@
 // The daily deviation of NAV, in percent, at which scores 2 to 10 begin. The whole index fully
-// held scores about 5, and one volatile share 9 or 10.
+// held scores 5 or 6, and one volatile share 9 or 10.
 const SCORE_STEPS = [0.2, 0.4, 0.6, 0.8, 1, 1.25, 1.5, 2, 2.5];
 
 export const RISK_LEVELS = ['low', 'medium', 'high'];

@@ -3,7 +3,9 @@ import { deviation } from './returns.js';
 
 // How large a true edge over the index is taken to be, each day. A measured edge is shrunk toward
 // zero by how uncertain it is beside this, so a wild or short record cannot score high.
-const LIKELY_EDGE = 0.0004;
+const LIKELY_EDGE = 0.0005;
+// News makes shares drift for weeks, so luck comes in runs, and even a calm record is trusted only so far.
+const MOST_TRUST = 0.6;
 // Without a floor, a tiny stake would make any gain look certain.
 const LEAST_NOISE = 0.003;
 
@@ -40,8 +42,9 @@ export function skillOf(allReturns, allIndexReturns) {
   const beta = betaOf(returns, indexReturns);
   const edges = returns.map((value, day) => value - beta * indexReturns[day]);
   const error = Math.max(deviation(edges), LEAST_NOISE) / Math.sqrt(days);
-  const z = ((mean(edges) / error) * LIKELY_EDGE) / Math.hypot(LIKELY_EDGE, error);
-  // Two decimals tell the best records apart, which all lie above 99.
+  const trust = Math.min(LIKELY_EDGE / Math.hypot(LIKELY_EDGE, error), MOST_TRUST);
+  const z = (mean(edges) / error) * trust;
+  // Two decimals tell the best records apart, which crowd just under 100.
   return { score: Math.round(10_000 * normalShareUnder(z)) / 100, days };
 }
 
