@@ -12,6 +12,7 @@ import WhyItMoved from '../components/market/WhyItMoved';
 import ShareNews from '../components/news/ShareNews';
 import OrderRow from '../components/orders/OrderRow';
 import PriceAlertButton from '../components/priceAlerts/PriceAlertButton';
+import Spot from '../components/practice/Spot';
 import Button from '../components/ui/Button';
 import EmptyState from '../components/ui/EmptyState';
 import QueryState from '../components/ui/QueryState';
@@ -41,14 +42,15 @@ function Ticker({ symbol, navigation }) {
   const actions = (
     <Row>
       {['buy', 'sell'].map((side) => (
-        <Button
-          key={side}
-          grow
-          needsNetwork
-          variant={side}
-          title={t(`common.${side}`)}
-          onPress={() => openTicket(side)}
-        />
+        <Spot key={side} grow name={`ticker-${side}`}>
+          <Button
+            grow
+            needsNetwork
+            variant={side}
+            title={t(`common.${side}`)}
+            onPress={() => openTicket(side)}
+          />
+        </Spot>
       ))}
     </Row>
   );
