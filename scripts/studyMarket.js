@@ -8,7 +8,7 @@ import { outsideRealRanges, REAL_RANGES, statisticsOf } from './marketStudy/real
 import { afterBreakouts, explainedMoves, recordOf } from './marketStudy/record.js';
 import { PRICE_RULES, quarterlyLeads, TRADERS } from './marketStudy/slowTraders.js';
 
-const firstSeed = Number(process.argv[2] ?? 1001);
+const firstSeed = Number(process.argv[2] ?? 2001);
 const EXCHANGE_QUARTER = 61;
 
 const recordsOf = (count, days, options) =>
