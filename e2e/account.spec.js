@@ -3,7 +3,9 @@ import { expect, expectAccessible, goToTab, test } from './support/index.js';
 
 const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 const field = (page, label) => page.getByLabel(label, { exact: true });
+const openSignIn = (page) => button(page, 'Sign in or create account');
 const sheet = (page) => page.getByRole('dialog');
+const statusFor = async (user) => (await user.get('/portfolio')).status;
 
 async function submitSignIn(page, { username, password }) {
   await field(page, 'Username').fill(username);
@@ -20,9 +22,9 @@ test('check 1: a new account signs in to a NAV of 1,000,000 THB and no orders', 
   page,
 }) => {
   await page.goto('/');
-  await expect(button(page, 'Sign in')).toBeVisible();
+  await expect(openSignIn(page)).toBeVisible();
   await expectAccessible(page, 'Sign-in');
-  await button(page, 'Sign in').click();
+  await openSignIn(page).click();
   await page.getByRole('tab', { name: 'Create account' }).click();
   await field(page, 'Username').fill(' Newcomer ');
   await field(page, 'Password').fill('short');
@@ -42,7 +44,7 @@ test('check 1: a new account signs in to a NAV of 1,000,000 THB and no orders', 
 
   await expect(page.getByTestId('nav')).toHaveText('1,000,000.00THB');
   await expect(page.getByText('No orders yet — open Market')).toBeVisible();
-  await expect(page.getByText('Find your first Master')).toBeVisible();
+  await expect(page.getByText('Learn in the practice room')).toBeVisible();
   await page.getByText('Make your first trade').click();
   await expect(page).toHaveURL(/\/market$/);
 });
@@ -50,7 +52,7 @@ test('check 1: a new account signs in to a NAV of 1,000,000 THB and no orders', 
 test('a wrong password fails, and an admin’s code sets a new one', async ({ page, api }) => {
   const ann = await api.newUser();
   await page.goto('/orders');
-  await button(page, 'Sign in').click();
+  await openSignIn(page).click();
   await submitSignIn(page, { ...ann, password: 'not the password' });
   await expect(page.getByText('Sign-in failed, try again')).toBeVisible();
 
@@ -78,11 +80,11 @@ test('signing out leaves nothing for the next user, and a 401 returns to Sign-in
   await expect.poll(stored).toContain('avgCost');
   await goToTab(page, 'Profile');
   await button(page, 'Sign out').click();
-  await expect(button(page, 'Sign in')).toBeVisible();
+  await expect(openSignIn(page)).toBeVisible();
   await expect.poll(stored).not.toMatch(/cache|token/);
-  expect((await ann.get('/portfolio')).status).toBe(401);
+  await expect.poll(() => statusFor(ann)).toBe(401);
 
-  await button(page, 'Sign in').click();
+  await openSignIn(page).click();
   await submitSignIn(page, ben);
   await expect(page.getByTestId('nav')).toContainText('1,000,000.00');
   await expect(page.getByTestId('position-PTT')).toHaveCount(0);
@@ -94,6 +96,48 @@ test('signing out leaves nothing for the next user, and a 401 returns to Sign-in
     }),
   );
   await expect(page.getByText('You were signed out')).toBeVisible();
+});
+
+test('signing out offline leaves at once, revokes later, and keeps the user’s switches', async ({
+  page,
+  context,
+  api,
+  open,
+}) => {
+  const [ann, ben] = [await api.newUser(), await api.newUser()];
+  const trades = page.getByRole('switch', { name: 'Masters’ trades' });
+  await open(ann, '/profile');
+  await trades.uncheck();
+  await context.setOffline(true);
+  await button(page, 'Sign out').click();
+  await expect(openSignIn(page)).toBeVisible();
+  expect(await statusFor(ann)).toBe(200);
+  await page.goto('about:blank');
+  await context.setOffline(false);
+  await page.goto('/');
+  await expect.poll(() => statusFor(ann)).toBe(401);
+
+  for (const [user, checked] of [
+    [ben, true],
+    [ann, false],
+  ]) {
+    await openSignIn(page).click();
+    await submitSignIn(page, user);
+    await goToTab(page, 'Profile');
+    await expect(trades).toBeChecked({ checked });
+    await button(page, 'Sign out').click();
+  }
+});
+
+test('the longest names fit Profile on a small phone', async ({ page, api, open }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await open(
+    await api.newUser({ displayName: 'W'.repeat(20), username: 'w'.repeat(32) }),
+    '/profile',
+  );
+  for (const name of [/^W{20}$/, /^@w{32}$/]) {
+    await expect(page.getByText(name)).toBeInViewport({ ratio: 1 });
+  }
 });
 
 test('Settings change the name, the password and the language', async ({ page, api, open }) => {
@@ -109,6 +153,10 @@ test('Settings change the name, the password and the language', async ({ page, a
   await expect(page.getByText('ใบเฟิร์น')).toBeVisible();
 
   await button(page, 'Change password').click();
+  await field(page, 'Current password').fill(ann.password);
+  await button(sheet(page), 'Close').last().click();
+  await button(page, 'Change password').click();
+  await expect(field(page, 'Current password')).toHaveValue('');
   await field(page, 'Current password').fill('a wrong guess');
   await field(page, 'New password').fill('a better password');
   await button(page, 'Save').click();
@@ -140,7 +188,7 @@ test('a reset and a deletion each ask first', async ({ page, api, open }) => {
 
   await button(page, 'Delete account').click();
   await button(sheet(page), 'Delete for good').click();
-  await expect(button(page, 'Sign in')).toBeVisible();
+  await expect(openSignIn(page)).toBeVisible();
   await expect(page.getByText('You were signed out')).toHaveCount(0);
   expect(
     (await api.anonymous.post('/auth/signin', { username: ann.username, password: ann.password }))

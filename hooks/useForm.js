@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { useSelector } from 'react-redux';
 import { changedFields } from '../rules/changedFields';
 
 /** A form's values and refusals. A refusal shows beside its field until that field is edited. */
@@ -7,7 +8,11 @@ export default function useForm(initialValues) {
   const [values, setValues] = useState(opened);
   const changes = changedFields(opened, values);
   const [errors, setErrors] = useState({});
-  const [error, setError] = useState(null);
+  const [failure, setFailure] = useState(null);
+  const setError = (message) => setFailure({ message });
+  // "No answer came" gives way to what the app has found out since.
+  const found = useSelector((state) => state.connection.found);
+  const error = (failure?.key && failure.key === found?.key ? found : failure)?.message ?? null;
   const [busy, setBusy] = useState(false);
   // State lags a render behind, and a double tap is quicker than that.
   const sending = useRef(false);
@@ -36,7 +41,7 @@ export default function useForm(initialValues) {
       // A refusal is plain data. Anything else is a bug, and must not pass for one.
       if (refusal instanceof Error) throw refusal;
       if (refusal.field in values) setErrors({ [refusal.field]: refusal.message });
-      else setError(refusal.message);
+      else setFailure(refusal);
       return false;
     } finally {
       sending.current = false;

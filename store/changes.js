@@ -10,6 +10,7 @@ import { nanoid } from '@reduxjs/toolkit';
 import { sameData } from '../rules/changedFields';
 import { ask, isUnanswered, serverAnswers } from '../services/client';
 import i18n from '../services/i18n';
+import { answerFound } from './connection';
 import { toastShown } from './toast';
 
 const REPEAT_AFTER_MS = [200, 500, 1000, 1000];
@@ -25,6 +26,11 @@ const failure = (status, code, more) => ({
   error: { status, code, message: i18n.t(`connection.${code}`), ...more },
 });
 
+function verdictOf(found) {
+  if (isUnknown(found)) return found.error.message;
+  return i18n.t(found.data ? 'connection.wentThrough' : 'connection.neverArrived');
+}
+
 const withHeader = (request, name, value) => ({
   ...request,
   headers: { ...request.headers, [name]: value },
@@ -36,20 +42,25 @@ function findOut({ request, token }) {
   return ask(withHeader({ ...request, signal: undefined }, 'Idempotency-Check', '1'), token);
 }
 
-/** Repeats a request whose answer is lost, while the user waits and the server can be reached. */
-async function sendPatiently({ request, token }, isRepeat) {
-  let outcome = await ask(request, token);
+async function repeat(lost) {
+  const outcome = await ask(lost.request, lost.token);
+  if (outcome.data || isOpen(outcome) || !lost.request.check) return outcome;
+  // It may be refused just because the first went through: "this username is taken".
+  const found = await findOut(lost);
+  return found.data || isOpen(found) ? found : outcome;
+}
+
+/** Repeats a request whose answer is lost, while the server can be reached. Null if it stays lost. */
+async function sendPatiently(attempt, isRepeat) {
+  let outcome = await (isRepeat ? repeat(attempt) : ask(attempt.request, attempt.token));
   if (!isRepeat && !isUnanswered(outcome)) return outcome;
   for (const wait of REPEAT_AFTER_MS) {
     if (!isUnanswered(outcome)) break;
     await sleep(wait);
     if (!(await serverAnswers())) break;
-    outcome = await ask(request, token);
+    outcome = await repeat(attempt);
   }
-  if (outcome.data || isUnanswered(outcome) || !request.check) return outcome;
-  // The repeat may be refused just because the first went through: "this username is taken".
-  const found = await findOut({ request, token });
-  return found.data || isUnanswered(found) ? found : outcome;
+  return isOpen(outcome) && !attempt.request.harmless ? null : outcome;
 }
 
 export function createChanges() {
@@ -84,13 +95,13 @@ export function createChanges() {
     const objection = lost && !isRepeat && (await objectionTo(slot, lost, dispatch));
     if (objection) return objection;
 
-    const key = isRepeat ? lost.request.headers['Idempotency-Key'] : nanoid();
-    const attempt = { request: withHeader(request, 'Idempotency-Key', key), token };
+    const key = isRepeat ? lost.key : nanoid();
+    const attempt = { request: withHeader(request, 'Idempotency-Key', key), token, key };
     unanswered.delete(slot);
     const outcome = await sendPatiently(attempt, isRepeat);
-    if (!(isRepeat ? isOpen : isUnanswered)(outcome)) return outcome;
+    if (outcome) return outcome;
     unanswered.set(slot, attempt);
-    return failure(0, 'noAnswer');
+    return failure(0, 'noAnswer', { key });
   }
 
   /** Finds out what became of each lost request, and tells the user. */
@@ -102,9 +113,9 @@ export function createChanges() {
       lost.toldAt = Date.now();
       // Its form may still be open, and sending that again would make a second one.
       if (!found.data || !creates(lost.request)) unanswered.delete(slot);
-      if (found.data) dispatch(toastShown(i18n.t('connection.wentThrough'), 'up'));
-      else if (isUnknown(found)) dispatch(toastShown(found.error.message, 'down'));
-      else dispatch(toastShown(i18n.t('connection.neverArrived'), 'down'));
+      const message = verdictOf(found);
+      dispatch(answerFound({ key: lost.key, message }));
+      dispatch(toastShown(message, found.data ? 'up' : 'down'));
     }
   }
 

@@ -12,9 +12,11 @@ export const connectionSlice = createSlice({
       state.checkedAt = checkedAt;
       if (savedAt) state.savedAt = Math.min(savedAt, state.savedAt ?? savedAt);
     },
-    connectionRestored: () => ONLINE,
+    connectionRestored: (state) => ({ ...state, ...ONLINE }),
+    /** What became of a request whose answer was lost: `{ key, message }`. */
+    answerFound: (state, { payload }) => ({ ...state, found: payload }),
   },
 });
 
-export const { connectionLost, connectionRestored } = connectionSlice.actions;
+export const { connectionLost, connectionRestored, answerFound } = connectionSlice.actions;
 export const answerLost = createAction('connection/answerLost');

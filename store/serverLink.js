@@ -32,7 +32,9 @@ export function createServerLink() {
 
     function fromCache(outcome) {
       const saved = offlineCache.read(key);
-      dispatch(connectionLost({ savedAt: saved?.savedAt, checkedAt: Date.now() }));
+      const checkedAt = Date.now();
+      // When an uncached poll is the first to fail, what is on screen was right until now.
+      dispatch(connectionLost({ savedAt: key ? saved?.savedAt : checkedAt, checkedAt }));
       return saved ? { data: saved.data, meta: { cached: true } } : outcome;
     }
 
