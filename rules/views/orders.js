@@ -69,6 +69,7 @@ export function orderView(order, market, translate) {
     reason,
     reasonCode: order.reason ?? null,
     heldCash: toBaht(order.heldCash),
+    placedPrice: bahtOrNull(order.placedPrice),
     fillPrice: bahtOrNull(order.fillPrice),
     fee: toBaht(order.fee),
     realizedPnl: bahtOrNull(order.realizedPnl),
