@@ -77,9 +77,18 @@ function chartAt(history, symbol, range, calendar, closedBefore) {
 /** The day, from 0, on which these quotes trigger the order; else Infinity. */
 function dayTriggered(order, quotesByDay, from) {
   let high = from;
-  const day = quotesByDay.findIndex((quotes) =>
-    quotes.some((quote) => isMetBy(order, quote, (high = Math.max(high, quote.last)))),
-  );
+  const day = quotesByDay.findIndex((quotes) => {
+    const lasts = quotes.map(({ last }) => last);
+    const [least, most] = [Math.min(...lasts), Math.max(...lasts)];
+    const volume = quotes.at(-1)?.volume;
+    let seen = high;
+    high = Math.max(high, most);
+    // Only a day whose extremes could do it is walked minute by minute.
+    return (
+      [least, most].some((last) => isMetBy(order, { last, volume }, high)) &&
+      quotes.some((quote) => isMetBy(order, quote, (seen = Math.max(seen, quote.last))))
+    );
+  });
   return day < 0 ? Infinity : day;
 }
 
