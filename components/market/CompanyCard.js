@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import useFormat from '../../hooks/useFormat';
 import useLiveQuery from '../../hooks/useLiveQuery';
@@ -39,7 +38,7 @@ function Figures({ company }) {
   );
 }
 
-function CompanyCard({ symbol }) {
+export default function CompanyCard({ symbol }) {
   const { t, i18n } = useTranslation();
   const query = useLiveQuery(useGetCompanyQuery, { symbol, language: i18n.language });
   const coming = useLiveQuery(useGetCalendarQuery, { symbol }).data?.items ?? [];
@@ -59,5 +58,3 @@ function CompanyCard({ symbol }) {
     </QueryState>
   );
 }
-
-export default memo(CompanyCard);

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import useNews from '../../hooks/useNews';
@@ -9,7 +8,7 @@ import Icon from '../ui/Icon';
 import Touchable from '../ui/Touchable';
 
 /** The newest headline, and the way to the rest. */
-function LatestNews() {
+export default function LatestNews() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const latest = useNews({ limit: 1 }).data?.items[0];
@@ -29,8 +28,6 @@ function LatestNews() {
     </Touchable>
   );
 }
-
-export default memo(LatestNews);
 
 const styles = StyleSheet.create({
   strip: {
