@@ -18,7 +18,7 @@ test('a preset becomes an order on a chosen day, and a failed send loses nothing
 
   await fake.setSwitches({ fail: 500, only: '/orders' });
   await press('Place buy order');
-  await screen.findByRole('alert', {}, { timeout: 8000 });
+  await screen.findByText(/No answer/);
   await fake.setSwitches();
   await press('Place buy order');
   await screen.findByText('Order placed: Buy 100 PTT');
