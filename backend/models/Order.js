@@ -6,6 +6,7 @@ import {
   SOURCES,
   UNFILLED,
 } from '../../rules/orders/conditions.js';
+import { REACHES } from '../../rules/desk/lots.js';
 import { KINDS } from '../../rules/orders/kinds.js';
 import { required, unsigned, whole } from './amounts.js';
 import { idField } from './ids.js';
@@ -55,7 +56,7 @@ const orderSchema = new mongoose.Schema(
     exit: { type: String, enum: ['stopLoss', 'takeProfit', 'trailing'] },
     // Whose shares it buys or sells. See rules/desk/lots.js.
     origin: String,
-    reach: { type: String, enum: ['own', 'all'] },
+    reach: { type: String, enum: REACHES },
     source: { type: String, enum: SOURCES },
     sourceName: String,
     sourceRef: String,

@@ -3,6 +3,7 @@
 
 import { isExit } from '../orders/conditions.js';
 import { withdraw } from './closing.js';
+import { sharesHeldBy } from './holds.js';
 import { amendOrder, notifyOfOrder } from './journal.js';
 import { lotsFor, qtyOf, sellsBeside, sharesFor } from './lots.js';
 import { holdingsOf, openOrigin, originOfDraft } from './origins.js';
@@ -20,7 +21,7 @@ function cancelAndTell(desk, order, reason) {
 /** The shares that a protective sale could sell once it had cleared its way. */
 export function sharesToProtect(desk, portfolio, sale) {
   const underWay = sellsBeside(desk, portfolio._id, sale).filter(isSaleUnderWay);
-  return qtyOf(lotsFor(portfolio, sale, underWay));
+  return sharesHeldBy(sale) || qtyOf(lotsFor(portfolio, sale, underWay));
 }
 
 /** Cancels open sells until `qty` shares are free: its own origin's, then those by hand, newest first. */

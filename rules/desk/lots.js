@@ -5,11 +5,14 @@
 import { sumOf } from '../lists.js';
 import { mulDivRound } from '../money.js';
 import { SOURCES } from '../orders/conditions.js';
+import { rulesOf } from '../orders/kinds.js';
 import { sharesHeldBy } from './holds.js';
 import { creditMaster } from './journal.js';
 import { keepInOrigin, lotOf } from './origins.js';
 import { availableQty, originOf, positionOf } from './portfolio.js';
 import { removeShares } from './positions.js';
+
+export const REACHES = ['own', 'all'];
 
 export const qtyOf = (items) => sumOf(items, ({ qty }) => qty);
 
@@ -22,6 +25,9 @@ function inReach(portfolio, lots, { origin, reach }) {
     ...lots.filter((lot) => lot.origin !== origin && reaches(lot)),
   ];
 }
+
+/** Open sells claim their shares in this order, so that none takes what another cannot do without. */
+const byClaim = (a, b) => REACHES.indexOf(a.reach) - REACHES.indexOf(b.reach) || a.seq - b.seq;
 
 /** Takes up to `qty` from the lots in turn, and returns [{origin, qty}] for what each gave. */
 function draw(lots, qty) {
@@ -55,7 +61,9 @@ export function soldInTurn(portfolio, sales) {
 export function lotsFor(portfolio, sale, others = []) {
   const lots = copyOfLots(portfolio, sale.symbol);
   // A sell by hand claims no lot: any shares that are left will do for it.
-  for (const other of others) if (other.origin) draw(inReach(portfolio, lots, other), other.qty);
+  for (const other of others.filter(({ origin }) => origin).sort(byClaim)) {
+    draw(inReach(portfolio, lots, other), other.qty);
+  }
   return inReach(portfolio, lots, sale);
 }
 
@@ -66,8 +74,9 @@ export function lotsFor(portfolio, sale, others = []) {
 export function sharesFor(desk, portfolioId, sale) {
   const portfolio = desk.portfolio(portfolioId);
   const unsold = qtyOf(lotsFor(portfolio, sale, sellsBeside(desk, portfolioId, sale)));
-  const unheld = availableQty(portfolio, sale.symbol) + sharesHeldBy(sale);
-  return { unsold, free: Math.min(unsold, unheld) };
+  const held = sharesHeldBy(sale);
+  const free = Math.min(unsold, availableQty(portfolio, sale.symbol) + held);
+  return { unsold, free: Math.max(held, free) };
 }
 
 export function addToLot(desk, portfolio, { symbol, qty, fee, origin: id }, cost) {
@@ -100,7 +109,10 @@ export function takeFromLot(desk, portfolio, { symbol, qty, fee, origin: id }, p
 
 /** Shares a sale and its fee out among the lots. Returns [{origin, qty, fee, realizedPnl}]. */
 export function sellFromLots(desk, portfolio, order, { symbol, qty, price, fee }) {
-  const lots = lotsFor(portfolio, order, sellsBeside(desk, portfolio._id, order));
+  const hadClaim = order.origin && rulesOf(order).status === 'open';
+  const others = sellsBeside(desk, portfolio._id, order);
+  const ahead = hadClaim ? others.filter((other) => byClaim(other, order) < 0) : others;
+  const lots = lotsFor(portfolio, order, ahead);
   let [qtyLeft, feeLeft] = [qty, fee];
   return draw(lots, qty).map((drawn) => {
     const part = { ...drawn, fee: mulDivRound(feeLeft, drawn.qty, qtyLeft) };

@@ -42,6 +42,17 @@ test('automation sells only what it bought, unless its reach is widened', () => 
   assert.deepEqual(lots(), { own: 800, a: 100 });
 });
 
+test('a sale of wider reach leaves a narrower one the only shares that it may sell', () => {
+  const { desk, tick, trade, lots } = setUp();
+  trade('buy', 100);
+  trade('buy', 100, 40_00, copied('a'));
+  const sales = [null, 'own'].map((reach) =>
+    desk.promiseSale('ann', { symbol: 'PTT', reach, ...copied('a') }),
+  );
+  tick(40_00);
+  assert.deepEqual([sales.map(outcome), lots()], [['filled', 'filled'], {}]);
+});
+
 test('case 25: the exit of a copy sells that follow’s shares', () => {
   const { portfolio, tick, trade, lots } = setUp();
   trade('buy', 100);

@@ -10,6 +10,7 @@ import { DIVIDEND_QUEUE } from '../orders/dividends.js';
 import { problemsIn } from './bookChecks.js';
 
 const PORTFOLIOS_PER_READ = 200;
+const RECORDS_PER_SNAPSHOT = 20_000;
 const RECORDS_PER_READ = 1000;
 const ORDER_FIELDS = 'portfolioId status side symbol qty fillPrice heldCash origin'.split(' ');
 
@@ -24,10 +25,18 @@ async function readDividendTicks() {
   return new Map(symbols.map(({ _id, ticks }) => [_id, ticks]));
 }
 
-async function checkNextBatch(afterId, dividendTicks, session) {
+/** Few enough records that they are read before the database forgets the snapshot. */
+async function readNextBatch(afterId, session) {
   const portfolios = await Portfolio.collection
     .find({ _id: { $gt: afterId } }, { session, sort: { _id: 1 }, limit: PORTFOLIOS_PER_READ })
     .toArray();
+  let records = 0;
+  const last = portfolios.findIndex(({ seq }) => (records += seq) > RECORDS_PER_SNAPSHOT);
+  return last < 0 ? portfolios : portfolios.slice(0, last + 1);
+}
+
+async function checkNextBatch(afterId, dividendTicks, session) {
+  const portfolios = await readNextBatch(afterId, session);
   const ids = portfolios.map((portfolio) => portfolio._id);
   const sweep = await Task.collection.findOne(
     { queue: DIVIDEND_QUEUE },
