@@ -25,14 +25,15 @@ export default function RankingControls({ choice, onChange, onCompare, onFollows
   const [open, setOpen] = useState(false);
   const set = (name) => (value) => onChange({ ...choice, [name]: value });
 
-  const chipFor = (name, textKey) => (value) => (
-    <Chip
-      key={value}
-      label={t(`${textKey}.${value}`)}
-      selected={choice[name] === value}
-      onPress={() => set(name)(choice[name] === value ? USUAL_CHOICE[name] : value)}
-    />
-  );
+  const chipsFor = (name, values, textKey) =>
+    values.map((value) => (
+      <Chip
+        key={value}
+        label={t(`${textKey}.${value}`)}
+        selected={choice[name] === value}
+        onPress={() => set(name)(choice[name] === value ? USUAL_CHOICE[name] : value)}
+      />
+    ));
 
   function toggle() {
     setOpen(!open);
@@ -72,8 +73,8 @@ export default function RankingControls({ choice, onChange, onCompare, onFollows
           <MasterSearchField value={choice.q} onChangeText={set('q')} />
           <PeriodChoice value={choice.period} onChange={set('period')} />
           <Row wrap style={styles.chips}>
-            {MORE_SORTS.map(chipFor('sort', 'masters.sort'))}
-            {RISK_LEVELS.map(chipFor('risk', 'masters.riskLevel'))}
+            {chipsFor('sort', MORE_SORTS, 'masters.sort')}
+            {chipsFor('risk', RISK_LEVELS, 'masters.riskLevel')}
             <Chip icon="compare-horizontal" label={t('compare.title')} onPress={onCompare} />
           </Row>
         </Card>
