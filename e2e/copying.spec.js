@@ -169,7 +169,7 @@ test('an amount matches the portfolio, gives funds back and stays as a past foll
   await page.getByRole('textbox', { name: 'Amount' }).fill('30,000');
   await expect(page.getByText('a part of every holding is sold')).toBeVisible();
   await button(page, 'Take out').click();
-  await expect(page.getByText('Its shares are being sold')).toBeVisible();
+  await expect(page.getByText('Shares are being sold')).toBeVisible();
   await quote(api, 44);
   expect(bodyOf(await user.get('/portfolio')).availableCash).toBe(80_000);
 

@@ -19,7 +19,7 @@ export default {
   // Owed as tasks, so that they do not hold up the day's roll.
   dayEnd: (ctx, { at }) =>
     ctx.engine.owe([
-      { kind: 'dailyNotices', queue: 'dailyNotices', payload: {} },
+      { kind: 'dailyNotices', queue: 'dailyNotices', payload: { at } },
       { kind: 'pruneFeeds', queue: 'pruneFeeds', payload: { at } },
     ]),
 

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import useFormat from '../../hooks/useFormat';
 import useLiveQuery from '../../hooks/useLiveQuery';
-import { DAY } from '../../rules/calendar';
 import { useGetFollowComparisonQuery } from '../../store/followsApi';
 import { toneOf } from '../../styles/theme';
 import LineChart from '../charts/LineChart';
@@ -23,19 +22,15 @@ const PARTS = ['feesPct', 'pricePct', 'sizingPct', 'skipsPct'];
 function Returns({ comparison }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { since, history } = comparison;
+  const { history } = comparison;
   const fields = Object.keys(LINES).filter((field) => comparison[field] !== null);
-  // Each line starts at zero, unless the follow is older than the year that the chart covers.
-  const start = history[0].date === since ? [{ x: Date.parse(since) - DAY, y: 0 }] : [];
+  const hasClose = history.length > 2;
   const lineOf = (field) => ({
     ...LINES[field],
     label: t(`comparison.lines.${field}`),
-    points: [
-      ...start,
-      ...history
-        .filter((day) => day[field] !== null)
-        .map((day) => ({ x: Date.parse(day.date), y: day[field] })),
-    ],
+    points: history
+      .filter((point) => point[field] !== null)
+      .map((point) => ({ x: Date.parse(point.at), y: point[field] })),
   });
 
   return (
@@ -47,7 +42,7 @@ function Returns({ comparison }) {
           tone: toneOf(comparison[field]),
         }))}
       />
-      {history.length > 1 && (
+      {hasClose && (
         <LineChart
           label={t('comparison.title')}
           series={fields.map(lineOf)}
@@ -57,9 +52,9 @@ function Returns({ comparison }) {
         />
       )}
       <AppText variant="caption" tone="dim">
-        {history.length > 1
+        {hasClose
           ? t('follows.period', {
-              from: format.date(comparison.from),
+              from: format.date(history[0].at),
               to: format.dateTime(comparison.at),
             })
           : t('comparison.firstDay')}

@@ -20,6 +20,7 @@ export function stateText(follow, t, format) {
   const stopped = !active && t(`follows.stopped.${stopReason}`, { date: format.date(endedAt) });
   const running = [
     pausedBy && (active || pausedBy === 'lossLimit') && t(`follows.paused.${pausedBy}`),
+    follow.cashOwed > 0 && t('follows.cashOwed', { amount: format.baht(follow.cashOwed) }),
     needsAmount(follow) && t('follows.cashFreed'),
     pastLimit && follow.sellOnLossLimit && holdings.length > 0 && !selling && t('follows.unsold'),
   ];

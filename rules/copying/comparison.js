@@ -44,16 +44,16 @@ function gapOf(follow, { start, end, standing, follower, masterTrades, ownTrades
 }
 
 /**
- * Returns as fractions: {points: [{date, me, master, index}], gap}. `facts` are the span, and:
+ * Returns as fractions: {points: [{at, me, master, index}], gap}. `facts` are the span, and:
  *
- *   closes  [{date, level}] of the index, oldest first
+ *   closes  [{at, date, level}] of the index, oldest first
  *   ownSnapshots, masterSnapshots, ownTrades, masterTrades  within the span, oldest first
  */
 export function compareFollow(follow, facts) {
   const { start, end, follower, closes, ownSnapshots, masterSnapshots } = facts;
   const myReturn = ({ growth }) => growth / (start.standing.growth || 1) - 1;
-  const pointOf = (date, standing, masterNav, level) => ({
-    date,
+  const pointOf = (at, standing, masterNav, level) => ({
+    at,
     me: myReturn(standing),
     master: end.master && masterNav !== undefined ? masterNav / start.master.nav - 1 : null,
     index: level / start.index - 1,
@@ -63,17 +63,16 @@ export function compareFollow(follow, facts) {
   const navOn = new Map(masterSnapshots.map(({ date, nav }) => [date, nav]));
   const days = closes
     .filter(({ date }) => date >= start.date && date < end.date && profitOn.get(date) != null)
-    .map(({ date, level }) => {
+    .map(({ at, date, level }) => {
       const standing = standingOf(stakeOn(follow.stakes, date), { profit: profitOn.get(date) });
-      return pointOf(date, standing, navOn.get(date), level);
+      return pointOf(at, standing, navOn.get(date), level);
     });
 
   const results = follow.results ?? resultsOf(follower, follow._id, end.prices);
   const standing = standingOf(follow.stakes.at(-1), results);
-  const last = pointOf(end.date, standing, end.master?.nav, end.index);
+  const last = pointOf(end.at, standing, end.master?.nav, end.index);
   return {
-    at: end.at,
-    points: [...days, last],
+    points: [pointOf(start.at, start.standing, start.master?.nav, start.index), ...days, last],
     gap: end.master && gapOf(follow, { ...facts, standing }),
   };
 }

@@ -147,22 +147,15 @@ function gapView({ fees, price, skips }, { returnPct, masterReturnPct }) {
   return { totalPct, feesPct, pricePct, sizingPct, skipsPct };
 }
 
-export function comparisonView(follow, { at, points, gap }) {
-  const history = points.map(({ date, me, master, index }) => ({
-    date,
+export function comparisonView({ points, gap }) {
+  const history = points.map(({ at, me, master, index }) => ({
+    at,
     returnPct: toPercent(me),
     masterReturnPct: toPercent(master),
     indexReturnPct: toPercent(index),
   }));
-  const { date: _today, ...returns } = history.at(-1);
-  return {
-    from: follow.start.at,
-    since: follow.start.date,
-    at,
-    ...returns,
-    gap: gap && gapView(gap, returns),
-    history,
-  };
+  const latest = history.at(-1);
+  return { ...latest, gap: gap && gapView(gap, latest), history };
 }
 
 /** What a Master sees of their own following. `totals` is their CopyTotals, if any. */

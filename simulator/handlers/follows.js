@@ -90,10 +90,8 @@ export default {
   'get /follows/:id': (world, call) =>
     present(world, ownFollow(world, call, { orPast: call.query.status === 'any' }), call),
 
-  'get /follows/:id/comparison'(world, call) {
-    const follow = anyFollow(world, call);
-    return comparisonView(follow, comparisonOf(world, follow));
-  },
+  'get /follows/:id/comparison': (world, call) =>
+    comparisonView(comparisonOf(world, anyFollow(world, call))),
 
   'get /follows/:id/holdings'(world, call) {
     const follow = anyFollow(world, call);

@@ -39,5 +39,5 @@ export async function readComparison(ctx, follow) {
     newestTrades(masterId, start.master, end.master),
   ]);
   const facts = { follower, closes, ownSnapshots, masterSnapshots, ownTrades, masterTrades };
-  return comparisonView(follow, compareFollow(follow, { ...span, ...facts }));
+  return comparisonView(compareFollow(follow, { ...span, ...facts }));
 }

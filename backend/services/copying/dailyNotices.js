@@ -23,13 +23,14 @@ async function tellMaster(desk, masterId) {
 }
 
 /** The task at each day's end. Telling clears what was told, so a second run tells nobody twice. */
-export async function giveDailyNotices({ ledger }) {
+export async function giveDailyNotices({ ledger }, { payload: { at } }) {
   const tell = (ids, tellOne) =>
     changeInBatches(
       ledger,
       ids,
       (id) => id,
       async (desk, batch) => {
+        desk.now = at;
         for (const id of batch) await tellOne(desk, id);
       },
     );

@@ -11,7 +11,7 @@ import { findPage } from '../paging.js';
 import { liveReader, readReaders } from './readers.js';
 
 async function presentAlerts(ctx, userId, alerts, locale) {
-  const [stored] = await readReaders(ctx, [{ userId, alerts, notices: [], unsettled: alerts }]);
+  const [stored] = await readReaders(ctx, [{ userId, alerts, notices: [] }]);
   const reader = liveReader(ctx, stillThere(stored), locale);
   return alerts.map((alert) => alertView(alert, reader));
 }

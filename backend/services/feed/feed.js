@@ -1,10 +1,10 @@
 import { createKeptFeeds } from './keptFeeds.js';
-import { answerOf } from './lines.js';
 import { createPendingOrders } from './pendingOrders.js';
 import { createWaitingRoom } from './waitingRoom.js';
 
-// A restless Master's orders reach a held poll this late, which is still inside the 5 s promised.
-const RESTLESS_HOLD_MS = 4000;
+// A restless Master's orders reach a held poll this late, which is inside the 5 s promised. It
+// varies, so that their Followers are not all answered in the same moment.
+const restlessHoldMs = () => 2000 + 2000 * Math.random();
 
 /**
  * Serves `GET /alerts`. A cursor is a digest of the feed's content, never a position in it, so it
@@ -16,7 +16,7 @@ export function createFeed(ctx) {
   const feeds = createKeptFeeds(ctx, pending, room.wake);
 
   async function poll(userId, { after, wait, changes, locale, signal }) {
-    const arrivedAt = performance.now();
+    const [arrivedAt, holdMs] = [performance.now(), restlessHoldMs()];
     const timeLeft = (ms = Infinity) =>
       signal?.aborted || room.isClosed()
         ? 0
@@ -31,7 +31,7 @@ export function createFeed(ctx) {
       if (outline?.cursor === after && outline?.locale === locale) shown = outline;
       const ownPartStands = shown && feeds.ownPartStands(shown);
 
-      const hold = timeLeft(RESTLESS_HOLD_MS);
+      const hold = timeLeft(holdMs);
       if (ownPartStands && hold > 0 && shown.masterIds.some(pending.isRestless)) {
         await room.wait([userId], { ms: hold, until: shown.expiresAt, signal });
       } else if (ownPartStands && pending.stand(shown.pending)) {
@@ -39,10 +39,13 @@ export function createFeed(ctx) {
         if (ms <= 0) break;
         await room.wait([userId, ...shown.masterIds], { ms, until: shown.expiresAt, signal });
       } else {
-        const feed = await feeds.read(userId, locale);
-        if (feed.cursor !== after) return answerOf(feed, changes && shown, ctx.market.now());
-        if (timeLeft() <= 0) break;
-        shown = feed.outline;
+        const read = await feeds.read(userId, locale, changes && shown);
+        const { cursor } = read.outline;
+        if (cursor === after) {
+          if (timeLeft() <= 0) break;
+          shown = read.outline;
+        } else if (read.entries) return { ...read.entries, cursor, now: ctx.market.now() };
+        else feeds.forget(userId);
       }
     }
     return { unchanged: true, cursor: after };

@@ -1,6 +1,9 @@
-// What this process remembers of the feeds that it has served.
-//   outline  the cursor and what it depends on: all that an unchanged poll needs
-//   feed     the entries themselves, so that a change reads and renders only what it touches
+// What this process remembers of each user's feed, so that an unchanged poll reads nothing, and a
+// change reads and renders only the entries that it can touch.
+//
+//   outline  the last answer's cursor and digests, and what they depend on
+//   feed     {history, reader}: promises of its lines and of the Follower's state
+//   line     {stored, view, digest}. Once nothing can change it, it forgets what is `stored`
 
 import { LRUCache } from 'lru-cache';
 import { openAlert } from '../../../rules/copying/alerts.js';
@@ -16,43 +19,46 @@ import {
 import { batchedReads } from '../batchedReads.js';
 import { stillThere } from '../ledger/portfolios.js';
 import { readHistories } from './histories.js';
-import { digestLines, lineOf } from './lines.js';
+import { digestLines, entriesOf, lineOf } from './lines.js';
 import { liveReader, readReaders } from './readers.js';
 
-// An outline takes up to 5 kB, and a full feed about 130 kB.
-const OUTLINES_KEPT = 20_000;
-export const FEEDS_KEPT = 1000;
+// A full feed takes about 15 kB, and 100 kB with the views that only a whole answer needs.
+const USERS_KEPT = 10_000;
+export const WHOLE_FEEDS_KEPT = 500;
 const FEEDS_PER_READ = 200;
 
-const isOpen = (view) => view.status === 'new';
+const storedOf = (lines) => lines.flatMap(({ stored }) => stored ?? []);
+const unrendered = (stored) => ({ stored, tradeId: stored.tradeId });
 
-function alertLine({ lines }, alert, stored, reader) {
-  const kept = lines.get(alert._id);
-  if (kept?.settled || (kept?.from === stored && kept.expiresAt > reader.now)) return kept;
-
-  const view = alertView(alert, reader);
-  const settled = isSettled(view, stored.readAt);
-  const line = {
-    ...lineOf(view, isOpen(view) ? alertView(alert, withoutLivePrices(reader)) : view),
-    expiresAt: isOpen(view) ? +view.expiresAt : Infinity,
-    settled,
-    from: settled ? null : stored,
-  };
-  lines.set(alert._id, line);
-  return line;
+function renderAlert(line, reader) {
+  const { stored } = line;
+  if (!stored || (line.from === reader.portfolio && line.expiresAt > reader.now)) return line;
+  const view = alertView(stored, reader);
+  const open = view.status === 'new';
+  return Object.assign(line, {
+    ...lineOf(view, open ? alertView(stored, withoutLivePrices(reader)) : view),
+    expiresAt: open ? +view.expiresAt : Infinity,
+    ...(isSettled(view, reader.readAt) ? { stored: null, from: null } : { from: reader.portfolio }),
+  });
 }
 
-function noticeLine({ lines }, notice, reader) {
-  if (!lines.has(notice._id)) lines.set(notice._id, lineOf(noticeView(notice, reader)));
-  return lines.get(notice._id);
-}
+const renderNotice = (line, reader) =>
+  line.stored
+    ? Object.assign(line, lineOf(noticeView(line.stored, reader)), { stored: null })
+    : line;
 
 /** A read that was under way when the alert was raised may have seen it already. */
-function withAlert({ lines }, history, alert) {
+function withAlert(history, alert) {
   if (history.alerts.some(({ tradeId }) => tradeId === alert.tradeId)) return history;
-  const alerts = [alert, ...history.alerts].sort((a, b) => (a.tradeId < b.tradeId ? 1 : -1));
-  for (const { _id } of alerts.splice(FEED_PAGE)) lines.delete(_id);
-  return { ...history, alerts };
+  const alerts = [unrendered(alert), ...history.alerts].sort((a, b) =>
+    a.tradeId < b.tradeId ? 1 : -1,
+  );
+  return { ...history, alerts: alerts.slice(0, FEED_PAGE) };
+}
+
+function dropViews({ items, notices }, _userId, reason) {
+  if (reason !== 'evict') return;
+  for (const line of [...items, ...notices]) if (!line.stored) line.view = null;
 }
 
 export function createKeptFeeds(ctx, pendingOrders, onChange) {
@@ -60,65 +66,61 @@ export function createKeptFeeds(ctx, pendingOrders, onChange) {
   // One fill wakes all of a Master's waiting Followers at once, and they share one set of queries.
   const readHistory = batchedReads(readHistories, FEEDS_PER_READ);
   const readReader = batchedReads((wanted) => readReaders(ctx, wanted), FEEDS_PER_READ);
-  const users = new LRUCache({ max: OUTLINES_KEPT, memoMethod: () => ({ changes: 0 }) });
-  const feeds = new LRUCache({ max: FEEDS_KEPT });
+  const users = new LRUCache({ max: USERS_KEPT, memoMethod: () => ({ changes: 0 }) });
+  const wholeFeeds = new LRUCache({ max: WHOLE_FEEDS_KEPT, dispose: dropViews });
   let renames = 0;
 
-  function changed(userId) {
+  /** `update(feed)` returns what is left of the kept feed. */
+  function changed(userId, update) {
     const user = users.peek(userId);
-    if (user) user.changes += 1;
+    if (user)
+      Object.assign(user, { changes: user.changes + 1, feed: user.feed && update(user.feed) });
     onChange(userId);
   }
-
-  function forget(userId) {
-    feeds.delete(userId);
-    changed(userId);
-  }
+  const forget = (userId) => changed(userId, () => null);
 
   bus.on('alertsRaised', ({ fill, followerIds, ids, followIds, modes }) => {
     for (const [at, followerId] of followerIds.entries()) {
-      const feed = feeds.peek(followerId);
-      if (feed) {
+      changed(followerId, (feed) => {
         const alert = openAlert(ids[at], { _id: followIds[at], followerId, mode: modes[at] }, fill);
-        feed.history = feed.history.then((history) => withAlert(feed, history, alert));
-        feed.history.catch(() => feeds.delete(followerId));
-      }
-      changed(followerId);
+        const history = feed.history.then((earlier) => withAlert(earlier, alert));
+        history.catch(() => forget(followerId));
+        return { ...feed, history };
+      });
     }
   });
-  bus.on('portfolioChanged', ({ ids }) => {
-    for (const id of ids) {
-      if (feeds.has(id)) feeds.peek(id).reader = null;
-      changed(id);
-    }
-  });
+  bus.on('portfolioChanged', ({ ids }) =>
+    ids.forEach((id) => changed(id, (feed) => ({ ...feed, reader: null }))),
+  );
   bus.on(['alertChanged', 'followChanged', 'noticeGiven'], ({ ids }) => ids.forEach(forget));
   bus.on(['profileChanged', 'accountDeleted'], ({ ids }) => {
     renames += 1;
-    for (const [userId, { outline }] of users.entries()) {
-      if (outline?.namedIds.some((id) => ids.includes(id))) forget(userId);
+    for (const [userId, { feed }] of users.entries()) {
+      if (ids.some((id) => feed?.namedIds.has(id))) forget(userId);
     }
   });
-  bus.on('factsMissed', () => [users, feeds].forEach((cache) => cache.clear()));
+  bus.on('factsMissed', () => users.clear());
 
   /** The kept feed, with whatever it lacks on its way from the database. */
-  function feedOf(userId, locale) {
-    if (feeds.get(userId)?.locale !== locale) {
-      feeds.set(userId, { locale, history: readHistory(userId), lines: new Map() });
+  function feedOf(user, userId, locale) {
+    if (user.feed?.locale !== locale) {
+      const history = readHistory(userId).then(({ alerts, notices }) => ({
+        alerts: alerts.map(unrendered),
+        notices: notices.map(unrendered),
+      }));
+      user.feed = { locale, history, namedIds: new Set() };
     }
-    const feed = feeds.get(userId);
-    const isUnsettled = ({ _id }) => !feed.lines.get(_id)?.settled;
-    feed.reader ??= feed.history.then((history) =>
-      readReader({ userId, ...history, unsettled: history.alerts.filter(isUnsettled) }),
+    user.feed.reader ??= user.feed.history.then(({ alerts, notices }) =>
+      readReader({ userId, alerts: storedOf(alerts), notices: storedOf(notices) }),
     );
-    return feed;
+    return user.feed;
   }
 
-  async function read(userId, locale) {
+  async function read(userId, locale, shown) {
     const user = users.memo(userId);
     // Taken first: a change during the read then leaves the outline out of date.
     const [changes, renamesBefore] = [user.changes, renames];
-    const feed = feedOf(userId, locale);
+    const feed = feedOf(user, userId, locale);
     const [{ alerts, notices }, stored] = await Promise.all([feed.history, feed.reader]);
     const masterIds = stillThere(stored).follows.map((follow) => follow.masterId);
     const pending = masterIds.map(pendingOrders.of);
@@ -126,22 +128,22 @@ export function createKeptFeeds(ctx, pendingOrders, onChange) {
 
     const reader = liveReader(ctx, stored, locale);
     const lines = {
-      items: alerts.map((alert) => alertLine(feed, alert, stored, reader)),
+      items: alerts.map((line) => renderAlert(line, reader)),
       pending: orders.map((order) =>
         lineOf(pendingView(order, reader), pendingView(order, withoutLivePrices(reader))),
       ),
-      notices: notices.map((notice) => noticeLine(feed, notice, reader)),
+      notices: notices.map((line) => renderNotice(line, reader)),
     };
-    const outline = {
+    user.outline = {
       ...{ userId, user, changes, locale, masterIds, pending },
       ...digestLines(lines),
-      namedIds: stored.namedIds,
       expiresAt: Math.min(...lines.items.map((line) => line.expiresAt)),
     };
+    for (const id of stored.namedIds) feed.namedIds.add(id);
     // Until now nobody knew whose names this feed shows.
     if (renames !== renamesBefore) forget(userId);
-    user.outline = outline;
-    return { lines, outline, cursor: outline.cursor };
+    wholeFeeds.set(userId, lines);
+    return { outline: user.outline, entries: entriesOf(lines, shown) };
   }
 
   return {
@@ -152,9 +154,10 @@ export function createKeptFeeds(ctx, pendingOrders, onChange) {
     ownPartStands: ({ userId, user, changes, expiresAt }) =>
       users.peek(userId) === user && user.changes === changes && expiresAt > market.now(),
 
-    read: (userId, locale) =>
-      read(userId, locale).catch((error) => {
-        feeds.delete(userId);
+    /** {outline, entries}. `entries` is null if it would need views that have been dropped. */
+    read: (userId, locale, shown) =>
+      read(userId, locale, shown).catch((error) => {
+        forget(userId);
         throw error;
       }),
   };

@@ -16,12 +16,16 @@ export function digestLines(lines) {
   return { digests, cursor: digestOf(digests) };
 }
 
-/** An entry that `shown` has too is sent as its position there, which spares mobile data. */
-export function answerOf({ lines, cursor }, shown, now) {
-  const entries = (list) =>
+/**
+ * The lists of an answer, or null if a line lacks its view. An entry that the outline `shown` has
+ * too is sent as its position there, which spares mobile data.
+ */
+export function entriesOf(lines, shown) {
+  const entries = forLists((list) =>
     lines[list].map(({ view, digest }) => {
       const position = shown ? shown.digests[list].indexOf(digest) : -1;
       return position < 0 ? view : position;
-    });
-  return { ...forLists(entries), cursor, now };
+    }),
+  );
+  return FEED_LISTS.some((list) => entries[list].includes(null)) ? null : entries;
 }

@@ -41,7 +41,7 @@ async function readCopyOrders(alerts, tradingIds) {
 
 /**
  * The stored part of each feed's `reader` (see rules/views/alerts.js), or null for a deleted user.
- * `wanted` is [{userId, alerts, notices, unsettled}]; copies are looked up for `unsettled` alone.
+ * `wanted` is [{userId, alerts, notices}], with the entries that are to be rendered.
  */
 export async function readReaders({ market }, wanted) {
   const readAt = market.now();
@@ -61,7 +61,7 @@ export async function readReaders({ market }, wanted) {
   const trading = found.filter(({ portfolio, follows }) => portfolio.unfilled && follows.length);
   const [copyOrders, masters] = await Promise.all([
     readCopyOrders(
-      wanted.flatMap(({ unsettled }) => unsettled),
+      wanted.flatMap(({ alerts }) => alerts),
       trading.map(({ portfolio }) => portfolio._id),
     ),
     readMasters(distinct(found.flatMap(({ namedIds }) => namedIds))),

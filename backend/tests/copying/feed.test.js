@@ -2,9 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, MINUTE } from '../../../rules/calendar.js';
 import { FEED_PAGE } from '../../../rules/copying/limits.js';
+import { openPortfolio } from '../../../rules/desk/portfolio.js';
 import { Alert } from '../../models/Alert.js';
+import { newId } from '../../models/ids.js';
 import { Notice } from '../../models/Notice.js';
+import { Portfolio } from '../../models/Portfolio.js';
 import { readHistories } from '../../services/feed/histories.js';
+import { WHOLE_FEEDS_KEPT } from '../../services/feed/keptFeeds.js';
 import { limit, when, whenPrice } from '../orders/support.js';
 import { bodyOf, createClient, spawnBackend } from '../support/index.js';
 import { assertHas, assertRefused, useCopying } from './support.js';
@@ -244,6 +248,23 @@ test('with `changes`, entries that the caller has come as their positions', asyn
     bodyOf(await follower.get('/alerts?after=lost&changes=1')),
     await follower.feed(),
   );
+});
+
+test('a feed that others have crowded out is read again only for a whole answer', async (t) => {
+  const { ctx } = market.api;
+  const { master, follower } = await market.invested();
+  const { cursor } = await follower.feed();
+  const others = Array.from({ length: WHOLE_FEEDS_KEPT }, () =>
+    openPortfolio(newId(), ctx.market.now()),
+  );
+  await Portfolio.collection.insertMany(others);
+  await Promise.all(others.map(({ _id }) => ctx.feed.poll(_id, { wait: 0, locale: 'en' })));
+
+  const reads = t.mock.method(Alert.collection, 'find');
+  await master.trades('buy', 300);
+  const poll = async (more) => bodyOf(await follower.get(`/alerts?after=${cursor}${more}`)).items;
+  assert.deepEqual([(await poll('&changes=1'))[1], reads.mock.callCount()], [0, 0]);
+  assert.deepEqual([(await poll(''))[1].qty, reads.mock.callCount()], [1000, 1]);
 });
 
 test("a restless Master's orders are answered once, at the end of a held poll", async (t) => {

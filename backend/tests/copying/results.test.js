@@ -51,8 +51,8 @@ test('the gap to the Master is split into fees, price, sizing and skips', async 
     sizingPct: -0.4,
     skipsPct: -1,
   });
-  assert.equal(history.length, 2);
-  assertHas(history[0], { returnPct: 1.85, masterReturnPct: 2.13 });
+  assert.equal(history.length, 3);
+  assertHas(history[1], { returnPct: 1.85, masterReturnPct: 2.13 });
 
   // What the skip cost is fixed once both have sold out.
   bodyOf(await follower.patch(path, { paused: false }));

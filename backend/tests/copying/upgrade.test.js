@@ -39,8 +39,13 @@ test('upgrading protects own shares, says so once, and finishes what was owed', 
     tickSeq: 1,
     payload,
   });
-  await up(mongoose.connection.db);
-  await up(mongoose.connection.db);
+  const { db } = mongoose.connection;
+  await db
+    .collection('marketstates')
+    .insertOne({ ...market.api.ctx.market.state, _id: 'format 1' });
+  await up(db);
+  await up(db);
+  await db.collection('marketstates').deleteOne({ _id: 'format 1' });
   await market.api.restart();
   await eventually(async () => (await owed.orders()).length === 1);
   await market.quote(37);
