@@ -9,6 +9,7 @@ import trading from './trading.js';
 import performance from './performance.js';
 import ticket from './ticket.js';
 import bots from './bots.js';
+import alerts from './alerts.js';
 import follows from './follows.js';
 import masters from './masters.js';
 import tournaments from './tournaments.js';
@@ -26,6 +27,7 @@ export default mergeTexts([
   trading,
   performance,
   ticket,
+  alerts,
   follows,
   masters,
   bots,
