@@ -4,6 +4,7 @@ import { closeSync, mkdirSync, openSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SetupError } from '../config/SetupError.js';
+import { IDLE_CHECKPOINT_SECONDS } from './checkpoints.js';
 import { diagnose, mongodLogIn } from './trouble.js';
 
 const KEEPER = new URL('./keeper.js', import.meta.url);
@@ -16,6 +17,7 @@ const FIXED_OPTIONS = [
   '--bind_ip=127.0.0.1',
   '--replSet=tamtrade',
   '--oplogSize=512',
+  `--syncdelay=${IDLE_CHECKPOINT_SECONDS}`,
   '--quiet',
   // Of no use on loopback, and before 8.0.17 it leaked memory to anyone (CVE-2025-14847).
   '--networkMessageCompressors=disabled',

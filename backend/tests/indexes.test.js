@@ -10,9 +10,12 @@ import { nameOf } from './support/world.js';
 
 const READ_WHOLE = [
   // Every entry is wanted: by a start, a tick or a day's roll.
-  /^(migration\w*|system\.profile|pricealerts|bookchanges|tasks) \S+ \{\}/,
+  /^migration/,
+  /^(system\.profile|pricealerts|bookchanges|tasks) \S+ \{\}/,
   /^orders expiresAt_1 /,
   /^(portfolios|followercounts) COLLSCAN \{"untold/,
+  // A share's holders are found a few times a day, in the background. An index would tax every fill.
+  /^portfolios .*"positions/,
   // These stop soon: they pass over only the simulated Masters, or one day's worth that is to be pruned.
   /^profiles _id_ \{"simulated"/,
   /^(alerts|notices) _id_ \{"createdAt"/,
@@ -67,13 +70,16 @@ test('no route scans a collection or a whole index', async () => {
   const cast = { url: api.url, admin: api.admin, master, tournamentId: tournament.id };
   await tourRoutes(cast, { username: 'tourist', watch });
 
-  // These two are off the tour: one works only once, and the other starts training a model.
+  // These are off the tour: one works only once, one starts training a model, and one is a file.
   const [bot] = bodyOf(await api.admin.get('/admin/simulated-masters')).items;
   bodyOf(await api.admin.delete(`/admin/simulated-masters/${bot.id}`));
   bodyOf(await master.get('/strategies/models'));
+  const headers = { authorization: `Bearer ${master.token}` };
+  assert.match(await (await fetch(`${api.url}/api/trades.csv`, { headers })).text(), /PTT/);
   assert.deepEqual([...unvisited].sort(), [
     'DELETE /admin/simulated-masters/:id',
     'GET /strategies/models',
+    'GET /trades.csv',
   ]);
   assert.deepEqual(await scans(), []);
 });
@@ -87,9 +93,13 @@ test('no job does, and neither does a start', async () => {
   const waiting = { type: 'conditional', condVolumeMin: 1e9 };
   bodyOf(await master.post('/orders', { symbol: 'AOT', side: 'buy', qty: 100, ...waiting }));
 
-  // A copy, a loss limit, and then an expiry, two rolls, a finish, strategies and the bots' turns.
+  // A copy, news, a loss limit, then an expiry, two rolls, a finish, strategies and the bots' turns.
   await trade(api, master, 'buy', 1000, 'AOT', 50);
   await api.step();
+  await api.step({
+    dividends: [{ symbol: 'AOT', perShare: 1 }],
+    news: [{ kind: 'company', symbol: 'AOT', tone: 'bad' }],
+  });
   await quote(api, 'AOT', 40);
   await api.restart();
   await passDays(api, 2);

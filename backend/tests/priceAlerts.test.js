@@ -28,6 +28,24 @@ test('an alert on price and volume tells once, with what a ticket needs, and tra
   assert.deepEqual([await waiting(ann), bodyOf(await ann.get('/orders')).items], [[], []]);
 });
 
+test('with OR, an alert tells once and an order fills once, whichever conditions are met', async () => {
+  const ann = await market.trader();
+  for (const [condPrice, condVolumeMin] of [
+    [39, 5000],
+    [39, 9000],
+  ]) {
+    const terms = { ...under(condPrice), condVolumeMin, condJoin: 'or' };
+    bodyOf(await set(ann, terms));
+    await ann.place('buy', 100, { type: 'conditional', ...terms });
+  }
+  await market.quote(39, { volume: 5000 });
+  await market.quote(39, { volume: 9000 });
+  assert.deepEqual(
+    [(await raised(ann)).length, (await ann.portfolio()).positions[0].qty],
+    [2, 200],
+  );
+});
+
 test('it outlasts a reset, the roll and a restart, and offers a holder the sell side', async () => {
   const ann = await market.trader();
   bodyOf(await set(ann, under(38)));

@@ -28,14 +28,14 @@ export class Ladder {
     if (entries?.size === 0) this.#entriesAt.delete(level);
   }
 
-  /** Takes out every level up to and including `reach`, and calls `take` with each entry. */
-  takeUpTo(reach, take) {
+  /** Moves the entries of every level up to and including `reach` into `taken`, and returns that. */
+  takeUpTo(reach, taken) {
     while (this.#levels.length > 0 && this.#levels.peek() <= reach) {
       const level = this.#levels.pop();
-      const entries = this.#entriesAt.get(level);
+      for (const entry of this.#entriesAt.get(level)?.values() ?? []) taken.push(entry);
       this.#entriesAt.delete(level);
-      entries?.forEach(take);
     }
+    return taken;
   }
 
   /** Pours the ladder with fewer levels into the other, and returns that one. */

@@ -5,7 +5,7 @@ import { TrailingStops } from './TrailingStops.js';
  * One symbol's unfilled orders for one day, filed by what they wait for, so that a tick costs
  * what it triggers and not what is waiting.
  *
- * - An order with alternatives is filed under each, and leaves them all when one is reached.
+ * - An order with alternatives is filed under each, and so may be named again once it has filled.
  * - An order that needs both waits for its volume first. Day volume only rises, so from then on
  *   it waits for its price alone.
  */
@@ -34,16 +34,13 @@ export class SymbolBook {
 
   /** Moves the entries that this quote triggers into `due`. */
   trigger({ last, volume }, due) {
-    const take = (entry) => {
-      this.remove(entry);
-      due.push(entry);
-    };
-    this.#volume.takeUpTo(volume, (entry) =>
-      entry.needsBoth ? this.#fileByPrice(entry) : take(entry),
-    );
-    this.#rising.takeUpTo(last, take);
-    this.#falling.takeUpTo(-last, take);
-    this.trailing.trigger(last, take);
+    for (const entry of this.#volume.takeUpTo(volume, [])) {
+      if (entry.needsBoth) this.#fileByPrice(entry);
+      else due.push(entry);
+    }
+    this.#rising.takeUpTo(last, due);
+    this.#falling.takeUpTo(-last, due);
+    this.trailing.trigger(last, due);
   }
 
   #fileByPrice(entry) {

@@ -28,10 +28,10 @@ export class TrailingStops {
     markGroupOf(this.#groups, entry.markFrom)?.stops.remove(entry.trail, entry);
   }
 
-  trigger(last, take) {
+  trigger(last, due) {
     this.#raiseMarksTo(last);
     for (const { high, stops } of this.#groups) {
-      stops.takeUpTo(Math.floor(((high - last) * BASIS_POINTS) / high), take);
+      stops.takeUpTo(Math.floor(((high - last) * BASIS_POINTS) / high), due);
     }
   }
 

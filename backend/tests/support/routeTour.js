@@ -1,3 +1,4 @@
+import { LESSON_IDS } from '../../../rules/practice/progress.js';
 import { bodyOf, createClient } from './client.js';
 
 const PASSWORD = 'a long secret';
@@ -49,12 +50,18 @@ async function tradeAndCopy(send, { admin, master, tournamentId }, user) {
   await send(user, 'POST /price-alerts', { body: { symbol: 'PTT', condVolumeMin: 1e9 } });
   await send(user, 'DELETE /price-alerts/:id', (await send(user, 'GET /price-alerts')).items[0]);
 
-  for (const trader of [user, master, master]) await send(trader, 'POST /orders', { body: BUY });
+  const noted = { ...BUY, note: 'Cheap' };
+  for (const trader of [user, master, master]) await send(trader, 'POST /orders', { body: noted });
   await send(admin, 'POST /admin/market/step', { body: { quotes: [{ symbol: 'PTT', last: 35 }] } });
   const [copied, dismissed] = (await send(user, 'GET /alerts')).items;
   await send(user, 'POST /alerts/:id/copy', { id: copied.id, body: {} });
   await send(user, 'POST /alerts/:id/dismiss', { id: dismissed.id });
   await send(user, 'POST /alerts/read', { body: { ids: [copied.id] } });
+  await send(user, 'POST /follows/:id/buys', { id: follow.id, body: BUY });
+  await send(user, 'POST /reports', {
+    body: { masterId: master.id, orderId: copied.masterOrderId },
+  });
+  await send(user, 'PUT /practice/lessons/:id', { id: LESSON_IDS[0], body: { passed: true } });
   return { follow, strategy, order };
 }
 
@@ -65,10 +72,17 @@ function readings({ admin, master, tournamentId }, user, { follow, order }) {
     // The Master has a past, and so reads whatever a past makes longer.
     ...plain(master, '/profile /portfolio /portfolio/history /orders /trades /points /followers'),
     ...plain(master, '/masters /masters/me /quotes /sparklines /tournaments /health'),
+    ...plain(master, '/portfolio/performance /dividends /news /calendar'),
+    ...['symbol=PTT', 'kind=rumour', 'affecting=PTT'].map((query) => [
+      user,
+      'GET /news',
+      { query },
+    ]),
     ...plain(user, '/alerts /alerts/history /follows /strategies /watchlist'),
     ...plain(admin, '/admin/users /admin/actions /admin/point-rules /admin/simulated-masters'),
     [admin, 'GET /admin/users', { query: 'q=tour' }],
     [user, 'GET /orders', { query: 'status=open' }],
+    [master, 'GET /orders', { query: 'symbol=TOP' }],
     [user, 'GET /orders/:id', { id: order.id }],
     [user, 'GET /quotes/:symbol', { id: 'PTT' }],
     [user, 'GET /quotes/:symbol/candles', { id: 'PTT', query: 'range=1M' }],
@@ -76,6 +90,8 @@ function readings({ admin, master, tournamentId }, user, { follow, order }) {
     [user, 'GET /masters/:id/preview', { id: master.id, query: preview }],
     [user, 'GET /follows/:id', { id: follow.id }],
     [user, 'GET /follows/:id/alerts', { id: follow.id }],
+    [user, 'GET /follows/:id/holdings', { id: follow.id }],
+    [user, 'GET /follows/:id/comparison', { id: follow.id }],
     [user, 'GET /tournaments', { query: 'status=active' }],
     [user, 'GET /tournaments/:id', { id: tournamentId }],
     [user, 'GET /tournaments/:id/leaderboard', { id: tournamentId }],
@@ -91,6 +107,11 @@ async function administer(send, { admin }, user) {
   };
   const { id } = await send(admin, 'POST /admin/tournaments', { body: contest });
   await send(admin, 'PATCH /admin/tournaments/:id', { id, body: { name: 'Much later' } });
+  await send(
+    admin,
+    'DELETE /admin/reports/:id',
+    (await send(admin, 'GET /admin/reports')).items[0],
+  );
   const rules = await send(admin, 'GET /admin/point-rules');
   await send(admin, 'PUT /admin/point-rules', { body: rules });
   await send(admin, 'POST /admin/users/:profileId/suspension', { id: user.id, body: {} });
@@ -114,6 +135,9 @@ export async function tourRoutes(cast, { username, watch, reads = 1 }) {
   await send(user, 'DELETE /strategies/:id', { id: made.strategy.id });
   await send(user, 'DELETE /watchlist/:symbol', { id: 'PTT' });
   await send(user, 'DELETE /follows/:id', { id: made.follow.id });
+  const withAmount = { masterId: cast.master.id, mode: 'auto', amountThb: 100_000 };
+  const { id } = await send(user, 'POST /follows', { body: withAmount });
+  await send(user, 'POST /follows/:id/funds', { id, body: { amountThb: 50_000 } });
   await administer(send, cast, user);
   await send(user, 'POST /portfolio/reset');
   await send(user, 'DELETE /account');
