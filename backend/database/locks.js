@@ -1,10 +1,12 @@
 import mongoose from 'mongoose';
 import { APP_NAME, PROCESS_NAME } from './connection.js';
 
-const WRITE_CONFLICT = 112;
+// WriteConflict, NoSuchTransaction and TransactionExceededLifetimeLimitSeconds.
+const ABORTED = [112, 251, 290];
 const ABANDONED_AFTER_MICROS = 3_000_000;
 
-export const isWriteConflict = (error) => error.code === WRITE_CONFLICT;
+/** True if MongoDB ended the transaction because it met a lock or took too long. */
+export const wasAborted = (error) => ABORTED.includes(error.code);
 
 /** Aborts these sessions' open transactions, which would keep their locks for up to a minute. */
 export async function endSessions(ids) {

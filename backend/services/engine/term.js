@@ -1,6 +1,7 @@
 // Who goes first: the tick and people's own orders, then all other tasks. Each queue has one task
 // in a lane at a time, so Masters take turns, and a crowd gets no more copies until its last are settled.
 
+import { setTimeout as sleep } from 'node:timers/promises';
 import { payCopyCredit } from '../ledger/copyCredit.js';
 import { storeTasks } from '../ledger/tasks.js';
 import { createFailures } from './failures.js';
@@ -9,6 +10,9 @@ import { openMarketStore } from './marketStore.js';
 import { noCrowds, SETTLEMENT, settlementHandlers } from './settlement.js';
 import { createTaskRunner } from './taskRunner.js';
 import { createTicker } from './ticker.js';
+
+// So that alerts still go out while a tick's hundreds of thousands of orders are settled.
+const GIVE_WAY_MS = 1000;
 
 const masterCopiedIn = (queue) => /^copies:([^:]+)/.exec(queue)?.[1];
 
@@ -26,7 +30,8 @@ export function createTerm(processCtx, { term, jobs, fail }) {
   const crowds = noCrowds();
   const tasks = createTaskRunner(async (task) => {
     if (crowds.masters.has(masterCopiedIn(task.queue))) await lanesSettled();
-    else if (!task.queue.startsWith(SETTLEMENT.own)) await engine.giveWay();
+    else if (task.queue.startsWith(SETTLEMENT.crowds)) await finish(SETTLEMENT.own);
+    else if (!task.queue.startsWith(SETTLEMENT.all)) await engine.giveWay();
     return failures.attempt(`Task ${task.kind}`, () => handlers[task.kind](ctx, task));
   });
 
@@ -35,7 +40,7 @@ export function createTerm(processCtx, { term, jobs, fail }) {
     return tasks.drain(queues);
   }
   // All but the portfolios that are waiting for a lock.
-  const lanesSettled = () => finish(SETTLEMENT.crowds).then(engine.giveWay);
+  const lanesSettled = () => finish(SETTLEMENT.crowds).then(() => finish(SETTLEMENT.own));
 
   const engine = {
     transaction: (work) => lanes.run('jobs', { term }, work),
@@ -52,7 +57,7 @@ export function createTerm(processCtx, { term, jobs, fail }) {
     settled: () => finish(SETTLEMENT.all),
 
     /** Waits while people's own orders are being settled. For long work, between its batches. */
-    giveWay: () => finish(SETTLEMENT.own),
+    giveWay: () => Promise.race([finish(SETTLEMENT.own), sleep(GIVE_WAY_MS, null, { ref: false })]),
   };
 
   // The process's context, with every write fenced by this term.

@@ -16,8 +16,8 @@ export const batchesByLane = (items, ownerOf) =>
   });
 
 /**
- * Runs `work(desk, items)` on one lane's batch. If that fails, it is halved until the portfolios
- * that are locked or at fault stand alone. Returns what is left undone: their items, one list each.
+ * Runs `work(desk, items)` on one lane's batch. If that fails, it is halved until it fits, or the
+ * portfolios that are locked or at fault stand alone. Returns their items, one list each.
  */
 export async function changeAllItCan(ledger, batch, ownerOf, work) {
   async function attempt(groups) {

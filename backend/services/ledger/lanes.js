@@ -4,7 +4,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Heap } from 'heap-js';
 import mongoose from 'mongoose';
-import { endAbandonedTransactions, isWriteConflict } from '../../database/locks.js';
+import { endAbandonedTransactions, wasAborted } from '../../database/locks.js';
 import { isDatabaseAway } from '../../database/connection.js';
 import { Fence } from '../../models/Fence.js';
 
@@ -28,8 +28,8 @@ export function byLane(items, idOf = (id) => id) {
 /** Another engine has taken the lease. */
 export class Deposed extends Error {}
 
-/** Another transaction holds a document that this one writes. */
-export class Locked extends Error {}
+/** The transaction met another's lock, or took too long. */
+export class Aborted extends Error {}
 
 /** True of a failure that says nothing about the work that met it. */
 export const isOutage = (error) => error instanceof Deposed || isDatabaseAway(error);
@@ -56,7 +56,7 @@ function createLane(name, bus) {
         return await work(session, publish);
       } catch (cause) {
         // The driver would retry on the spot, and keep the whole lane waiting for the lock.
-        throw isWriteConflict(cause) ? new Locked(cause.message, { cause }) : cause;
+        throw wasAborted(cause) ? new Aborted(cause.message, { cause }) : cause;
       }
     });
 
@@ -78,14 +78,14 @@ export function createLanes({ bus }) {
   return {
     /**
      * Queues `work(session, publish)`. With a `term`, it commits only while that term lasts. It
-     * waits for a lock outside the lane, or else, if `impatient`, throws Locked.
+     * waits for a lock outside the lane, or else, if `impatient`, throws Aborted.
      */
     async run(name, { impatient, ...turn }, work) {
       for (let pause = 2; ; pause = Math.min(2 * pause, LONGEST_PAUSE_MS)) {
         try {
           return await lanes.get(String(name)).takeTurn(turn, work);
         } catch (error) {
-          if (impatient || !(error instanceof Locked)) throw error;
+          if (impatient || !(error instanceof Aborted)) throw error;
         }
         if (pause === LONGEST_PAUSE_MS) await endAbandonedTransactions();
         await sleep(pause);

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { up as upgradeEngine } from '../../migrations/002f-engine.js';
 import { Lease } from '../../models/Lease.js';
 import { Order } from '../../models/Order.js';
 import { Portfolio } from '../../models/Portfolio.js';
@@ -8,8 +9,8 @@ import { Trade } from '../../models/Trade.js';
 import { audit } from '../../services/audit/audit.js';
 import { bookEntryOf } from '../../services/ledger/bookEntry.js';
 import { settlementTasks } from '../../services/engine/settlement.js';
-import { Deposed } from '../../services/ledger/lanes.js';
-import { assertHas, limit, useMarket } from './support.js';
+import { Deposed, laneOf } from '../../services/ledger/lanes.js';
+import { assertHas, limit, useMarket, when } from './support.js';
 
 const market = useMarket();
 
@@ -30,6 +31,23 @@ test('an order triggered before a crash keeps that tick’s price, and fills onc
   await market.quote(37);
   assertHas(await ann.read(order), { status: 'filled', fillPrice: 38.5 });
   assert.equal((await ann.get('/trades')).body.items.length, 1);
+});
+
+test('a settlement that format 1 left unfinished is finished at its own prices', async () => {
+  const ann = await market.trader({ holding: 100 });
+  const orders = [
+    await ann.place('buy', 100, limit(39)),
+    await ann.place('sell', 100, when({ trailPct: 2 })),
+  ];
+  const refs = orders.map(({ id }) => `${ann.id} ${id} 0`);
+  const { seq: tickSeq, state } = market.api.ctx.market;
+  const payload = { refs, at: state.at, prices: { PTT: { last: 38_50, volume: 0 } } };
+  await Task.create({ kind: 'settle', queue: `settle:${laneOf(ann.id)}`, tickSeq, payload });
+
+  await upgradeEngine(Task.db.db);
+  await market.api.restart();
+  for (const order of orders)
+    assertHas(await ann.read(order), { status: 'filled', fillPrice: 38.5 });
 });
 
 test('an engine whose term is over cannot commit', async () => {
