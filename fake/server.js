@@ -21,7 +21,12 @@ const FOR_TESTS = { PORT: '0', DEMO_MASTERS: 'off' };
 
 /** Serves the API from memory. `settings` are the backend's, and `startAt` for the market's clock. */
 export async function startFake(settings) {
-  const config = { ...parseConfig(FOR_TESTS), ...settings, rateLimit: false };
+  const config = {
+    ...parseConfig(FOR_TESTS),
+    ...settings,
+    marketMode: 'scripted',
+    rateLimit: false,
+  };
   const world = createWorld({ parts: PARTS, config, translate });
   world.log = createLog(config);
   if (config.demoMasters) addDemo(world);

@@ -20,9 +20,13 @@ function useGuidedScreens(step, onTicket, navigation) {
   const shown = useRef(null);
   const { id, screen } = step ?? OVER;
   useEffect(() => {
-    if (onTicket || shown.current === id) return;
-    shown.current = id;
-    if (screen) navigation.navigate(screen[0], screen[1], { pop: true });
+    if (onTicket || shown.current === id) return undefined;
+    // A navigator drops what it is told while it is still mounting.
+    const timer = setTimeout(() => {
+      shown.current = id;
+      if (screen) navigation.navigate(screen[0], screen[1], { pop: true });
+    });
+    return () => clearTimeout(timer);
   }, [id, screen, onTicket, navigation]);
 }
 

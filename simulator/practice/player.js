@@ -64,20 +64,20 @@ export function createPlayer(room, { playing = true } = {}) {
       followStep();
     },
 
-    /** Plays the ticks that `ms` are worth, or as many as `hasTime` allows. Returns how many. */
+    /** Plays and counts the ticks that `ms` are worth. Past `hasTime`, up to a second's are put off. */
     pass(ms, hasTime = () => true) {
       const from = room.stage.ticks;
       followStep();
       // A market order is for now, so it gets its one quote even while the clock is stopped.
       if (room.step && holds === 0 && awaitsQuote()) tick();
 
-      const rate = RATES[player.seeking ? 'jump' : player.speed];
-      if (player.isRunning()) ticksOwed += (ms * rate) / 1000 / room.plan.tickMinutes;
+      const ticksASecond = RATES[player.seeking ? 'jump' : player.speed] / room.plan.tickMinutes;
+      if (player.isRunning()) ticksOwed += (ms * ticksASecond) / 1000;
       while (ticksOwed >= 1 && player.isRunning() && hasTime()) {
         ticksOwed -= 1;
         tick();
       }
-      ticksOwed %= 1;
+      ticksOwed = player.isRunning() ? Math.min(ticksOwed, 1 + ticksASecond) : ticksOwed % 1;
       return room.stage.ticks - from;
     },
   };

@@ -45,7 +45,7 @@ export default {
     {
       id: 'spread',
       screen: ['Market'],
-      spots: ['ticker-buy', 'ticket-send'],
+      spots: ['ticket-send'],
       figures: (now) => ({ shares: count(spreadOf(now).shares), symbol: nextOf(now) }),
       answer: (now) =>
         atMarket('buy', nextOf(now), roundDownToLots(SLICE / now.prices[nextOf(now)])),

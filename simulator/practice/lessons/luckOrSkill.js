@@ -53,7 +53,8 @@ export default {
       steps: {
         compare:
           'One of these bots is skilled, and the other got lucky. Open each, and look past the return: at the skill score and the worst fall.',
-        choose: 'Open the one that you trust, follow it, and match its portfolio with ฿300,000.',
+        choose:
+          'Follow the one that you trust. Choose “$t(follow.modes.auto)”, then “$t(follow.ways.amount)” with ฿300,000.',
         year: 'A whole year goes by.',
       },
       points: {
@@ -73,7 +74,8 @@ export default {
       steps: {
         compare:
           'บอทสองตัวนี้ ตัวหนึ่งมีฝีมือ อีกตัวแค่โชคดี เปิดดูทีละตัว อย่าดูแค่ผลตอบแทน ให้ดูคะแนนฝีมือและช่วงที่ขาดทุนหนักสุดด้วย',
-        choose: 'เปิดตัวที่คุณไว้ใจ กดติดตาม แล้วเทรดตามทั้งพอร์ตด้วยเงิน ฿300,000',
+        choose:
+          'ติดตามตัวที่คุณไว้ใจ เลือก “$t(follow.modes.auto)” แล้วเลือก “$t(follow.ways.amount)” ด้วยเงิน ฿300,000',
         year: 'เวลาผ่านไปหนึ่งปีเต็ม',
       },
       points: {
