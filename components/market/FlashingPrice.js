@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
 import useFormat from '../../hooks/useFormat';
+import useInPractice from '../../hooks/useInPractice';
 import { colors, tint } from '../../styles/theme';
 import AppText from '../ui/AppText';
 
@@ -11,16 +12,18 @@ export default function FlashingPrice({ symbol, price, variant = 'strong', testI
   const format = useFormat();
   const [washes] = useState(() => ({ up: new Animated.Value(0), down: new Animated.Value(0) }));
   const shown = useRef({ symbol, price });
+  // In the practice room every price moves every time, so the flashing would never end.
+  const isStill = useInPractice();
 
   useEffect(() => {
     const before = shown.current;
     shown.current = { symbol, price };
     // The list reuses a row for another symbol as it scrolls, and that is no move.
-    if (before.symbol !== symbol || before.price === price) return;
+    if (isStill || before.symbol !== symbol || before.price === price) return;
     const wash = washes[price > before.price ? 'up' : 'down'];
     wash.setValue(1);
     Animated.timing(wash, FADE).start();
-  }, [symbol, price, washes]);
+  }, [symbol, price, washes, isStill]);
 
   return (
     <View>
