@@ -1,9 +1,10 @@
 import { addListener, isAnyOf } from '@reduxjs/toolkit';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useDispatch, useStore } from 'react-redux';
 import { api } from '../store/api';
 import { linkOf } from '../store/baseQuery';
 import { boardReceived, repricers, topicsChanged, updatesMissed } from '../store/live';
+import useLatestCallback from './useLatestCallback';
 
 const RETRY_MS = 5000;
 const isUpdate = isAnyOf(boardReceived, topicsChanged, updatesMissed);
@@ -18,7 +19,7 @@ export default function useKeptFresh(query, wanted) {
 
   const entryOf = (name, args) => api.endpoints[name].select(args)(store.getState());
 
-  const reprice = useEffectEvent(() => {
+  const reprice = useLatestCallback(() => {
     const { board } = store.getState().live;
     const answer = board && repricers[endpointName] && entryOf(endpointName, originalArgs).data;
     if (!answer) return;
@@ -28,7 +29,7 @@ export default function useKeptFresh(query, wanted) {
     dispatch(linkOf).keep?.({ endpointName, queryArgs: originalArgs }, repriced);
   });
 
-  const onUpdate = useEffectEvent((action) => {
+  const onUpdate = useLatestCallback((action) => {
     if (!endpointName) return;
     if (boardReceived.match(action)) return reprice();
     const own = entryOf(endpointName, originalArgs).requestId;
@@ -41,17 +42,17 @@ export default function useKeptFresh(query, wanted) {
     if (concerned) setOutdated(own);
   });
 
-  const refetch = useEffectEvent(() => query.refetch());
+  const refetch = useLatestCallback(() => query.refetch());
 
   useEffect(() => {
     if (!wanted) return undefined;
-    return dispatch(addListener({ matcher: isUpdate, effect: (action) => onUpdate(action) }));
-  }, [dispatch, wanted]);
+    return dispatch(addListener({ matcher: isUpdate, effect: onUpdate }));
+  }, [dispatch, onUpdate, wanted]);
 
   // An answer may have been overtaken by a tick on its way.
   useEffect(() => {
     if (wanted) reprice();
-  }, [wanted, fulfilledTimeStamp]);
+  }, [reprice, wanted, fulfilledTimeStamp]);
 
   useEffect(() => {
     if (!wanted || isFetching || !requestId) return undefined;
@@ -59,5 +60,5 @@ export default function useKeptFresh(query, wanted) {
     if (!(error?.status >= 500 || error?.status === 429)) return undefined;
     const timer = setTimeout(refetch, RETRY_MS);
     return () => clearTimeout(timer);
-  }, [wanted, isFetching, requestId, outdated, error]);
+  }, [refetch, wanted, isFetching, requestId, outdated, error]);
 }

@@ -10,10 +10,18 @@ import { sendJson } from './sendJson.js';
 
 export const successStatusOf = (route) => route.status ?? (route.method === 'post' ? 201 : 200);
 
+function hangUpSignalOf(response) {
+  if (response.destroyed) return AbortSignal.abort();
+  const controller = new AbortController();
+  response.once('close', () => response.writableEnded || controller.abort());
+  return controller.signal;
+}
+
 /** What a route's `handle` gets. The language and the abort signal are made only when read. */
 class Call {
   #request;
   #response;
+  #signal;
 
   constructor(route, request, response) {
     this.#request = request;
@@ -34,11 +42,7 @@ class Call {
 
   /** Aborts when the caller hangs up before the answer. */
   get signal() {
-    const response = this.#response;
-    if (response.destroyed) return AbortSignal.abort();
-    const controller = new AbortController();
-    response.once('close', () => response.writableEnded || controller.abort());
-    return controller.signal;
+    return (this.#signal ??= hangUpSignalOf(this.#response));
   }
 }
 

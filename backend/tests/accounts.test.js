@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { searchPatternOf } from '../../rules/foldText.js';
+import { STYLES } from '../../rules/masters/bots/styles.js';
 import { up as foldNames } from '../migrations/002e-accounts.js';
 import { Account } from '../models/Account.js';
 import { Portfolio } from '../models/Portfolio.js';
@@ -161,6 +162,12 @@ test('a reset code works once, for its own account, within its hour, however it 
   const late = await issueResetCode(bob.id);
   await Account.updateOne({ _id: bob.id }, { resetCodeExpiresAt: new Date(Date.now() - 1) });
   assert.deepEqual(refusalOf(await reset(bob, late.code)), wrong);
+});
+
+test('nobody can pass for a simulated Master by its Thai name', async () => {
+  const displayName = Object.values(STYLES)[0].names.th;
+  const { body } = await (await api.newUser()).patch('/profile', { displayName });
+  assert.equal(body.code, 'displayNameReserved');
 });
 
 test('a bio is plain text on one line, at most 160 characters, and a blank one clears it', async () => {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { BIO_MAX, cleanName, nameProblem } from '../displayName.js';
+import { BIO_MAX, cleanName, nameKeyOf, nameProblem } from '../displayName.js';
+import { STYLES } from '../masters/bots/styles.js';
 import { plainText } from './fields.js';
 
 // bcrypt ignores whatever follows the first 72 bytes.
@@ -17,6 +18,9 @@ const newPassword = z
   .refine(fitsBcrypt, 'passwordTooLong')
   .meta({ minLength: 8, description: `At most ${PASSWORD_MAX_BYTES} bytes of UTF-8` });
 
+// A bot's profile holds only its English name.
+const THAI_BOT_NAMES = Object.values(STYLES).map(({ names }) => nameKeyOf(names.th));
+
 const displayName = z
   .string()
   .meta({ description: '3 to 20 characters, unique' })
@@ -24,6 +28,7 @@ const displayName = z
   .superRefine((name, context) => {
     const problem = nameProblem(name);
     if (problem) context.addIssue(problem);
+    else if (THAI_BOT_NAMES.includes(nameKeyOf(name))) context.addIssue('displayNameReserved');
   });
 
 const locale = z.enum(['th', 'en']);
