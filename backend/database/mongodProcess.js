@@ -1,6 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { closeSync, mkdirSync, openSync, readFileSync } from 'node:fs';
+import os from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SetupError } from '../config/SetupError.js';
@@ -10,7 +11,7 @@ import { diagnose, mongodLogIn } from './trouble.js';
 const KEEPER = new URL('./keeper.js', import.meta.url);
 const READY_LINE = 'Waiting for connections';
 export const SNAPSHOT_SECONDS = 5;
-const DEFAULT_CACHE_MB = 512;
+const DEFAULT_CACHE_MB = Math.max(256, Math.min(2048, Math.floor(os.totalmem() / 2 ** 20 / 4)));
 const SHUTDOWN_MS = 10_000;
 
 const FIXED_OPTIONS = [

@@ -68,7 +68,7 @@ test('the audit catches a planted error in cash, holds, shares, points or a trad
     [Portfolio, { _id: ann.id }, 'heldCash', /held cash is 1, should be 0/],
     [Portfolio, { _id: ann.id }, 'positions.0.qty', /PTT shares is 201, should be 200/],
     [Portfolio, { _id: ann.id }, 'points', /points is 2, should be 1/],
-    [Trade, { portfolioId: ann.id }, 'price', /one trade of a filled order/],
+    [Trade, { portfolioId: ann.id }, 'price', /one trade for each filled order/],
   ];
   for (const [Model, filter, field, complaint] of errors) {
     await Model.collection.updateOne(filter, { $inc: { [field]: 1 } });
