@@ -10,7 +10,8 @@ import { diagnose, mongodLogIn } from './trouble.js';
 
 const KEEPER = new URL('./keeper.js', import.meta.url);
 const READY_LINE = 'Waiting for connections';
-export const SNAPSHOT_SECONDS = 5;
+// An idle database’s newest snapshot is already up to 10 s old.
+export const SNAPSHOT_SECONDS = 20;
 const DEFAULT_CACHE_MB = Math.max(256, Math.min(2048, Math.floor(os.totalmem() / 2 ** 20 / 4)));
 const SHUTDOWN_MS = 10_000;
 
