@@ -23,10 +23,12 @@ const chances = (order, other) => chancesOf(order, study, { ...setting, ...other
 
 test('the chance of a fall within a week is right within 10 points in each fifth', () => {
   const fifths = [[], [], [], [], []];
-  for (const candles of Object.values(market)) {
-    for (let day = 365; day < 690; day += 9) {
+  // Shares move together, so the trials are spread over markets and days to tell more.
+  const markets = [market, ...['2', '3'].map((seed) => sampleDays(700, { seed }))];
+  for (const [share, candles] of markets.flatMap(Object.values).entries()) {
+    for (let day = 365 + (share % 22); day < 690; day += 22) {
       const last = candles[day - 1].close;
-      const order = dip(priceAway(last, -(0.5 + (day % 7))));
+      const order = dip(priceAway(last, -(0.5 + ((day + share) % 7))));
       const atRoll = { calendar, quote: { last, volume: 0 }, now: candles[day - 1].at };
       const said = chancesOf(order, studyOf(candles.slice(day - 365, day)), atRoll, 7)[6];
       const happened = candles.slice(day, day + 7).some(({ low }) => low <= order.condPrice);

@@ -9,7 +9,8 @@ const USUAL_TARGET_PCT = 10;
 /** The price that is `percent` away from `price`, and for any but 0 at least a tick away. */
 export function priceAway(price, percent) {
   if (percent === 0) return price;
-  const exact = mulDivFloor(price, Math.round((100 + percent) * 100), 100_00);
+  // Half a hundredth over, so that a price's own rounded percentage leads back to it.
+  const exact = mulDivFloor(price, Math.round((100.005 + percent) * 1000), 100_000);
   const onTable = exact - (exact % tickSizeAt(exact));
   const moved = percent > 0 ? onTable > price : onTable < price && onTable > 0;
   return moved ? onTable : stepPrice(price, Math.sign(percent));
