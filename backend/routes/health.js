@@ -6,7 +6,7 @@ const STALLED_AFTER_SECONDS = 12;
 function checkHealth({ config, market }) {
   const { at, setAside = [] } = market.state;
   const health = { ok: true, role: config.role, setAside };
-  if (config.marketMode !== 'live' || !market.isOpen()) return health;
+  if (config.marketMode !== 'live' || !market.calendar.isOpen(market.now())) return health;
 
   const seconds = Math.floor(market.calendar.openTimeBetween(at, market.now()) / 1000);
   const details = { tickAgeSeconds: seconds };
