@@ -3,7 +3,10 @@ import { test } from 'node:test';
 import mongoose from 'mongoose';
 import jobs from '../../jobs/index.js';
 import { noCrowds, settlementTasks } from '../../services/engine/settlement.js';
+import { laneOf } from '../../services/ledger/lanes.js';
 import { useMarket } from '../orders/support.js';
+import { bodyOf } from '../support/index.js';
+import { makeMaster } from '../support/makeMaster.js';
 
 const turns = [];
 let engine;
@@ -62,4 +65,16 @@ test('Masters take turns, however much one of them is owed', async () => {
   await market.api.step();
   assert.equal(turns.length, 31);
   assert.ok(turns.indexOf('small') < 15, turns.join());
+});
+
+test('a Master’s copies wait in queues of that Master’s own', async () => {
+  const [master, ann] = [await market.trader(), await market.trader()];
+  await makeMaster(market.api, master);
+  const settings = { mode: 'auto', allocationPct: 10, perTradeCapThb: 50_000 };
+  bodyOf(await ann.post('/follows', { masterId: master.id, ...settings }));
+  const woken = [];
+  market.api.ctx.bus.on('tasksOwed', ({ queues }) => woken.push(...queues));
+  await master.place('buy', 100);
+  await market.quote(40);
+  assert.ok(woken.includes(`copies:${master.id}:${laneOf(ann.id)}`), woken.join());
 });
