@@ -50,3 +50,20 @@ test('a copy past its follow’s budget is warned, with the keyboard up too', as
   await type('Quantity', '100');
   expect(screen.queryByText(warning)).toBeNull();
 });
+
+test('a position says which of its shares are whose copies', async () => {
+  const [master, ann] = [await fake.newUser({ master: true }), await fake.newUser()];
+  const settings = { mode: 'auto', allocationPct: 1, perTradeCapThb: 100_000 };
+  await ann.post('/follows', { masterId: master.id, ...settings });
+  const buy = { symbol: 'PTT', side: 'buy', type: 'market', qty: 100 };
+  await Promise.all([master.post('/orders', buy), ann.post('/orders', buy)]);
+  await fake.step();
+  await fake.step();
+
+  await launch(ann, '');
+  const { displayName } = (await master.get('/profile')).body;
+  expect(await screen.findByText(/100 your own/)).toHaveTextContent(
+    `200 copied from ${displayName}`,
+    { exact: false },
+  );
+});
