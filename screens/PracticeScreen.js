@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
@@ -17,7 +16,6 @@ export default function PracticeScreen({ navigation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const marks = useLessonMarks();
-  const inView = useIsFocused();
 
   function openRoom(room) {
     dispatch(forgetFinishedLesson(room));
@@ -26,7 +24,7 @@ export default function PracticeScreen({ navigation }) {
 
   return (
     <Screen title={t('practice.title')}>
-      {inView && <UnfinishedRooms onOpenRoom={openRoom} />}
+      <UnfinishedRooms onOpenRoom={openRoom} />
       <Welcome marks={marks} onOpenRoom={openRoom} onGoLive={() => navigation.navigate('Market')} />
       <FreePlayCard onOpenRoom={openRoom} />
       <SectionTitle title={t('practice.lessons')} />

@@ -30,7 +30,7 @@ export default function Comparison({ plan, result }) {
     points: percents.map((y, x) => ({ x, y })),
   }));
   const timeAt = (x) =>
-    (result.times.at(-1) - result.times[0] > DAY / 2 ? format.day : format.time)(
+    (result.times.at(-1) - result.times[0] > DAY / 2 ? format.date : format.time)(
       result.times[Math.round(x)],
     );
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -17,6 +18,8 @@ export default function UnfinishedRooms({ onOpenRoom }) {
   const unfinished = useSelector(selectSaves).filter(({ over }) => !over);
   const lastFree = unfinished.find(({ id }) => readRoomCode(id));
   const shown = unfinished.filter((save, place) => place === 0 || save === lastFree);
+  // Under a running room it would be drawn again for every save.
+  if (!useIsFocused()) return null;
 
   return shown.map((save, place) => {
     const market = readRoomCode(save.id);

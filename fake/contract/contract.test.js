@@ -54,12 +54,12 @@ test('a practice room reads each of its routes with the backend’s own schemas'
 
 for (const [name, scenario] of Object.entries(SCENARIOS)) {
   test(`backend and stand-in agree: ${name}`, async () => {
-    const start = real.transcript.length;
+    const [start, fakeStart] = [real, fake].map(({ transcript }) => transcript.length);
     await scenario(real);
     await scenario(fake);
-    for (let line = start; line < real.transcript.length; line += 1) {
-      assert.deepEqual(fake.transcript[line], real.transcript[line]);
-    }
+    real.transcript.slice(start).forEach((answer, line) => {
+      assert.deepEqual(fake.transcript[fakeStart + line], answer);
+    });
   });
 }
 
