@@ -15,11 +15,11 @@ export function createLink(room, { localeNow, onMove }) {
     const { cash } = world.portfolios.get(you.id);
     const waiting = world.unfilled.filter(({ portfolioId }) => portfolioId === you.id);
     const own = [cash, ...waiting.map(({ _id, status }) => _id + status)].join();
+    const notice = world.notices.at(-1)?._id;
     return {
-      Orders: own,
-      Follows: own,
-      Portfolio: `${own} ${room.day()}`,
-      Alerts: `${world.notices.at(-1)?._id} ${world.alerts.at(-1)?._id}`,
+      ...Object.fromEntries(TOPICS.map((topic) => [topic, `${own} ${room.day()}`])),
+      PriceAlerts: notice,
+      Alerts: `${notice} ${world.alerts.at(-1)?._id}`,
       News: world.market.state.newsCount,
       Drifting: room.stage.ticks,
     };

@@ -133,6 +133,11 @@ test('a sitting says what it stopped for, and shows the screens the same moment'
   assert.deepEqual(sitting.view().stop, { headline: data.items[0].headline });
   assert.ok(messages.at(-1).changed.includes('News'));
   assert.equal(Date.parse(messages.at(-1).board.market.at), sitting.view().at);
+
+  sitting.play();
+  sitting.pass(60_000);
+  sitting.show();
+  assert.ok(messages.at(-1).changed.includes('Closes'), 'a new day renews the NAV chart');
 });
 
 test('each mood shows in a month', () => {
