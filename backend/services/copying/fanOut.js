@@ -65,7 +65,7 @@ function copyTasks(audience, fill) {
     .flat()
     .map((batch) => ({
       kind: 'copyFill',
-      queue: `copies:${fill.portfolioId}:${laneOf(batch[0].followerId)}`,
+      queue: `copies:${fill.masterId}:${laneOf(batch[0].followerId)}`,
       payload: { fill, followerIds: batch.map((follow) => follow.followerId) },
     }));
 }
