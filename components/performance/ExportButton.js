@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import useInPractice from '../../hooks/useInPractice';
 import useToast from '../../hooks/useToast';
 import { saveCsv } from '../../services/saveCsv';
 import { useLazyGetTradesCsvQuery } from '../../store/performanceApi';
@@ -18,6 +19,8 @@ export default function ExportButton() {
       );
   }
 
+  // A file of practice fills could be taken for the real ones.
+  if (useInPractice()) return null;
   return (
     <Button
       small

@@ -114,8 +114,8 @@ export default {
 
     await pass(api, 2 * MINUTE);
     await ann.post('/orders', market('buy', 1000, 'BBL'));
-    await api.step();
     await ann.post(`/tournaments/${id}/join`);
+    await api.step();
     await api.quote('BBL', 101);
     await ann.get(`/tournaments/${id}`);
 

@@ -1,8 +1,6 @@
-import { stringify } from 'csv-stringify/browser/esm/sync';
 import { indexLevelsFor, YEAR_DAYS } from '../../rules/masters/record.js';
 import { dividendView } from '../../rules/views/orders.js';
 import { performanceView } from '../../rules/views/performance.js';
-import { CSV_OPTIONS, tradeRow } from '../../rules/views/tradesCsv.js';
 import { dailyCloses, navHistory } from '../navs.js';
 import { newestFirst, where } from '../world.js';
 import { namesIn, ownMatching } from './orders.js';
@@ -25,7 +23,4 @@ export default {
     const dividends = where(ownMatching(world.cashRecords, call), { kind: 'dividend' });
     return newestFirst(dividends, call.query, dividendView);
   },
-
-  'get /trades.csv': (world, { user }) =>
-    stringify(where(world.trades, { portfolioId: user.id }).reverse().map(tradeRow), CSV_OPTIONS),
 };
