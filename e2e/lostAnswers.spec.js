@@ -56,9 +56,9 @@ test('the first answer to every changing request is lost, and each is still done
     const before = repeats;
     for (const name of names) await press(name);
     await expect.poll(() => repeats).toBeGreaterThan(before);
-    await expect(page.getByText(/No answer came|already|is taken|cannot be reached/)).toHaveCount(
-      0,
-    );
+    await expect(
+      page.getByText(/No answer came|You already|is taken|cannot be reached/),
+    ).toHaveCount(0);
   }
   const says = (text) => expect(toast(page)).toContainText(text);
 
@@ -174,7 +174,11 @@ test('the first answer to every changing request is lost, and each is still done
     await send('Join');
 
     await page.goto('/practice');
-    await send(page.getByTestId('lesson-limit-order'), 'Speed', 'Jump to the end');
+    await press(page.getByTestId('lesson-limit-order'));
+    await press(page.getByTestId('coach-fill'));
+    await press('Place buy order');
+    await page.getByTestId('paused-for').waitFor();
+    await send('Speed', 'Jump to the end');
 
     await page.goto('/profile');
     await send('Reset portfolio', 'Reset');

@@ -123,6 +123,8 @@ describe('trading and copying', () => {
     await press('Alert only', 'tab');
     await press('Start following');
     await waitFor(async () => expect((await ann.get('/follows')).body.items).toHaveLength(1));
+    await screen.findByRole('button', { name: 'Pause' });
+    await press('Back');
     await press('Back');
     await buyPtt(master);
     await fake.step();

@@ -3,7 +3,6 @@ import express from 'express';
 import helmet from 'helmet';
 import { Refusal } from '../../rules/refusal.js';
 import { isDatabaseUp } from '../database/connection.js';
-import { bearerToken } from './access.js';
 import { answerErrors } from './answerErrors.js';
 import { mountRoutes } from './mountRoutes.js';
 import { withOpenApi } from './openApi.js';
@@ -14,11 +13,10 @@ const pageHeaders = helmet({
   contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
 });
 
-// A browser never shows the answer to a bearer token as a page. A page's headers would be most of
-// what an alert poll costs in mobile data.
+// No browser shows an alert poll as a page, and a page's headers would be half of its mobile data.
 const dataHeaders = helmet.xContentTypeOptions();
 const safeHeaders = (request, response, next) =>
-  (bearerToken(request) && isApi(request) ? dataHeaders : pageHeaders)(request, response, next);
+  (request.url.startsWith('/api/alerts?') ? dataHeaders : pageHeaders)(request, response, next);
 
 const isApi = ({ url }) => /^\/api(\/|\?|$)/i.test(url);
 

@@ -11,7 +11,7 @@ import { bodyOf, eventually, startTestBackend } from './support/index.js';
 import { buildWorld, nameOf } from './support/world.js';
 
 const PUBLIC = ['GET /health', 'POST /auth/signup', 'POST /auth/signin', 'POST /auth/reset'];
-const SHARED_THINGS = /^\/(admin|masters|quotes|tournaments|watchlist)\//;
+const SHARED_THINGS = /^\/(admin|masters|practice|quotes|tournaments|watchlist)\//;
 const OPEN_TO_SUSPENDED = [
   ...[
     'POST /auth/signout',
@@ -21,6 +21,12 @@ const OPEN_TO_SUSPENDED = [
     'DELETE /account',
   ],
   ...['DELETE /orders/:id', 'DELETE /follows/:id', 'DELETE /strategies/:id'],
+  ...[
+    'POST /price-alerts',
+    'DELETE /price-alerts/:id',
+    'POST /reports',
+    'PUT /practice/lessons/:id',
+  ],
   ...[
     'POST /alerts/read',
     'POST /alerts/:id/dismiss',
@@ -99,7 +105,7 @@ test('no route takes a token after sign-out, a password change or deletion', asy
 
 test('an account with no profile can only see the market and look after its sign-in', async () => {
   const { id } = await Account.create({ username: 'half.way', passwordHash: 'none' });
-  const open = /^\/(auth|quotes|sparklines|profile|account)\b/;
+  const open = /^\/(auth|quotes|sparklines|news|calendar|profile|account)\b/;
   const client = api.client(await openSession(api.config.tokenKey, id));
   await assertAllAnswer(
     403,

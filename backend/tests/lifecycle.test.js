@@ -130,8 +130,16 @@ test('a deleted account leaves no name in any collection, and nothing of its own
   await api.step();
   for (const name of Object.values(names)) assert.deepEqual(await collectionsHolding(name), []);
 
-  // The Follower's own alerts and copies keep an id that now leads nowhere. Signals last a minute.
-  assert.deepEqual(await collectionsHolding(user.id), ['alerts', 'bulletins', 'orders']);
+  // The Follower's own alerts, copies and results keep an id that now leads nowhere. Bulletins last a minute.
+  assert.deepEqual(await collectionsHolding(user.id), [
+    'alerts',
+    'bulletins',
+    'orders',
+    'pastfollows',
+    'portfolios',
+  ]);
+  assert.equal(await mongoose.models.PastFollow.countDocuments({ followerId: user.id }), 0);
+  assert.equal(await mongoose.models.Portfolio.countDocuments({ _id: user.id }), 0);
   assert.equal(await mongoose.models.Alert.countDocuments({ followerId: user.id }), 0);
   assert.equal(await mongoose.models.Order.countDocuments({ portfolioId: user.id }), 0);
 
