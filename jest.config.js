@@ -18,7 +18,11 @@ const project = (platform) => ({
   testMatch: ['**/*.test.js'],
   resolver: 'react-native-worklets/jest/resolver.js',
   // Axios's Node build, since jest has no XMLHttpRequest.
-  moduleNameMapper: { '^axios$': require.resolve('axios') },
+  moduleNameMapper: {
+    '^axios$': require.resolve('axios'),
+    // Its other build is an .mjs file, which the preset does not compile.
+    '^d3-random$': require.resolve('d3-random').replace(/mjs$/, 'js'),
+  },
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/screens/testing/setUp.js'],
   transformIgnorePatterns: [`/node_modules/(?!${COMPILED.join('|')})`],

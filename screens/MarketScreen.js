@@ -11,6 +11,7 @@ import EmptyState from '../components/ui/EmptyState';
 import PagedList from '../components/ui/PagedList';
 import Screen from '../components/ui/Screen';
 import useFormat from '../hooks/useFormat';
+import useIsLive from '../hooks/useIsLive';
 import useLiveQuery from '../hooks/useLiveQuery';
 import useSteadyQuotes from '../hooks/useSteadyQuotes';
 import useTouchHold from '../hooks/useTouchHold';
@@ -33,7 +34,9 @@ export default function MarketScreen({ navigation }) {
   const quotes = useLiveQuery(useGetQuotesQuery, undefined);
   const sparklines = useLiveQuery(useGetSparklinesQuery, undefined);
   const watchlist = useGetWatchlistQuery();
-  const board = quotes.data;
+  // Screens above this one keep the same quotes moving, and its rows need not follow unseen.
+  const [board, setBoard] = useState(quotes.data);
+  if (useIsLive() && board !== quotes.data) setBoard(quotes.data);
   const paths = sparklines.data ?? {};
   const watchedSymbols = watchlist.data?.symbols ?? NONE;
 
