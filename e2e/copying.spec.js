@@ -264,3 +264,14 @@ test('an alert past the newest 50 can be dismissed', async ({ page, api, open })
   await button(oldest, 'Dismiss').click();
   await expect(oldest).toHaveCount(0);
 });
+
+test('"Copy now" pays from the cash that the follow has set aside', async ({ page, api, open }) => {
+  const all = { amountThb: 100_000, allocationPct: undefined, perTradeCapThb: undefined };
+  const { user, follow, masterOrders } = await meet(api, { mode: 'auto', ...all });
+  bodyOf(await user.patch(`/follows/${follow.id}`, { paused: true }));
+  await masterOrders('buy', 5000);
+  await open(user, '/alerts');
+  await button(page, 'Copy now').click();
+  await button(page, 'Place buy order').click();
+  await expect(page.getByText('Order placed: Buy 500 PTT')).toBeVisible();
+});

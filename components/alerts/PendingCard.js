@@ -12,7 +12,7 @@ import MasterNote from './MasterNote';
 
 /** The Master's terms with the Follower's quantity. */
 function ticketFor(order) {
-  const scaled = { ...order, qty: order.suggestedQty || null };
+  const scaled = { ...order, qty: order.suggestedQty || null, note: null };
   const fields = ['symbol', 'side', 'type', ...TERMS].filter((field) => scaled[field] != null);
   return Object.fromEntries(fields.map((field) => [field, scaled[field]]));
 }

@@ -1,4 +1,3 @@
-import { profitOf } from '../desk/origins.js';
 import { openPortfolio } from '../desk/portfolio.js';
 import { createReplayDesk } from '../masters/replayDesk.js';
 import { copyFill } from './autoCopy.js';
@@ -35,10 +34,8 @@ export function openReplay({ settings, mirror, startCash, startAt, master, price
   return {
     desk,
     portfolio,
-    mirrored: follow.mirrored,
     guard,
     follow: () => follow,
-    profit: () => profitOf(portfolio, follow._id, prices),
     halted: () => follow.halted,
 
     /** Copies one of the Master's trades, given with `masterNav`, at their price: {qty} or {note}. */

@@ -8,6 +8,7 @@ import { investedIn } from '../copying/protections/budget.js';
 import { growthPerSatang } from '../copying/stakes.js';
 import { createDesk } from '../desk/desk.js';
 import { holdingsOf, originOf } from '../desk/origins.js';
+import { spendableCash } from '../desk/portfolio.js';
 import { sumOf } from '../lists.js';
 import { displayNameIn } from '../masters/voice.js';
 import { toBaht, toSatang } from '../money.js';
@@ -32,10 +33,13 @@ export const noteFields = (code, translate) => ({
 export const deskToRead = (portfolio, orders) =>
   createDesk({ portfolios: [portfolio], orders: orders.filter(isUnfilled) });
 
-/** What the ticket warns of, before the server would refuse a buy. */
+/** What the ticket checks a buy against, before the server would refuse it. */
 export const buyLimitFields = (desk, follow) => ({
   budgetLeft: bahtOrNull(budgetLeftOn(desk, follow)),
   pastLossLimit: Boolean(follow.halted),
+  followCash: bahtOrNull(
+    follow.amount && spendableCash(desk.portfolio(follow.followerId), follow._id),
+  ),
 });
 
 function fundsView(follow, { cash, funded } = {}) {

@@ -95,3 +95,18 @@ test('the audit notices a sale left undone, a passed budget and own shares sold'
   const sale = { portfolioId: follower.id, side: 'sell' };
   assert.match(await planted(Order, sale, { reach: null }), /sold 200 shares that it never bought/);
 });
+
+test("a copy that waits holds up no other Master's", async () => {
+  const { master, follower } = await market.invested();
+  const other = await market.master();
+  await follower.follows(other);
+  await master.place('buy', 1000);
+  await master.place('sell', 1000);
+  for (let buy = 0; buy < 5; buy += 1) await other.place('buy', 100);
+  await market.quote(40);
+  const theirs = (await follower.feed()).items.filter(({ masterId }) => masterId === other.id);
+  assert.deepEqual(
+    theirs.map(({ status }) => status),
+    Array(5).fill('copied'),
+  );
+});
