@@ -32,9 +32,10 @@ const origin = part({
   gapBps: Number,
   priceGap: Number,
   heldCash: unsigned,
-  // What is set aside for it, and how much was put in less what was taken out.
+  // What is set aside for it, how much was put in less what was taken out, and its cash flow till then.
   cash: whole,
   funded: whole,
+  flowBefore: whole,
   closing: Boolean,
   terms: Object,
   carry: Object,

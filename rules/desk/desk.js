@@ -8,7 +8,7 @@ import { payDividends } from './dividends.js';
 import { promiseSale, promiseSales } from './exits.js';
 import { amendOrder, notify, openJournal } from './journal.js';
 import { sharesFor } from './lots.js';
-import { freeCash, openOrigin, setAside } from './origins.js';
+import { dropShortfall, freeCash, openOrigin, setAside } from './origins.js';
 import { edit, place } from './placing.js';
 import { awardCopyPoints, awardPoints, DEFAULT_POINT_RULES } from './points.js';
 import { releaseOrigin } from './releasing.js';
@@ -30,6 +30,7 @@ const ACTIONS = Object.entries({
   sharesFor,
   openOrigin,
   setAside,
+  dropShortfall,
   freeCash,
   releaseOrigin,
   payDividends,

@@ -4,7 +4,7 @@
 import { sumOf } from '../lists.js';
 import { bahtText } from '../money.js';
 import { Refusal } from '../refusal.js';
-import { availableCash, originOf } from './portfolio.js';
+import { availableCash, originOf, unspent } from './portfolio.js';
 
 export { originOf };
 
@@ -40,6 +40,10 @@ export function profitOf(portfolio, id, prices) {
   return realizedPnl + dividends + open;
 }
 
+/** What an origin's trades and dividends have added to the portfolio's cash, or if negative taken. */
+export const cashFlowOf = (portfolio, { id, realizedPnl, dividends }) =>
+  realizedPnl + dividends - sumOf(holdingsOf(portfolio, id), (held) => held.cost);
+
 /** Whose order a draft is. A sell by hand has no origin: it may take any share. */
 export function originOfDraft({ side, source, sourceRef, sourceName, copy }) {
   if (copy) return { id: copy.followId, source: 'copy', masterId: copy.masterId };
@@ -58,22 +62,28 @@ export function openOrigin(desk, portfolioId, identity) {
 
 /**
  * Sets cash aside for a follow, or with a negative amount takes some out. Taking out more than it
- * has leaves its cash below zero, which its next proceeds pay back. Returns that shortfall.
+ * has leaves its cash below zero, which its next proceeds pay back. With `afresh` the amount takes
+ * the place of what it had.
  */
-export function setAside(desk, portfolioId, copy, amount) {
-  const cash = availableCash(desk.portfolio(portfolioId));
+export function setAside(desk, portfolioId, copy, amount, { afresh = false } = {}) {
+  const portfolio = desk.portfolio(portfolioId);
+  const returned = afresh ? unspent(originOf(portfolio, copy.followId) ?? {}) : 0;
+  const cash = availableCash(portfolio) + returned;
   if (amount > cash) {
     throw new Refusal('insufficientCash', { field: 'amountThb', params: { cash: bahtText(cash) } });
   }
   const origin = openOrigin(desk, portfolioId, originOfDraft({ copy }));
-  if (origin.cash == null) {
-    // Whatever the follow has spent so far was put into it too.
-    const cost = sumOf(holdingsOf(desk.portfolio(portfolioId), origin.id), (held) => held.cost);
-    Object.assign(origin, { cash: 0, funded: cost - origin.realizedPnl - origin.dividends });
+  if (afresh || origin.cash == null) {
+    Object.assign(origin, { cash: 0, funded: 0, flowBefore: cashFlowOf(portfolio, origin) });
   }
   origin.cash += amount;
   origin.funded += amount;
-  return Math.max(0, -origin.cash);
+}
+
+/** What was taken out of a follow and never raised counts as left in it. */
+export function dropShortfall(desk, portfolioId, id) {
+  const origin = originOf(desk.touch(portfolioId), id);
+  if (origin.cash < 0) Object.assign(origin, { cash: 0, funded: origin.funded - origin.cash });
 }
 
 /** Ends a follow's set-aside, so that anything may spend that cash again. */

@@ -52,7 +52,7 @@ export const positionOf = (portfolio, symbol) =>
 
 export const originOf = (portfolio, id) => portfolio.origins.find((origin) => origin.id === id);
 
-const unspent = ({ cash, heldCash }) => (cash == null ? 0 : Math.max(0, cash - heldCash));
+export const unspent = ({ cash, heldCash }) => (cash == null ? 0 : Math.max(0, cash - heldCash));
 
 /** The cash that follows have set aside, less what their buys hold. */
 export const cashSetAside = (portfolio) =>

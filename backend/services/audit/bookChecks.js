@@ -1,6 +1,6 @@
 import { crc32 } from 'node:zlib';
 import { sharesHeldBy } from '../../../rules/desk/holds.js';
-import { holdingsOf } from '../../../rules/desk/origins.js';
+import { cashFlowOf } from '../../../rules/desk/origins.js';
 import { availableCash, originOf } from '../../../rules/desk/portfolio.js';
 import { sumOf } from '../../../rules/lists.js';
 import { isUnfilled } from '../../../rules/orders/conditions.js';
@@ -38,8 +38,7 @@ function checkPositions({ positions }, { books, unfilled, unswept }, compare) {
 
 function checkOrigins(portfolio, unfilled, compare) {
   const { cash, startCash, origins, pastOrigins, positions } = portfolio;
-  const cashFrom = ({ id, realizedPnl, dividends }) =>
-    realizedPnl + dividends - total(holdingsOf(portfolio, id), 'cost');
+  const cashFrom = (origin) => cashFlowOf(portfolio, origin);
   const fromAll = sumOf(origins, cashFrom) + total(pastOrigins, 'profit');
   compare('cash by origin', startCash + fromAll, cash);
 
@@ -47,8 +46,9 @@ function checkOrigins(portfolio, unfilled, compare) {
     const name = `origin ${origin.id}`;
     const orders = unfilled.filter((order) => order.origin === origin.id);
     compare(`held cash of ${name}`, origin.heldCash, total(orders, 'heldCash'));
-    if (origin.cash != null)
-      compare(`cash of ${name}`, origin.cash, origin.funded + cashFrom(origin));
+    if (origin.cash != null) {
+      compare(`cash of ${name}`, origin.cash, origin.funded + cashFrom(origin) - origin.flowBefore);
+    }
     if (origin.closing) compare(`closing ${name} has a sale under way`, orders.length > 0, true);
   }
   for (const { origin: id } of [...positions.flatMap(({ lots }) => lots), ...unfilled]) {
