@@ -6,7 +6,7 @@ import { bodyOf, startTestBackend } from '../support/index.js';
 const SYMBOL = 'PTT';
 
 /** One backend for a test file, whose books must balance at the end, and ways to trade one share. */
-export function useMarket() {
+export function useMarket(options) {
   const market = {
     quote: (last, more) => market.api.step({ quotes: [{ symbol: SYMBOL, last, ...more }] }),
 
@@ -37,7 +37,7 @@ export function useMarket() {
   };
 
   before(async () => {
-    market.api = await startTestBackend();
+    market.api = await startTestBackend(options);
   });
   after(async () => {
     const problems = await audit().finally(market.api.stop);
