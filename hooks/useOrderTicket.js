@@ -25,8 +25,10 @@ function useMeans(portfolio, symbol, edited) {
 /** The ticket for the order being `edited`, or for a new one filled in from the screen's `params`. */
 export default function useOrderTicket({ params, quote, portfolio, edited }) {
   const { symbol } = quote;
-  const { alertedAt, budgetLeft, pastLossLimit } = params;
-  const means = useMeans(portfolio, symbol, edited);
+  const { alertedAt, budgetLeft, pastLossLimit, followCash } = params;
+  const ownMeans = useMeans(portfolio, symbol, edited);
+  // A follow with an amount pays for its copies from the cash set aside for it.
+  const means = followCash == null ? ownMeans : { ...ownMeans, cash: toSatang(followCash) };
   const follow = {
     budgetLeft: budgetLeft == null ? undefined : toSatang(budgetLeft),
     pastLossLimit: String(pastLossLimit) === 'true',
