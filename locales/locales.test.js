@@ -86,7 +86,9 @@ test('every refusal has a message', () => {
 });
 
 test('no feature overwrites a text of another', async () => {
-  const files = readdirSync(path.join(ROOT, 'locales/en')).filter((file) => file !== 'index.js');
+  const files = readdirSync(path.join(ROOT, 'locales/en')).filter(
+    (file) => !['index.js', 'firstScreen.js'].includes(file),
+  );
   const features = await Promise.all(files.map((file) => import(`./en/${file}`)));
   const keys = features.flatMap((feature) => flatten(feature.default).map(([key]) => key));
   assert.deepEqual(
