@@ -29,12 +29,18 @@ config.resolver.resolveRequest = (context, name, platform) => {
       filePath: path.join(__dirname, 'navigation/interactionManager.js'),
     };
   }
+  // Axios's one-file build is smaller than its sixty modules.
+  if (name === 'axios')
+    return context.resolveRequest({ ...context, isESMImport: false }, name, platform);
   const swapped = ICON_SUBSET && ICON_FILE.test(name);
   const wanted = swapped ? path.join(ICON_SUBSET, path.basename(name)) : name;
   return context.resolveRequest(context, wanted, platform);
 };
 
-// Escaped, a Thai letter would take six bytes.
-config.transformer.minifierConfig.output.ascii_only = false;
+config.transformer.minifierConfig = {
+  compress: { ecma: 2020, passes: 2 },
+  // Escaped, a Thai letter would take six bytes.
+  output: { ecma: 2020, ascii_only: false },
+};
 
 module.exports = config;
