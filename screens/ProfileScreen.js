@@ -54,10 +54,7 @@ export default function ProfileScreen({ navigation }) {
     toast(t('account.reset.done'));
   }
 
-  async function remove() {
-    await deleteAccount().unwrap();
-    toast(t('account.deletion.done'));
-  }
+  const remove = () => deleteAccount().unwrap();
 
   return (
     <Screen onRefresh={() => Promise.all([profileQuery.refetch(), portfolio.refetch()])}>

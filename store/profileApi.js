@@ -1,5 +1,7 @@
+import i18n from '../services/i18n';
 import { api } from './api';
 import { profileReceived, sessionEnded, sessionStarted } from './session';
+import { toastShown } from './toast';
 
 const post = (url, data) => ({ url, method: 'post', data });
 
@@ -13,6 +15,12 @@ async function accountIsGone(ask) {
   const { error = { status: 404, code: 'neverArrived' } } = await ask({ url: '/profile' });
   return error.status === 401 ? { data: { ok: true } } : { error };
 }
+
+// Ending the session abandons every request, so the screen that sent this one never hears back.
+const accountDeleted = () => (dispatch) => {
+  dispatch(sessionEnded({ deleted: true }));
+  dispatch(toastShown(i18n.t('account.deletion.done'), 'up'));
+};
 
 export const profileApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -54,7 +62,7 @@ export const profileApi = api.injectEndpoints({
         url: '/account',
         method: 'delete',
         check: accountIsGone,
-        whenDone: () => sessionEnded({ deleted: true }),
+        whenDone: accountDeleted,
       }),
     }),
   }),
