@@ -1,6 +1,7 @@
 import { navOf } from '../rules/desk/portfolio.js';
 import { DAILY_CANDLES, closesOfCandles } from '../rules/masters/closes.js';
-import { lastDays, navSeries } from '../rules/masters/record.js';
+import { lastDays } from '../rules/masters/periods.js';
+import { navSeries } from '../rules/masters/record.js';
 
 export const closesOf = ({ snapshots }, { _id, epoch }) =>
   snapshots.filter((snapshot) => snapshot.portfolioId === _id && snapshot.epoch === epoch);

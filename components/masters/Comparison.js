@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import useFormat from '../../hooks/useFormat';
 import { compareMasters } from '../../rules/masters/compare';
-import { PERIOD_DAYS, USUAL_PERIOD } from '../../rules/masters/record';
+import { PERIOD_DAYS, USUAL_PERIOD } from '../../rules/masters/periods';
 import { toneOf } from '../../styles/theme';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';

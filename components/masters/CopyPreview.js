@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import useDebounced from '../../hooks/useDebounced';
 import useFormat from '../../hooks/useFormat';
-import { WINDOW_DAYS } from '../../rules/masters/record';
+import { WINDOW_DAYS } from '../../rules/masters/periods';
 import { useGetCopyPreviewQuery } from '../../store/mastersApi';
 import { colors, radius, tint, toneOf } from '../../styles/theme';
 import Sparkline from '../charts/Sparkline';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useFormat from '../../hooks/useFormat';
-import { INACTIVE_DAYS } from '../../rules/masters/ranking';
+import { INACTIVE_DAYS } from '../../rules/masters/periods';
 import { toneOf } from '../../styles/theme';
 import AppText from '../ui/AppText';
 import Avatar from '../ui/Avatar';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import useDebounced from '../../hooks/useDebounced';
-import { USUAL_PERIOD } from '../../rules/masters/record';
+import { USUAL_PERIOD } from '../../rules/masters/periods';
 import { useGetMastersInfiniteQuery } from '../../store/mastersApi';
 import AppText from '../ui/AppText';
 import QueryState from '../ui/QueryState';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PERIOD_DAYS, USUAL_PERIOD, lastDays } from '../../rules/masters/record';
+import { PERIOD_DAYS, USUAL_PERIOD, lastDays } from '../../rules/masters/periods';
 import SectionTitle from '../ui/SectionTitle';
 import GainChart from './GainChart';
 import { INDEX_LOOK, gainPoints } from './gainLines';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { PERIODS } from '../../rules/masters/record';
+import { PERIODS } from '../../rules/masters/periods';
 import Segmented from '../ui/Segmented';
 
 export default function PeriodChoice(props) {

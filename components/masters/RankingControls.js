@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { USUAL_PERIOD } from '../../rules/masters/record';
+import { USUAL_PERIOD } from '../../rules/masters/periods';
 import { RISK_LEVELS } from '../../rules/statistics/risk';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';

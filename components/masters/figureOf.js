@@ -1,4 +1,4 @@
-import { PERIOD_DAYS } from '../../rules/masters/record';
+import { PERIOD_DAYS } from '../../rules/masters/periods';
 import { toneOf } from '../../styles/theme';
 import { shownSkill } from './masterText';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import useFormat from '../../hooks/useFormat';
-import { ERRORS_TO_SWITCH_OFF } from '../../rules/strategies/running';
+import { ERRORS_TO_SWITCH_OFF } from '../../rules/strategies/terms';
 import AppText from '../ui/AppText';
 import Banner from '../ui/Banner';
 import Stack from '../ui/Stack';

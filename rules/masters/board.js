@@ -10,7 +10,7 @@ import { SYMBOLS } from '../tickers.js';
 import { indexView, masterView } from '../views/masters.js';
 import { isMaster } from './eligibility.js';
 import { matchesFilter, rankedIds, standingOf } from './ranking.js';
-import { PERIOD_DAYS, USUAL_PERIOD, lastDays } from './record.js';
+import { PERIOD_DAYS, USUAL_PERIOD, lastDays } from './periods.js';
 
 // How many rows one board ranks again for cursors. Past that, they go on in the present order.
 const MOST_RANKED_AGAIN = 5000;

@@ -1,7 +1,7 @@
 import { maxDrawdown } from '../statistics/drawdown.js';
 import { growth, toPercent } from '../statistics/returns.js';
 import { overlapOf } from './holdings.js';
-import { closeDateBefore, fromDate, lastDays } from './record.js';
+import { closeDateBefore, fromDate, lastDays } from './periods.js';
 
 function pairOf(first, second) {
   const held = second.holdings.map(({ symbol }) => symbol);

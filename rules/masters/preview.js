@@ -7,7 +7,7 @@ import { untrackedPct } from '../copying/weights.js';
 import { navOf } from '../desk/portfolio.js';
 import { sumOf } from '../lists.js';
 import { previewView } from '../views/preview.js';
-import { WINDOW_DAYS, closeDateBefore } from './record.js';
+import { WINDOW_DAYS, closeDateBefore } from './periods.js';
 import { payReplayDividends } from './replayDesk.js';
 
 export const TRADES_REPLAYED = 2000;

@@ -5,9 +5,8 @@ import { growth } from '../statistics/returns.js';
 import { riskLevel } from '../statistics/risk.js';
 import { winRate } from '../statistics/tradeStatistics.js';
 import { recordDays } from './eligibility.js';
-import { PERIOD_DAYS, liveRecord } from './record.js';
-
-export const INACTIVE_DAYS = 14;
+import { INACTIVE_DAYS, PERIOD_DAYS } from './periods.js';
+import { liveRecord } from './record.js';
 
 const MOSTLY_CASH = 0.9;
 // About what a tenth of a portfolio in shares makes it swing in a day.

@@ -1,37 +1,26 @@
-import { DAY, bangkokDate, calendarFor } from '../calendar.js';
 import { drawdownOf, extendDrawdown } from '../statistics/drawdown.js';
 import { deviation, growth, returnsOf } from '../statistics/returns.js';
 import { riskScore } from '../statistics/risk.js';
 import { skillOf } from '../statistics/skill.js';
+import {
+  YEAR_DAYS,
+  PERIOD_DAYS,
+  PERIODS,
+  USUAL_PERIOD,
+  closeDateBefore,
+  fromDate,
+  lastDays,
+} from './periods.js';
 
 // A NAV series is `[{date, nav}]`, oldest first, of one epoch: a day's value is its 16:30 close.
 
-export const WINDOW_DAYS = 90;
-export const YEAR_DAYS = 365;
-export const PERIOD_DAYS = { '1M': 30, '3M': WINDOW_DAYS, '1Y': YEAR_DAYS };
-export const PERIODS = Object.keys(PERIOD_DAYS);
-export const USUAL_PERIOD = '3M';
-
 const OUTLINE_POINTS = 23;
-
-/** The date of the last 16:30 that is at least `days` before `now`. */
-export const closeDateBefore = (now, days) =>
-  bangkokDate(calendarFor('always').dayEnd(now) - (days + 1) * DAY);
 
 /** A portfolio's closes, led by its starting cash, which counts as the close before it began. */
 export const navSeries = (portfolio, snapshots) => [
   { date: closeDateBefore(portfolio.resetAt, 0), nav: portfolio.startCash },
   ...snapshots.map(({ date, nav }) => ({ date, nav })),
 ];
-
-/** A series from the value that it had on `firstDate`. */
-export function fromDate(series, firstDate) {
-  const start = series.findLastIndex(({ date }) => date <= firstDate);
-  return series.slice(Math.max(0, start));
-}
-
-/** The part of a series that covers the last `days`, from the value that it had when they began. */
-export const lastDays = (series, now, days) => fromDate(series, closeDateBefore(now, days));
 
 /**
  * The index's level on each date of a series, from `closes` (`[{date, level}]`, oldest first).

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, bangkokDate } from '../calendar.js';
-import { closedRecord, lastDays, liveRecord, navSeries, thinOut } from './record.js';
+import { lastDays } from './periods.js';
+import { closedRecord, liveRecord, navSeries, thinOut } from './record.js';
 
 // 10:00 in Bangkok.
 const resetAt = new Date('2027-01-11T03:00:00Z');

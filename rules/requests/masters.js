@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { SORTS } from '../masters/ranking.js';
-import { PERIODS, USUAL_PERIOD } from '../masters/record.js';
+import { PERIODS, USUAL_PERIOD } from '../masters/periods.js';
 import { RISK_LEVELS } from '../statistics/risk.js';
 import { settingFields, storedSettings } from './copying.js';
 import { baht, id, page } from './fields.js';

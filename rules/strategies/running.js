@@ -3,8 +3,8 @@
 import { Refusal } from '../refusal.js';
 import { nextRunAfter, withdrawBuys } from './lifecycle.js';
 import { sizeSignal } from './sizing.js';
+import { ERRORS_TO_SWITCH_OFF } from './terms.js';
 
-export const ERRORS_TO_SWITCH_OFF = 3;
 const ACTIONS_KEPT = 5;
 
 function act(desk, strategy, { symbol, side, candleAt }) {

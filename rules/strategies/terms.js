@@ -4,6 +4,7 @@ import { bahtText } from '../money.js';
 import { Refusal } from '../refusal.js';
 import { normaliseSymbol, tickerOf } from '../tickers.js';
 
+export const ERRORS_TO_SWITCH_OFF = 3;
 export const MAX_STRATEGIES = 20;
 export const MAX_NAME_LENGTH = 40;
 export const MAX_POSITION = { min: 100_00, max: 100_000_000_00 };

@@ -1,5 +1,5 @@
 import { DAY } from '../calendar.js';
-import { saleProfit } from '../desk/positions.js';
+import { saleProfit } from '../desk/saleProfit.js';
 import { orderTotals } from '../fees.js';
 import { isMetBy } from '../orders/conditions.js';
 import { kindOf } from '../orders/kinds.js';

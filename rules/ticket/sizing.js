@@ -1,6 +1,6 @@
 // How many shares: a part of the cash or the position, or as many as a stop lets one risk.
 
-import { saleProfit } from '../desk/positions.js';
+import { saleProfit } from '../desk/saleProfit.js';
 import { affordableQty, BOARD_LOT, orderTotals, roundDownToLots } from '../fees.js';
 import { bahtText, mulDivFloor } from '../money.js';
 import { isMetBy } from '../orders/conditions.js';

@@ -3,7 +3,8 @@ import { createBoard } from '../../rules/masters/board.js';
 import { isMaster, masterNotFound } from '../../rules/masters/eligibility.js';
 import { TRADES_REPLAYED, previewOf } from '../../rules/masters/preview.js';
 import { candidateOf } from '../../rules/masters/ranking.js';
-import { YEAR_DAYS, closeDateBefore, closedRecord, navSeries } from '../../rules/masters/record.js';
+import { YEAR_DAYS, closeDateBefore } from '../../rules/masters/periods.js';
+import { closedRecord, navSeries } from '../../rules/masters/record.js';
 import { HISTORY_DAYS, previewTermsOf } from '../../rules/requests/masters.js';
 import {
   TRADES_SHOWN,

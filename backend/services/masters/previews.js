@@ -2,7 +2,7 @@ import { serialize } from 'node:v8';
 import { LRUCache } from 'lru-cache';
 import { navOf } from '../../../rules/desk/portfolio.js';
 import { TRADES_REPLAYED } from '../../../rules/masters/preview.js';
-import { WINDOW_DAYS, lastDays } from '../../../rules/masters/record.js';
+import { WINDOW_DAYS, lastDays } from '../../../rules/masters/periods.js';
 import { CashRecord } from '../../models/CashRecord.js';
 import { runHeavy } from '../heavyWork.js';
 import { requirePortfolio } from '../ledger/portfolios.js';

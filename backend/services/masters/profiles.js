@@ -1,5 +1,5 @@
 import { masterNotFound } from '../../../rules/masters/eligibility.js';
-import { YEAR_DAYS } from '../../../rules/masters/record.js';
+import { YEAR_DAYS } from '../../../rules/masters/periods.js';
 import { TRADES_SHOWN, masterDetailView, ownStandingView } from '../../../rules/views/masters.js';
 import { Trade } from '../../models/Trade.js';
 import { requirePortfolio } from '../ledger/portfolios.js';

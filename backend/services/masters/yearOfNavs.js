@@ -1,4 +1,5 @@
-import { YEAR_DAYS, lastDays, navSeries } from '../../../rules/masters/record.js';
+import { YEAR_DAYS, lastDays } from '../../../rules/masters/periods.js';
+import { navSeries } from '../../../rules/masters/record.js';
 import { MasterYear } from '../../models/MasterYear.js';
 import { NavSnapshot } from '../../models/NavSnapshot.js';
 import { historyStart } from '../nav/history.js';

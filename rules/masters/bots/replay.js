@@ -6,7 +6,7 @@ import { DAY, HOUR } from '../../calendar.js';
 import { DEFAULT_POINT_RULES } from '../../desk/points.js';
 import { navOf, openPortfolio } from '../../desk/portfolio.js';
 import { dividendsByDay } from '../closes.js';
-import { YEAR_DAYS } from '../record.js';
+import { YEAR_DAYS } from '../periods.js';
 import { createReplayDesk, payReplayDividends } from '../replayDesk.js';
 import { takeTurn } from './decide.js';
 import { turnsADay } from './schedule.js';
