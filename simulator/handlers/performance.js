@@ -1,4 +1,5 @@
-import { indexLevelsFor, YEAR_DAYS } from '../../rules/masters/record.js';
+import { YEAR_DAYS } from '../../rules/masters/periods.js';
+import { indexLevelsFor } from '../../rules/masters/record.js';
 import { dividendView } from '../../rules/views/orders.js';
 import { performanceView } from '../../rules/views/performance.js';
 import { dailyCloses, navHistory } from '../navs.js';

@@ -1,6 +1,7 @@
 import { withDividends } from '../../../rules/desk/dividends.js';
 import { navOf } from '../../../rules/desk/portfolio.js';
-import { closeDateBefore, lastDays, navSeries } from '../../../rules/masters/record.js';
+import { closeDateBefore, lastDays } from '../../../rules/masters/periods.js';
+import { navSeries } from '../../../rules/masters/record.js';
 import { navPointView } from '../../../rules/views/masters.js';
 import { NavSnapshot } from '../../models/NavSnapshot.js';
 import { requirePortfolio } from '../ledger/portfolios.js';

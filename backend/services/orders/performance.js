@@ -1,6 +1,6 @@
 import { withDividends } from '../../../rules/desk/dividends.js';
 import { INDEX_SYMBOL } from '../../../rules/market/marketIndex.js';
-import { YEAR_DAYS } from '../../../rules/masters/record.js';
+import { YEAR_DAYS } from '../../../rules/masters/periods.js';
 import { performanceView } from '../../../rules/views/performance.js';
 import { requirePortfolio } from '../ledger/portfolios.js';
 import { readCandles } from '../market/candles.js';
