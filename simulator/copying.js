@@ -9,6 +9,7 @@ import {
   releasedFollows,
   suspendFollow,
 } from '../rules/copying/ending.js';
+import { finishRaising, raisingFollows } from '../rules/copying/funds.js';
 import { marketFor } from '../rules/copying/marks.js';
 import { guardLossLimit, lossLimitIsDue } from '../rules/copying/protections/lossLimit.js';
 import { navOf } from '../rules/desk/portfolio.js';
@@ -37,6 +38,9 @@ function storeFollow(world, { before, after }) {
 export function storeFollows(world, desk) {
   const store = () => desk.journal.follows.splice(0).forEach((one) => storeFollow(world, one));
   store();
+  for (const { id } of raisingFollows(desk)) {
+    finishRaising(desk, findFollow(world, { _id: id }), world.market.prices());
+  }
   for (const origin of releasedFollows(desk)) {
     const facts = { master: desk.portfolio(origin.masterId), market: marketFor(world.market) };
     closeAccounts(desk, findFollow(world, { _id: origin.id }), origin, facts);
@@ -97,6 +101,7 @@ export function giveDailyNotices(world, { at }) {
 /** `reason` is 'reset', 'optedOut', 'suspended' or 'deleted'. */
 export function stopFollowsOn(world, desk, masterId, reason) {
   for (const follow of where(world.follows, { masterId })) loseMaster(desk, follow, reason);
+  if (reason === 'deleted') clearNotes(world, { masterId });
 }
 
 /** Stops a suspended user's follows, or with `remove` ends them. */
@@ -106,9 +111,11 @@ export function stopFollowsBy(world, desk, followerId, { remove = false } = {}) 
   }
 }
 
-export function clearMasterNote(world, order) {
-  for (const alert of where(world.alerts, { masterOrderId: order._id })) delete alert.masterNote;
+function clearNotes(world, ofOrderOrMaster) {
+  for (const alert of where(world.alerts, ofOrderOrMaster)) delete alert.masterNote;
 }
+
+export const clearMasterNote = (world, order) => clearNotes(world, { masterOrderId: order._id });
 
 export function setOptIn(world, id, optedIn) {
   change(world, (desk) => {

@@ -27,7 +27,7 @@ export default {
     masterFills: fanOut,
     copyFill,
     stopFollows: stopMasterFollows,
-    clearMasterNote: clearAlertNotes,
+    clearMasterNote: (ctx, { payload }) => clearAlertNotes(ctx, payload),
     dailyNotices: giveDailyNotices,
     pruneFeeds,
   },

@@ -23,6 +23,7 @@ export const followFields = {
   stopReason: String,
   paused: Boolean,
   halted: Boolean,
+  raising: Boolean,
   sinceTick: { type: Number, required: true },
   mirrored: [{ _id: false, symbol: String, qty: Number, orderId: String, note: String }],
   stakes: [Object],

@@ -40,12 +40,13 @@ export default function FollowActions({ follow, onUnfollowed }) {
       <Banner tone="down" text={error?.message} />
       <Row>
         {button('unfollow.action', 'danger', () => setOpened('unfollow'))}
-        {button(
-          running ? 'follows.pause' : 'follows.resume',
-          running ? 'secondary' : 'primary',
-          toggle,
-          isLoading,
-        )}
+        {follow.stopReason !== 'deleted' &&
+          button(
+            running ? 'follows.pause' : 'follows.resume',
+            running ? 'secondary' : 'primary',
+            toggle,
+            isLoading,
+          )}
         {button('common.edit', running ? 'primary' : 'secondary', edit)}
       </Row>
       <FollowSheet

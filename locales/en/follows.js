@@ -86,7 +86,7 @@ export default {
       suspended: 'This Master was suspended. The shares are yours to keep or sell.',
       followerSuspended: 'This follow stopped when your account was suspended.',
       unfollowed: 'You unfollowed on {{date}}.',
-      deleted: 'This follow ended on {{date}}, when the Master deleted their account.',
+      deleted: 'This Master deleted their account.',
       followerReset: 'This follow ended on {{date}}, when you reset your portfolio.',
     },
     selling: 'Shares are being sold at the next price.',

@@ -3,7 +3,7 @@
 
 import { originOf } from '../desk/origins.js';
 import { autoCopyKey, copyOf, isFollowing } from './alerts.js';
-import { alertExpiry } from './limits.js';
+import { ALERT_LIFETIME } from './limits.js';
 import { copyDraftFor, placeOrNote, unfilledOf } from './placeCopy.js';
 import { planCopy, reachOf, sharesToCome } from './planCopy.js';
 import { sellsOut } from './sizeSell.js';
@@ -47,6 +47,11 @@ export function copyFill(desk, follow, fill, prices) {
   return placeOrNote(desk, follow.followerId, draft);
 }
 
+/** A copy may wait through lunch or the night for an earlier order, and selling out never lapses. */
+const isTooLate = ({ calendar, now }, fill) =>
+  !(fill.side === 'sell' && sellsOut(fill)) &&
+  calendar.openTimeBetween(fill.createdAt, now) >= ALERT_LIFETIME;
+
 function copyOnce(desk, { followerId, fill, keyedOrders }, prices) {
   const portfolio = desk.portfolio(followerId);
   // The follow as it is now, so that a pause or an unfollow since the alert counts.
@@ -55,7 +60,7 @@ function copyOnce(desk, { followerId, fill, keyedOrders }, prices) {
   const justPlaced = desk.unfilledOf(followerId).some(({ key }) => key === autoCopyKey(fill));
   if (keyedOrders.length > 0 || justPlaced) return { note: 'copiedElsewhere' };
   if (fill.originOwnerId === followerId) return { note: 'ownTrade' };
-  if (desk.now >= alertExpiry(fill.createdAt)) return { note: 'tooLate' };
+  if (isTooLate(desk, fill)) return { note: 'tooLate' };
   return copyFill(desk, follow, fill, prices);
 }
 

@@ -1,6 +1,7 @@
 // How a follow stops or ends, on a desk that holds the Follower's portfolio and unfilled orders.
 
 import { holdingsOf } from '../desk/origins.js';
+import { Refusal } from '../refusal.js';
 import { finalResultsOf, markOf, withStake, withStartMark } from './marks.js';
 import { cancelBuys } from './placeCopy.js';
 import { keepFollow } from './terms.js';
@@ -25,13 +26,19 @@ const ended = (desk, follow, stopReason) => ({
 /** Unfollows. Shares that are kept become the Follower's own. Returns the sell orders. */
 export function endFollow(desk, follow, { sell = false, reason = 'unfollowed' } = {}) {
   const { _id, followerId } = follow;
-  const kept = sell ? [] : holdingsOf(desk.portfolio(followerId), _id);
+  const portfolio = desk.portfolio(followerId);
+  if (sell && portfolio.suspended) throw new Refusal('suspendedFromTrading', { status: 403 });
+  const kept = sell ? [] : holdingsOf(portfolio, _id);
   keepFollow(desk, follow, { ...ended(desk, follow, reason), kept });
   return desk.releaseOrigin(followerId, _id, { sell });
 }
 
 /** Also a follow that was stopped from the Follower's side has yet to hear that its Master left. */
-export const isLeftBy = (follow, reason) => reason === 'deleted' || !MASTER_GONE[follow.stopReason];
+export const isLeftBy = ({ stopReason }, reason) =>
+  reason === 'deleted' ? stopReason !== reason : !MASTER_GONE[stopReason];
+
+const guardsShares = (desk, { _id, followerId, lossLimit }) =>
+  Boolean(lossLimit) && holdingsOf(desk.portfolio(followerId), _id).length > 0;
 
 /** `reason` is 'reset', 'optedOut', 'suspended' or 'deleted'. Doing it twice changes nothing. */
 export function loseMaster(desk, follow, reason) {
@@ -40,7 +47,7 @@ export function loseMaster(desk, follow, reason) {
   // A deleted account is not named.
   const named = reason === 'deleted' ? { followId } : { followId, masterId };
   desk.notify(followerId, MASTER_GONE[reason], named);
-  if (reason === 'deleted') {
+  if (reason === 'deleted' && !guardsShares(desk, follow)) {
     endFollow(desk, follow, { reason });
     return;
   }

@@ -3,6 +3,7 @@
 //   active      it gets alerts, and in auto mode copies; otherwise `stopReason` says why not
 //   paused      by its owner: alerts go on, and nothing is copied automatically
 //   halted      by its loss limit: it buys nothing, and the Master's sells are still copied
+//   raising     it is selling shares to pay for funds that were taken out
 //   endedAt     it is a past follow; `results` come once its last shares are gone
 
 import { originOf } from '../desk/origins.js';
@@ -70,9 +71,7 @@ function putToWork(desk, follow, prices) {
     desk.freeCash(portfolio._id, follow._id);
     return navOf(portfolio, prices);
   }
-  const asideBefore = originOf(portfolio, follow._id)?.cash ?? 0;
-  desk.setAside(portfolio._id, copyRefOf(follow), follow.amount - asideBefore);
-  originOf(portfolio, follow._id).funded = follow.amount;
+  desk.setAside(portfolio._id, copyRefOf(follow), follow.amount, { afresh: true });
   return valueOf(portfolio, follow._id, prices);
 }
 

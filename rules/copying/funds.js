@@ -1,21 +1,19 @@
 // Adding to a follow's amount, and taking from it.
 
-import { sharesToProtect } from '../desk/exits.js';
+import { isSaleUnderWay, sharesToProtect } from '../desk/exits.js';
 import { holdingsOf, originOf } from '../desk/origins.js';
-import { spendableCash } from '../desk/portfolio.js';
+import { navOf, spendableCash } from '../desk/portfolio.js';
 import { BOARD_LOT, orderTotals, roundDownToLots } from '../fees.js';
 import { sumOf } from '../lists.js';
 import { bahtText } from '../money.js';
 import { Refusal } from '../refusal.js';
 import { withStake } from './marks.js';
 import { buyHoldings } from './mirror.js';
-import { cancelBuys } from './placeCopy.js';
+import { cancelBuys, unfilledOf } from './placeCopy.js';
 import { copyRefOf, keepFollow } from './terms.js';
-import { valueOf } from './weights.js';
 
-const NO_SALE = { fee: 0, net: 0 };
-const totalsOf = ({ qty, price }) => (qty > 0 ? orderTotals('sell', qty, price) : NO_SALE);
-const proceedsOf = (sales) => sumOf(sales, (sale) => totalsOf(sale).net);
+const netOf = ({ qty, price }) => (qty > 0 ? orderTotals('sell', qty, price).net : 0);
+const proceedsOf = (sales) => sumOf(sales, netOf);
 
 /** The same part of each holding, rounded down, and then single lots until `needed` comes in. */
 function inProportion(holdings, needed) {
@@ -39,7 +37,7 @@ function salesToRaise(desk, follow, amount, prices) {
   for (const { symbol, qty: held } of holdingsOf(portfolio, follow._id)) {
     const qty = sharesToProtect(desk, portfolio, { symbol, origin: follow._id });
     const holding = { symbol, qty, price: prices[symbol] };
-    if (totalsOf(holding).net > 0) unsold.push(holding);
+    if (netOf(holding) > 0) unsold.push(holding);
     underWay.push({ ...holding, qty: held - qty });
   }
   const coming = cash + proceedsOf(underWay);
@@ -50,7 +48,6 @@ function salesToRaise(desk, follow, amount, prices) {
   return amount > Math.max(cash, coming) ? inProportion(unsold, amount - coming) : [];
 }
 
-/** Returns the fees that its sales will cost. */
 function takeOut(desk, follow, amount, prices) {
   const { _id, followerId } = follow;
   const sales = salesToRaise(desk, follow, amount, prices);
@@ -60,7 +57,15 @@ function takeOut(desk, follow, amount, prices) {
   for (const { symbol, qty } of sales) {
     desk.promiseSale(followerId, { symbol, qty, source: 'copy', copy });
   }
-  return sumOf(sales, (sale) => totalsOf(sale).fee);
+}
+
+/** Money that is on its way out stays at work until the shares that raise it are sold. */
+function restaked(desk, follow, prices) {
+  const portfolio = desk.portfolio(follow.followerId);
+  const { cash } = originOf(portfolio, follow._id);
+  const positions = holdingsOf(portfolio, follow._id);
+  const value = navOf({ cash: Math.max(0, cash), positions }, prices);
+  return withStake(desk, { ...follow, raising: cash < 0 }, { value, prices });
 }
 
 /**
@@ -73,11 +78,32 @@ export function moveFunds(desk, follow, amount, { master, market: { prices } }) 
   if (originOf(portfolio, follow._id).cash == null) {
     throw new Refusal('amountFreed', { status: 409 });
   }
-  const cost = amount < 0 ? takeOut(desk, follow, -amount, prices) : 0;
+  if (amount < 0) takeOut(desk, follow, -amount, prices);
   if (amount > 0) {
     desk.setAside(portfolio._id, copyRefOf(follow), amount);
     if (master && follow.active && !follow.paused) buyHoldings(desk, follow, master, prices);
   }
-  const value = valueOf(portfolio, follow._id, prices);
-  return keepFollow(desk, follow, withStake(desk, follow, { value, prices, cost }));
+  return keepFollow(desk, follow, restaked(desk, follow, prices));
+}
+
+/** The origins of follows that are raising cash, in the portfolios that this desk has changed. */
+export const raisingFollows = ({ journal }) =>
+  [...journal.portfolios].flatMap(({ origins }) =>
+    origins.filter(({ terms, closing }) => terms?.raising && !closing),
+  );
+
+/**
+ * A withdrawal is over when its sales are, on a desk that holds the Follower's unfilled orders. If
+ * they were cancelled or brought in too little, that much less has been taken out.
+ */
+export function finishRaising(desk, follow, prices) {
+  const { _id, followerId } = follow;
+  if (unfilledOf(desk, follow, 'sell').some(isSaleUnderWay)) return;
+  desk.dropShortfall(followerId, _id);
+  const wasFreed = originOf(desk.portfolio(followerId), _id).cash == null;
+  keepFollow(
+    desk,
+    follow,
+    wasFreed ? { ...follow, raising: false } : restaked(desk, follow, prices),
+  );
 }

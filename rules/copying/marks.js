@@ -31,12 +31,11 @@ export const markOf = ({ now, calendar }, follower, master, { prices, index }) =
     : null,
 });
 
-/** The follow with `value` at work from now on. `cost` is what this change is about to cost it. */
-export function withStake(desk, follow, { value, prices, cost = 0 }) {
+/** The follow with `value` at work from now on. */
+export function withStake(desk, follow, { value, prices }) {
   const results = resultsOf(desk.portfolio(follow.followerId), follow._id, prices);
-  const paid = { ...results, profit: results.profit - cost, fees: results.fees + cost };
   const date = desk.calendar.tradingDate(desk.now);
-  return { ...follow, stakes: restake(follow.stakes, { date, value: value - cost }, paid) };
+  return { ...follow, stakes: restake(follow.stakes, { date, value }, results) };
 }
 
 /** The follow with its comparison starting now. */

@@ -6,7 +6,7 @@ import { originOf, originOfDraft } from '../desk/origins.js';
 const TERMS = [
   ...['mode', 'allocationPct', 'perTradeCap', 'amount'],
   ...['lossLimit', 'budget', 'maxPriceMoveBps', 'keepOwnShares'],
-  ...['active', 'paused', 'halted', 'sinceTick'],
+  ...['active', 'paused', 'halted', 'raising', 'sinceTick'],
 ];
 
 export const termsOf = (follow) =>

@@ -1,5 +1,6 @@
 import { countAutomaticCopies } from '../../../rules/copying/digest.js';
 import { closeAccounts, releasedFollows } from '../../../rules/copying/ending.js';
+import { finishRaising, raisingFollows } from '../../../rules/copying/funds.js';
 import { marketFor } from '../../../rules/copying/marks.js';
 import { withDividends } from '../../../rules/desk/dividends.js';
 import { Refusal } from '../../../rules/refusal.js';
@@ -20,11 +21,11 @@ export async function requireFollow(followerId, id, { session, orPast } = {}) {
 export const readPortfolio = async ({ market }, id) =>
   withDividends(await Portfolio.collection.findOne({ _id: id }), market.state.payouts);
 
-/** A sale, a cancel or a reset may close a follow's accounts in any change of its portfolio. */
-async function closeReleased(ctx, desk) {
-  const released = releasedFollows(desk);
-  if (released.length === 0) return;
-  const filter = { _id: { $in: released.map(({ id }) => id) } };
+/** A sale, a cancel or a reset may end a follow, or a withdrawal, in any change of its portfolio. */
+async function finishFollows(ctx, desk) {
+  const [released, raising] = [releasedFollows(desk), raisingFollows(desk)];
+  if (released.length + raising.length === 0) return;
+  const filter = { _id: { $in: [...released, ...raising].map(({ id }) => id) } };
   const find = (model) =>
     model.collection.find(filter, { session: desk.storage.session }).toArray();
   const follows = [
@@ -33,6 +34,11 @@ async function closeReleased(ctx, desk) {
     ...desk.journal.follows.map(({ after }) => after),
   ];
   const latest = new Map(follows.map((follow) => [follow._id, follow]));
+
+  for (const { id } of raising) {
+    await desk.storage.loadUnfilled(latest.get(id).followerId);
+    finishRaising(desk, latest.get(id), ctx.market.prices());
+  }
 
   const masters = new Map();
   for (const origin of released.filter(({ id }) => latest.has(id))) {
@@ -50,7 +56,7 @@ const replace = (follow) => ({
 /** Stores the follows that a desk has changed. It is part of every change of the ledger. */
 export async function storeFollows(ctx, desk) {
   countAutomaticCopies(desk);
-  await closeReleased(ctx, desk);
+  await finishFollows(ctx, desk);
   const changes = desk.journal.follows.splice(0);
   if (changes.length === 0) return;
 

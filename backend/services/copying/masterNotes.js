@@ -10,10 +10,15 @@ export function clearMasterNote(desk, { _id, portfolioId }) {
   desk.storage.owe('clearMasterNote', `master:${portfolioId}`, { masterOrderId: _id });
 }
 
+/** The same for every note of a Master's. */
+export function clearMasterNotes(desk, masterId) {
+  desk.storage.owe('clearMasterNote', `master:${masterId}`, { masterId });
+}
+
 /** Rare enough to look through every alert, rather than give each one another index entry. */
-export async function clearAlertNotes({ bus }, { payload: { masterOrderId } }) {
+export async function clearAlertNotes({ bus }, ofOrderOrMaster) {
   const alerts = await Alert.collection
-    .find({ masterOrderId, masterNote: { $exists: true } }, { projection: { followerId: 1 } })
+    .find({ ...ofOrderOrMaster, masterNote: { $exists: true } }, { projection: { followerId: 1 } })
     .toArray();
   while (alerts.length > 0) {
     const batch = alerts.splice(-ALERTS_PER_WRITE);

@@ -5,6 +5,7 @@ import { Notice } from '../../models/Notice.js';
 import { PastFollow } from '../../models/PastFollow.js';
 import { changeInBatches } from '../ledger/batches.js';
 import { countFollowers, forgetFollowerCounts } from './followerCounts.js';
+import { clearMasterNotes } from './masterNotes.js';
 
 /**
  * Stops every follow on a Master, once this desk has committed: there may be tens of thousands.
@@ -13,6 +14,7 @@ import { countFollowers, forgetFollowerCounts } from './followerCounts.js';
  */
 export function stopFollowsOn(desk, masterId, reason) {
   desk.storage.owe('stopFollows', `master:${masterId}`, { masterId, reason });
+  if (reason === 'deleted' && desk.portfolio(masterId)?.followed) clearMasterNotes(desk, masterId);
 }
 
 /** Stops a suspended user's follows, or with `remove` erases them and the user's feed. */

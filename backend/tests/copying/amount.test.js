@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { audit } from '../../services/audit/audit.js';
 import { bodyOf } from '../support/index.js';
 import { assertHas, assertRefused, useCopying } from './support.js';
 
@@ -120,4 +121,51 @@ test("the Follower's reset ends it", async () => {
   assertHas(past.items[0], { stopReason: 'followerReset', profit: -50 });
   assert.equal(past.profit, 0);
   assert.equal(bodyOf(await master.get('/followers')).followers, 0);
+});
+
+test('a follow that has traded starts again with just its new amount set aside', async () => {
+  const { master, follower, path } = await matching();
+  await master.trades('buy', 10_000);
+  await market.quote(40);
+  bodyOf(await follower.patch(path, { active: false }));
+  assertHas(await follower.follows(master, { amountThb: 800_000 }), { amountThb: 800_000 });
+  assert.equal((await follower.portfolio()).availableCash, 79_811.6);
+  assert.deepEqual(await audit(), []);
+});
+
+test('funds that their sales do not raise stay in, and the return stays true', async () => {
+  const { master, follower, read, funds } = await matching();
+  await master.trades('buy', 10_000);
+  await market.quote(40);
+  bodyOf(await funds(-250_000));
+  bodyOf(await follower.delete(`/orders/${(await follower.orders())[0].id}`));
+  assertHas(await read(), { cash: 0, cashOwed: 0, value: 120_000, returnPct: -0.06 });
+
+  // All but a few baht, of shares that then sell for 1% less.
+  bodyOf(await funds(-119_800));
+  await market.quote(39.6);
+  assertHas(await read(), { cashOwed: 0, value: 0, returnPct: -1.22 });
+  assertHas(bodyOf(await funds(100_000)), { value: 100_000, returnPct: -1.22 });
+});
+
+test('a loss limit outlives a deleted Master, and a suspended Follower cannot sell out', async () => {
+  const { master, follower, read, path } = await matching({
+    lossLimitThb: 2000,
+    sellOnLossLimit: true,
+  });
+  await master.trades('buy', 10_000);
+  await market.quote(40);
+  const suspension = `/admin/users/${follower.id}/suspension`;
+  bodyOf(await market.api.admin.post(suspension));
+  assertRefused(await follower.delete(`${path}?shares=sell`), { status: 403 });
+  bodyOf(await market.api.admin.delete(suspension));
+
+  bodyOf(await master.delete('/account'));
+  await market.quote(40);
+  assertHas(await read(), { masterName: 'A former Master', stopReason: 'deleted', cash: null });
+  for (const part of ['comparison', 'alerts']) bodyOf(await follower.get(`${path}/${part}`));
+  await market.quote(39);
+  await market.quote(39);
+  assert.equal(await follower.shares(), 0);
+  assert.match((await follower.notices()).join(), /Copying A former Master has stopped at/);
 });

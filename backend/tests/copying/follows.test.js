@@ -248,3 +248,13 @@ test('a Master sees their Followers day by day', async () => {
     [0, 2, 2, 1],
   );
 });
+
+test("a deleted Master's notes leave their Followers' alerts", async () => {
+  const { master, follower } = await market.pair();
+  await master.place('buy', 100, { note: 'Ask me on 081 234 5678' });
+  await market.quote(40);
+  assert.ok((await follower.alert()).masterNote);
+  bodyOf(await master.delete('/account'));
+  await market.quote(40);
+  assert.equal((await follower.alert()).masterNote, null);
+});

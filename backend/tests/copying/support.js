@@ -7,8 +7,8 @@ export { assertHas, assertRefused } from '../orders/support.js';
 export const AUTO = { mode: 'auto', allocationPct: 10, perTradeCapThb: 1_000_000 };
 
 /** The orders' test market, at 40 a share, with Masters and Followers. */
-export function useCopying() {
-  const market = useMarket();
+export function useCopying(options) {
+  const market = useMarket(options);
 
   async function person(options) {
     const user = await market.trader(options);
