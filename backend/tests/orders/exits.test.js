@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY } from '../../../rules/calendar.js';
-import { portfolioAt } from '../../../rules/views/portfolio.js';
+import { portfolioAt } from '../../../rules/views/portfolioAtPrices.js';
 import { assertHas, assertRefused, limit, useMarket, when, whenPrice } from './support.js';
 
 const market = useMarket();
