@@ -1,15 +1,8 @@
 // The pooled side of the books: cash, each position's total cost, and the running totals.
 
-import { orderTotals } from '../fees.js';
 import { REQUIRED_CLOSING_TRADES } from '../masters/eligibility.js';
-import { mulDivRound } from '../money.js';
 import { positionOf } from './portfolio.js';
-
-const costOf = (holding, qty) => mulDivRound(holding.cost, qty, holding.qty);
-
-/** What selling `qty` of a holding `{qty, cost}` at `price` would realise, after both fees. */
-export const saleProfit = (holding, qty, price) =>
-  orderTotals('sell', qty, price).net - costOf(holding, qty);
+import { costOf } from './saleProfit.js';
 
 /** Takes `qty` from a position or a lot, and returns the cost that leaves with it. */
 export function removeShares(holding, qty) {
