@@ -1,4 +1,42 @@
 export default {
+  account: {
+    title: 'Account',
+    nav: 'NAV',
+    trades: 'Trades',
+    points: 'Points',
+    master: 'Master',
+    follows: 'My follows',
+    followers: 'My followers',
+    admin: 'Admin',
+    changeName: 'Change name',
+    nameSaved: 'Name saved',
+    changePassword: 'Change password',
+    currentPassword: 'Current password',
+    passwordSaved: 'Password changed. Your other devices are signed out.',
+    notifications: 'Notifications on this device',
+    notifyAlerts: 'Masters’ trades',
+    notifyAlertsHelp: 'When a Master you follow buys or sells',
+    notifyOrders: 'My orders and account',
+    notifyOrdersHelp: 'Triggered or rejected orders, strategies and prizes',
+    permissionDenied:
+      'Notifications are not allowed on this device, so alerts stay in the app’s feed.',
+    reset: {
+      row: 'Reset portfolio',
+      title: 'Reset your portfolio?',
+      message:
+        'Your positions are cleared, unfilled orders are cancelled and your cash returns to {{cash}}. You keep your points. You cannot be a Master for the next 30 days, and anyone following you stops.',
+      confirm: 'Reset',
+      done: 'Portfolio reset',
+    },
+    deletion: {
+      row: 'Delete account',
+      title: 'Delete your account?',
+      message:
+        'Your profile, portfolio, follows and strategies are removed for good. Tournament results stay, without your name. This cannot be undone.',
+      confirm: 'Delete for good',
+      done: 'Account deleted',
+    },
+  },
   errors: {
     signInFailed: 'Sign-in failed, try again',
     signInRequired: 'Please sign in again',

@@ -3,7 +3,7 @@
 import { toBaht, toSatang } from '../money.js';
 import { trailStopOf } from '../orders/kinds.js';
 import { indexView, quoteDetailView, quoteView } from '../views/market.js';
-import { portfolioAt } from '../views/portfolio.js';
+import { portfolioAt } from '../views/portfolioAtPrices.js';
 
 export const quotesAt = (answer, { quotes, index, market }) => ({
   ...answer,
