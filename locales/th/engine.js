@@ -8,6 +8,6 @@ export default {
     unavailable_folderGone: 'โฟลเดอร์ข้อมูลของเซิร์ฟเวอร์ถูกย้าย กรุณาแจ้งผู้ดูแลระบบ',
   },
   notices: {
-    priceAlert: 'เตือนราคา: {{symbol}} อยู่ที่ {{price}} ปริมาณซื้อขายวันนี้ {{volume}} หุ้น',
+    priceAlert: 'เตือนราคา: {{symbol}} อยู่ที่ {{price}} วอลุ่มวันนี้ {{volume}} หุ้น',
   },
 };

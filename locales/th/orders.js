@@ -34,7 +34,7 @@ export default {
     when: {
       lte: 'ราคาอยู่ที่ {{price}} หรือต่ำกว่า',
       gte: 'ราคาอยู่ที่ {{price}} หรือสูงกว่า',
-      volume: 'ปริมาณซื้อขายของวันถึง {{volume}} หุ้น',
+      volume: 'วอลุ่มของวันถึง {{volume}} หุ้น',
       and: '{{price}} และ{{volume}}',
       or: '{{price}} หรือเมื่อ{{volume}}',
       stopLoss: 'ราคาลงถึง {{stop}}',
