@@ -53,7 +53,7 @@ test('a sale of wider reach leaves a narrower one the only shares that it may se
   assert.deepEqual([sales.map(outcome), lots()], [['filled', 'filled'], {}]);
 });
 
-test('case 25: the exit of a copy sells that follow’s shares', () => {
+test('the exit of a copy sells that follow’s shares', () => {
   const { portfolio, tick, trade, lots } = setUp();
   trade('buy', 100);
   trade('buy', 100, 40_00, { ...copied('a'), stopLoss: 38_00 });
@@ -75,7 +75,7 @@ test('the exit of a copy ends when the follow holds none, and guards kept shares
   );
 });
 
-test('case 21: a promised sale cancels the sells in its way, and no others', () => {
+test('a promised sale cancels the sells in its way, and no others', () => {
   const { desk, place, tick, trade, lots } = setUp();
   trade('buy', 100);
   for (const id of ['a', 'b']) trade('buy', 100, 40_00, copied(id));
@@ -89,7 +89,7 @@ test('case 21: a promised sale cancels the sells in its way, and no others', () 
   assert.deepEqual(lots(), { own: 100, b: 100 });
 });
 
-test('case 22: a promised sale outlasts stale prices, the order limit, the roll and an exit', () => {
+test('a promised sale outlasts stale prices, the order limit, the roll and an exit', () => {
   const { desk, place, tick, trade, lots } = setUp();
   trade('buy', 300, 40_00, copied('a'));
   const exit = place('sell', 100, { type: 'conditional', stopLoss: 38_00, untilSold: true });

@@ -17,7 +17,7 @@ async function matching(settings) {
   return { ...pair, funds, held };
 }
 
-test('case 35: three buys of 1,000 are copied as one of 3,000 would be', async () => {
+test('three buys of 1,000 are copied as one of 3,000 would be', async () => {
   const { master, follower, read } = await matching();
   for (let buy = 0; buy < 3; buy += 1) await master.trades('buy', 1000);
   await market.quote(40);

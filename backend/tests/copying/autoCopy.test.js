@@ -57,7 +57,7 @@ test('check 8: a copy that rounds to nothing places no order and says "too small
   assert.equal(thai.items[0].note, 'จำนวนน้อยเกินไป');
 });
 
-test('case 8: copying with all the cash leaves room for the fee', async () => {
+test('copying with all the cash leaves room for the fee', async () => {
   const { master, follower } = await market.pair({ allocationPct: 100 });
   await master.trades('buy', 100);
   await market.quote(40);
@@ -72,7 +72,7 @@ test('a copied buy shrinks when the price rises before it fills', async () => {
   assert.equal(await follower.shares(), 2300);
 });
 
-test('case 9: a fill that is processed again is copied once and paid once', async () => {
+test('a fill that is processed again is copied once and paid once', async () => {
   const { master, follower } = await market.pair();
   await master.trades('buy', 1000);
   await oweAgain(master);
@@ -90,7 +90,7 @@ test('case 9: a fill that is processed again is copied once and paid once', asyn
   });
 });
 
-test('case 9: "Copy now" sent twice places one order', async () => {
+test('"Copy now" sent twice places one order', async () => {
   const { master, follower } = await market.pair({ mode: 'alert' });
   await master.trades('buy', 1000);
   const path = `/alerts/${(await follower.alert()).id}/copy`;
@@ -106,7 +106,7 @@ for (const [when, between] of [
   ['on separate ticks', () => market.quote(40)],
   ['on one tick', () => null],
 ]) {
-  test(`case 10: two half sales ${when} each sell 100`, async () => {
+  test(`two half sales ${when} each sell 100`, async () => {
     const { master, follower } = await market.pair();
     await master.trades('buy', 1000);
     await market.quote(40);
@@ -126,7 +126,7 @@ for (const [when, between] of [
   });
 }
 
-test('case 11: a fully invested Follower sells out with the Master', async () => {
+test('a fully invested Follower sells out with the Master', async () => {
   const { master, follower, path } = await market.pair(
     { allocationPct: 100 },
     { startCash: 201_314 },
@@ -142,7 +142,7 @@ test('case 11: a fully invested Follower sells out with the Master', async () =>
   assert.equal(await follower.shares(), 0);
 });
 
-test('case 19: two Masters who copy each other copy once', async () => {
+test('two Masters who copy each other copy once', async () => {
   const [a, b] = [await market.master(), await market.master()];
   await a.follows(b);
   await b.follows(a);
@@ -165,7 +165,7 @@ test('a trade that arrives through two Masters is copied once', async () => {
   assertHas(await follower.alert(), { masterId: relay.id, noteCode: 'copiedElsewhere' });
 });
 
-test('case 20: a sale one tick after the buy strands nothing', async () => {
+test('a sale one tick after the buy strands nothing', async () => {
   const { master, follower } = await market.pair();
   await master.trades('buy', 1000);
   await master.trades('sell', 1000);

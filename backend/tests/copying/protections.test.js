@@ -91,7 +91,7 @@ for (const [keepOwnShares, left] of [
 const SELLING_AT_200 = { allocationPct: 5, lossLimitThb: 200, sellOnLossLimit: true };
 const RICH = { startCash: 1_000_000 };
 
-test('case 21: a resting sell does not block the sale at a loss limit', async () => {
+test('a resting sell does not block the sale at a loss limit', async () => {
   const { follower } = await market.invested(SELLING_AT_200);
   const resting = await follower.place('sell', 100, limit(44));
   await market.quote(37);
@@ -100,7 +100,7 @@ test('case 21: a resting sell does not block the sale at a loss limit', async ()
   assert.equal(await follower.shares(), 0);
 });
 
-test('case 22: the sale at a loss limit outlasts the roll', async () => {
+test('the sale at a loss limit outlasts the roll', async () => {
   const { follower, read } = await market.invested(SELLING_AT_200);
   await market.lastTick(37);
   assertHas(await read(), { pausedBy: 'lossLimit', selling: true });
@@ -108,7 +108,7 @@ test('case 22: the sale at a loss limit outlasts the roll', async () => {
   assert.equal(await follower.shares(), 0);
 });
 
-test("case 23: past the loss limit, the Master's sells are still copied", async () => {
+test("past the loss limit, the Master's sells are still copied", async () => {
   const { master, follower } = await market.invested({ lossLimitThb: 2000 }, RICH);
   await market.quote(39);
   await master.trades('sell', 1000, 39);
@@ -118,7 +118,7 @@ test("case 23: past the loss limit, the Master's sells are still copied", async 
 });
 
 const interruptions = {
-  'case 24: paused': ({ follower, path }) => follower.patch(path, { paused: true }),
+  paused: ({ follower, path }) => follower.patch(path, { paused: true }),
   stopped: ({ follower, path }) => follower.patch(path, { active: false }),
   "after the Master's reset": ({ master }) => master.post('/portfolio/reset'),
 };
@@ -145,7 +145,7 @@ test('switching the sale on past the limit sells, and a cancelled sale stays can
   assert.equal((await read()).selling, false);
 });
 
-test('case 25: the exit of a copy sells that follow’s shares', async () => {
+test('the exit of a copy sells that follow’s shares', async () => {
   const { master, follower, read } = await market.pair({ mode: 'alert' }, { holding: 100 });
   await master.trades('buy', 100);
   bodyOf(await follower.copies({ qty: 100, stopLoss: 38 }));
@@ -155,7 +155,7 @@ test('case 25: the exit of a copy sells that follow’s shares', async () => {
   assert.equal(await follower.shares(), 100);
 });
 
-test('case 30: the budget holds at the price of the fill', async () => {
+test('the budget holds at the price of the fill', async () => {
   const { master, follower, read } = await market.pair({ budgetThb: 50_000 }, RICH);
   await market.quote(2.86, { prevClose: 2.86 });
   await master.trades('buy', 100, 2.86);

@@ -11,14 +11,14 @@ import { assertHas, useCopying } from './support.js';
 
 const market = useCopying();
 
-test('case 26: five small sells come to the same as one large', async () => {
+test('five small sells come to the same as one large', async () => {
   const { master, follower } = await market.invested();
   for (let sale = 0; sale < 5; sale += 1) await master.trades('sell', 100);
   await market.quote(40);
   assert.equal(await follower.shares(), 100);
 });
 
-test('case 27: the cap does not hold back a sell', async () => {
+test('the cap does not hold back a sell', async () => {
   const { master, follower, path } = await market.invested(
     { allocationPct: 34 },
     { startCash: 1_000_000 },
@@ -28,7 +28,7 @@ test('case 27: the cap does not hold back a sell', async () => {
   assertHas((await follower.orders())[0], { side: 'sell', qty: 4300 });
 });
 
-test('case 28: own shares are kept, and "Copy now" suggests the same fraction of them', async () => {
+test('own shares are kept, and "Copy now" suggests the same fraction of them', async () => {
   const [master, follower] = [await market.master(), await market.person({ holding: 1000 })];
   await master.trades('buy', 12_000);
   await follower.follows(master);
@@ -44,7 +44,7 @@ test('case 28: own shares are kept, and "Copy now" suggests the same fraction of
   assert.equal(await follower.shares(), 0);
 });
 
-test('case 29: a skip is final, though its batch is tried again', async () => {
+test('a skip is final, though its batch is tried again', async () => {
   const { master, follower, path } = await market.invested();
   let other = await market.person();
   while (laneOf(other.id) !== laneOf(follower.id)) other = await market.person();

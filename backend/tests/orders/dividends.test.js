@@ -16,7 +16,7 @@ const goXd = (last = 38.5) =>
 const paidTo = async ({ id }) =>
   (await CashRecord.find({ portfolioId: id, kind: 'dividend' }).lean()).map(({ amount }) => amount);
 
-test('case 33: a dividend adds cash, and moves neither the NAV nor the day’s change', async () => {
+test('a dividend adds cash, and moves neither the NAV nor the day’s change', async () => {
   const ann = await market.trader({ holding: 1000 });
   await market.nextDay();
   const { cash, nav } = await ann.portfolio();

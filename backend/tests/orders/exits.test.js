@@ -11,7 +11,7 @@ for (const [first, second] of [
   [44, 38],
   [38, 44],
 ]) {
-  test(`case 15: of two separate sells, ${first} fills and ${second} is rejected`, async () => {
+  test(`of two separate sells, ${first} fills and ${second} is rejected`, async () => {
     const ann = await market.trader({ holding: 1000 });
     const sells = {
       38: await ann.place('sell', 1000, whenPrice('lte', 38)),

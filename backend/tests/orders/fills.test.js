@@ -6,14 +6,14 @@ const market = useMarket();
 
 // Each row: side, terms, the quotes that follow a last of 40, and the fill price on the final one.
 const FILLS = {
-  'case 1: a market buy takes the next quote': ['buy', {}, [40.5], 40.5],
-  'case 1, mirrored: a market sell takes the next quote': ['sell', {}, [39.5], 39.5],
-  'case 2: a sell stop fills through a gap': ['sell', whenPrice('lte', 38), [40, 36], 36],
-  'case 2, mirrored: a buy stop fills through a gap': ['buy', whenPrice('gte', 42), [40, 44], 44],
-  'case 3: a buy limit above the market fills at last': ['buy', limit(45), [40], 40],
-  'case 3: a buy limit fills at the better price': ['buy', limit(39), [39.01, 38.5], 38.5],
-  'case 3, mirrored: a sell limit under the market': ['sell', limit(35), [40], 40],
-  'case 3, mirrored: a sell limit at the better price': ['sell', limit(41), [40.99, 41.5], 41.5],
+  'a market buy takes the next quote': ['buy', {}, [40.5], 40.5],
+  'a market sell takes the next quote': ['sell', {}, [39.5], 39.5],
+  'a sell stop fills through a gap': ['sell', whenPrice('lte', 38), [40, 36], 36],
+  'a buy stop fills through a gap': ['buy', whenPrice('gte', 42), [40, 44], 44],
+  'a buy limit above the market fills at last': ['buy', limit(45), [40], 40],
+  'a buy limit fills at the better price': ['buy', limit(39), [39.01, 38.5], 38.5],
+  'a sell limit under the market': ['sell', limit(35), [40], 40],
+  'a sell limit at the better price': ['sell', limit(41), [40.99, 41.5], 41.5],
   'a limit fills on touch': ['buy', limit(39.37), [39.38, 39.37], 39.37],
 };
 
@@ -29,7 +29,7 @@ for (const [name, [side, terms, quotes, fillPrice]] of Object.entries(FILLS)) {
   });
 }
 
-test('cases 1 and 2: cash follows the real price', async () => {
+test('cash follows the real price', async () => {
   const ann = await market.trader({ last: 35 });
   await ann.place('buy', 100);
   await market.quote(35.5);
@@ -76,7 +76,7 @@ test('an OR order fills once, on whichever condition comes first', async () => {
   );
 });
 
-test('case 5: a buy that no longer fits is rejected, with a reason', async () => {
+test('a buy that no longer fits is rejected, with a reason', async () => {
   const ann = await market.trader({ last: 35 });
   const order = await ann.place('buy', 28_500);
   await market.quote(35.25);
@@ -87,7 +87,7 @@ test('case 5: a buy that no longer fits is rejected, with a reason', async () =>
   ]);
 });
 
-test('case 6: the fee on 32,500 is 51.03, buying and selling', async () => {
+test('the fee on 32,500 is 51.03, buying and selling', async () => {
   const ann = await market.trader({ last: 32.5, holding: 1000 });
   await ann.place('sell', 1000);
   await market.quote(32.5);
@@ -97,7 +97,7 @@ test('case 6: the fee on 32,500 is 51.03, buying and selling', async () => {
   );
 });
 
-test('case 7: a cancel that races a tick either wins or loses, wholly', async () => {
+test('a cancel that races a tick either wins or loses, wholly', async () => {
   for (const side of ['buy', 'sell']) {
     const ann = await market.trader({ last: 35, holding: 2000 });
     for (let delay = 0; delay < 40; delay += 4) {
@@ -117,7 +117,7 @@ test('case 7: a cancel that races a tick either wins or loses, wholly', async ()
   }
 });
 
-test('case 12: the buy fee counts against the profit', async () => {
+test('the buy fee counts against the profit', async () => {
   const ann = await market.trader({ last: 60, holding: 100 });
   await ann.place('sell', 100);
   await market.quote(60.75);
@@ -133,7 +133,7 @@ test('orders that one quote triggers go oldest first', async () => {
   assertHas(await ann.read(newer), { status: 'rejected' });
 });
 
-test('case 14: a restart fires no stop, and price and volume carry on', async () => {
+test('a restart fires no stop, and price and volume carry on', async () => {
   await market.nextDay();
   const ann = await market.trader({ holding: 1000 });
   const stops = [

@@ -6,7 +6,7 @@ import { assertHas, assertRefused, limit, useMarket, whenPrice } from './support
 const market = useMarket();
 const STOP_LIMIT = { ...whenPrice('lte', 38), limitPrice: 37.5 };
 
-test('case 34: a stop-limit opens over a gap, takes its hold, and fills at its limit or better', async () => {
+test('a stop-limit opens over a gap, takes its hold, and fills at its limit or better', async () => {
   const ann = await market.trader({ holding: 1000 });
   const order = await ann.place('sell', 1000, STOP_LIMIT);
   assertHas(order, { kind: 'stopLimit', status: 'waiting' });

@@ -75,7 +75,7 @@ test('a bad order names its field and stores nothing', async () => {
   assert.equal((await ann.get('/orders')).body.items.length, 1);
 });
 
-test('case 4: the same cash cannot be spent twice', async () => {
+test('the same cash cannot be spent twice', async () => {
   const ann = await market.trader({ startCash: 100_000 });
   const answers = await Promise.all([ann.send('buy', 1500), ann.send('buy', 1500)]);
   assert.deepEqual(answers.map(({ status }) => status).sort(), [201, 400]);
@@ -83,14 +83,14 @@ test('case 4: the same cash cannot be spent twice', async () => {
   assertHas(await ann.portfolio(), { cash: 39_905.8 });
 });
 
-test('case 4, mirrored: the same shares cannot be sold twice', async () => {
+test('the same shares cannot be sold twice', async () => {
   const ann = await market.trader({ holding: 1000 });
   const answers = await Promise.all([ann.send('sell', 600), ann.send('sell', 600)]);
   assert.deepEqual(answers.map(({ status }) => status).sort(), [201, 400]);
   assertHas((await ann.portfolio()).positions[0], { qty: 1000, availableQty: 400 });
 });
 
-test('case 13: the ends of the band are allowed, to the satang', async () => {
+test('the ends of the band are allowed, to the satang', async () => {
   const ann = await market.trader({ last: 4.6, holding: 100 });
   assertHas(await ann.place('buy', 100, limit(5.98)), { limitPrice: 5.98 });
   assertHas(await ann.place('sell', 100, limit(3.22)), { limitPrice: 3.22 });
