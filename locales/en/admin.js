@@ -90,6 +90,8 @@ export default {
       userSuspended: 'Suspended {{user}}',
       userRestored: 'Restored {{user}}',
       resetCodeIssued: 'Issued a password-reset code for {{user}}',
+      bioCleared: 'Cleared the bio of {{user}}',
+      noteCleared: 'Cleared an order’s note by {{user}}',
       masterRetired: 'Retired the simulated Master {{user}}',
     },
   },

@@ -86,6 +86,8 @@ export default {
       userSuspended: 'ระงับบัญชี {{user}}',
       userRestored: 'ยกเลิกการระงับ {{user}}',
       resetCodeIssued: 'ออกรหัสรีเซ็ตรหัสผ่านให้ {{user}}',
+      bioCleared: 'ลบคำแนะนำตัวของ {{user}}',
+      noteCleared: 'ลบเหตุผลในคำสั่งของ {{user}}',
       masterRetired: 'ปลดมาสเตอร์จำลอง {{user}}',
     },
   },
