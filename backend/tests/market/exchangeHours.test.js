@@ -89,7 +89,7 @@ test('after the close the last session is shown, and orders are judged on the ne
   assert.deepEqual([monday.changePct, monday.prevClose, monday.sessionOver], [0, 60, undefined]);
 });
 
-test('case 18: an order placed on the evening before Songkran expires on Friday at 16:30', async () => {
+test('an order placed on the evening before Songkran expires on Friday at 16:30', async () => {
   await tickAt('2027-04-12T16:29');
   assert.deepEqual(await marketAt('2027-04-12T17:00'), [
     false,

@@ -72,7 +72,7 @@ test('an upcoming tournament can be joined, and counts only from its start', asy
   assert.deepEqual(await board(cup), [[ann.id, null, 1_001_000]]);
 });
 
-test('case 16: a reset at NAV 800,000 leaves the score at 800,000', async () => {
+test('a reset at NAV 800,000 leaves the score at 800,000', async () => {
   const ann = await api.newUser();
   const cup = await create();
   await join(cup, ann);
@@ -91,7 +91,7 @@ test('case 16: a reset at NAV 800,000 leaves the score at 800,000', async () => 
   assert.deepEqual(await board(cup), [[ann.id, 1, 808_000]]);
 });
 
-test('case 17: an idle entrant has no rank and no prize, even against a loser', async () => {
+test('an idle entrant has no rank and no prize, even against a loser', async () => {
   const [idle, loser] = await newUsers(2);
   const cup = await create({ period: 'daily' });
   await join(cup, idle, loser);
