@@ -1,5 +1,5 @@
 // The practice room is the app's own screens again, on a second store whose requests and prices
-// come from the simulator. docs/practice.md has the whole design.
+// come from the simulator. docs/stand-in.md has the whole design.
 
 import { use, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';

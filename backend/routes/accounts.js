@@ -87,7 +87,7 @@ export default [
     method: 'patch',
     path: '/profile',
     access: 'user',
-    summary: 'Change your name or language, or opt in or out of being a Master',
+    summary: 'Change your name, language or bio, or opt in or out of being a Master',
     body: updateProfileBody,
     handle: (ctx, { user, body }) => updateProfile(ctx, user.id, body),
   },

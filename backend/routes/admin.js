@@ -38,7 +38,7 @@ export default [
   {
     method: 'put',
     path: '/admin/point-rules',
-    summary: 'Set every point amount, for the future only',
+    summary: 'Set point amounts, for the future only. Those left out are kept',
     body: pointRulesBody,
     handle: (ctx, { user, body }) => setPointRules(ctx, user, body),
   },

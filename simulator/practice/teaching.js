@@ -1,4 +1,4 @@
-// What the lessons' files share. docs/practice.md describes a lesson.
+// What the lessons' files share. CONTRIBUTING.md describes a lesson.
 
 import { sumOf } from '../../rules/lists.js';
 import { toBaht } from '../../rules/money.js';
