@@ -146,7 +146,13 @@ export function createSimulation(calendar) {
     },
 
     /** Publishes the given quotes as they are, every other as it was, and only the given news. */
-    scriptTick(market, at, { quotes = [], news, dividends } = {}) {
+    scriptTick(market, at, { quotes = [], news = [], dividends = [] } = {}) {
+      const givesNothing = quotes.length + news.length + dividends.length === 0;
+      if (givesNothing && market.index.lastSession && !calendar.isOpen(at)) {
+        // It opens no day, so the last session stays on show.
+        for (const stamped of [market, ...market.quotes]) stamped.at = at;
+        return;
+      }
       const moment = { at, random: nextRandom(forgetNews(market)), calendar, pricesAreGiven: true };
       advance(market, moment, () => {
         if (!market.traded) keepTimetable(market, moment);

@@ -71,6 +71,7 @@ test('after the close the last session is shown, and orders are judged on the ne
   await tickAt('2027-01-22T10:00', [{ symbol: 'AOT', prevClose: 50, last: 51 }]);
   await tickAt('2027-01-22T16:29', [{ symbol: 'AOT', last: 60, volume: 7000 }]);
   const { index } = await read('/quotes');
+  await tickAt('2027-01-22T17:00');
   await marketAt('2027-01-24T11:00');
 
   const { changePct, prevClose, volume, open, sessionOver, ceiling } = await read('/quotes/AOT');
