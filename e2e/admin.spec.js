@@ -51,7 +51,8 @@ test('an admin suspends, restores and helps a user, and the log says so', async 
   const dialog = page.getByRole('dialog');
   await open(api.admin, '/admin/users');
   await press(page, `Suspend: ${api.admin.displayName}`);
-  await press(dialog, 'Suspend');
+  await expect(dialog).toContainText('Suspend your own account?');
+  await press(dialog, 'Suspend myself');
   await expect(dialog).toContainText('The last admin cannot be suspended');
   await press(dialog, 'Cancel');
 
@@ -89,7 +90,8 @@ test.describe('with simulated Masters', () => {
     open,
   }) => {
     await open(api.admin, '/tournaments');
-    await expect(page.getByRole('button', { name: 'TamTrade Weekly Cup' })).toBeVisible();
+    await press(page, 'Join TamTrade Weekly Cup');
+    await expect(page.getByText('Joined', { exact: true })).toBeVisible();
 
     const ranked = async () =>
       (await api.admin.get('/masters')).body.items.map((row) => row.displayName);
