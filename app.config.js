@@ -6,7 +6,7 @@ export default {
   name: 'TamTrade',
   slug: 'tamtrade',
   scheme: 'tamtrade',
-  version: '0.1.0',
+  version: '0.2.0',
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: GROUND,

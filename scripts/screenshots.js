@@ -9,14 +9,13 @@ import { ROOT } from './run.js';
 
 const CHARTS_DRAWN_MS = 1000;
 const PICTURES = [
-  { file: 'home', screen: 'Home' },
-  { file: 'market', screen: 'Market' },
-  { file: 'ticker', screen: 'TickerDetail' },
-  { file: 'ticket', screen: 'OrderTicket' },
-  { file: 'order', screen: 'OrderDetail' },
-  { file: 'masters', screen: 'Masters' },
-  { file: 'master', screen: 'MasterProfile' },
   { file: 'home-th', screen: 'Home', locale: 'th' },
+  { file: 'practice', screen: 'PracticeRoom' },
+  { file: 'ticker', screen: 'TickerDetail' },
+  { file: 'masters', screen: 'Masters' },
+  { file: 'news', screen: 'News' },
+  { file: 'ticket', screen: 'OrderTicket' },
+  { file: 'performance', screen: 'Performance' },
   { file: 'alerts', screen: 'Alerts' },
 ];
 
