@@ -39,8 +39,13 @@ config.resolver.resolveRequest = (context, name, platform) => {
 
 config.transformer.minifierConfig = {
   compress: { ecma: 2020, passes: 2 },
-  // Escaped, a Thai letter would take six bytes.
-  output: { ecma: 2020, ascii_only: false },
+  output: {
+    ecma: 2020,
+    // Escaped, a Thai letter would take six bytes.
+    ascii_only: false,
+    // A browser compiles a module in parentheses while it downloads, off the main thread.
+    wrap_func_args: true,
+  },
 };
 
 module.exports = config;

@@ -2,9 +2,9 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import en from '../locales/en/firstScreen';
 import th from '../locales/th/firstScreen';
+import { deviceLocale } from './deviceLocale';
 import { setPageLanguage } from './webPage';
 
-const deviceLocale = new Intl.DateTimeFormat().resolvedOptions().locale;
 const i18n = createInstance();
 
 i18n.on('languageChanged', setPageLanguage);

@@ -1,0 +1,2 @@
+// Starting Intl would hold up the first screen.
+export const deviceLocale = navigator.language;
