@@ -13,7 +13,7 @@ test('check 9: a weekly tournament on win rate scores 3 wins out of 4 as 75%', a
 
   const cup = await create({ name: 'Sharp Shooters', metric: 'winRate' });
   await page.reload();
-  await page.getByRole('button', { name: 'Sharp Shooters' }).click();
+  await page.getByRole('button', { name: 'Sharp Shooters', exact: true }).click();
   await page.getByRole('button', { name: 'Join', exact: true }).click();
   const ownPlace = page.getByTestId('own-place');
   await expect(ownPlace).toContainText('Fill one order to get a rank');

@@ -49,6 +49,7 @@ const styles = StyleSheet.create({
   tab: {
     alignItems: 'center',
     flexGrow: 1,
+    flexShrink: 1,
     gap: 2,
     minWidth: 56,
     paddingBottom: 2,

@@ -71,8 +71,8 @@ test('with a failing keychain, the app starts signed out and can still be signed
 });
 
 test('Back asks before it drops a changed ticket', async () => {
-  await launch(await fake.newUser(), 'ticket/PTT?type=limit');
-  await type(/^Limit price/, '33.3');
+  await launch(await fake.newUser(), 'ticket/PTT?type=conditional');
+  await type('Trigger price', '33.3');
   if (onAndroid) act(() => DeviceEventEmitter.emit('hardwareBackPress'));
   else await press('Back');
   await press('Keep editing');

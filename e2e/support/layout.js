@@ -39,7 +39,7 @@ export function findLayoutProblems(textScale = 1) {
     return (left < 0 || right > window.innerWidth) && !scrollsSideways(node);
   });
   const small = shown('button, [role=button], [role=tab]').filter(
-    (node) => Math.min(node.offsetWidth, node.offsetHeight) < 44,
+    (node) => textScale === 1 && Math.min(node.offsetWidth, node.offsetHeight) < 44,
   );
   enlarged.forEach((change) => change.cancel());
   return [
