@@ -33,5 +33,6 @@ const schema = new mongoose.Schema(
 // Trade ids rise with time, so one index both orders the feed and keeps out a second alert.
 schema.index({ followerId: 1, tradeId: -1 }, { unique: true });
 schema.index({ followId: 1, tradeId: -1 });
+schema.index({ masterId: 1 }, { partialFilterExpression: { masterNote: { $exists: true } } });
 
 export const Alert = mongoose.model('Alert', schema);

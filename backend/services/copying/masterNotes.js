@@ -7,7 +7,10 @@ const ALERTS_PER_WRITE = 1000;
  * the Master's fills, so it also reaches alerts that have yet to be written.
  */
 export function clearMasterNote(desk, { _id, portfolioId }) {
-  desk.storage.owe('clearMasterNote', `master:${portfolioId}`, { masterOrderId: _id });
+  desk.storage.owe('clearMasterNote', `master:${portfolioId}`, {
+    masterId: portfolioId,
+    masterOrderId: _id,
+  });
 }
 
 /** The same for every note of a Master's. */
@@ -15,7 +18,6 @@ export function clearMasterNotes(desk, masterId) {
   desk.storage.owe('clearMasterNote', `master:${masterId}`, { masterId });
 }
 
-/** Rare enough to look through every alert, rather than give each one another index entry. */
 export async function clearAlertNotes({ bus }, ofOrderOrMaster) {
   const alerts = await Alert.collection
     .find({ ...ofOrderOrMaster, masterNote: { $exists: true } }, { projection: { followerId: 1 } })
