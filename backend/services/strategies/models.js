@@ -58,6 +58,7 @@ export function createModels(ctx) {
   return {
     /** { trained }, if it is stored and intact. Else starts its training, unless that is `waiting`. */
     async prepare(modelVersion) {
+      if (trainings.has(modelVersion)) return {};
       const stored = await load(modelVersion);
       if (stored && isIntact(stored)) return { trained: stored };
       if (!(await canTrain())) return { waiting: true };
