@@ -16,7 +16,7 @@ test('check 9: a weekly tournament on win rate scores 3 wins out of 4 as 75%', a
   await page.getByRole('button', { name: 'Sharp Shooters', exact: true }).click();
   await page.getByRole('button', { name: 'Join', exact: true }).click();
   const ownPlace = page.getByTestId('own-place');
-  await expect(ownPlace).toContainText('Fill one order to get a rank');
+  await expect(ownPlace).toContainText('Sell some shares to get a rank');
 
   await winThreeOfFour(ann);
   await expect(ownPlace).toContainText('75.00%');
