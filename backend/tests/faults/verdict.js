@@ -52,6 +52,8 @@ function* wrongTicks(states, trades) {
   }
   const bySeq = groupBy(inOrder, ({ seq }) => seq);
   for (const { _id, tickSeq, symbol, price } of trades) {
+    // The crowd's starting holdings can fill before the log begins.
+    if (tickSeq < inOrder[0].seq) continue;
     const published = bySeq.get(tickSeq)?.[0].prices[symbol];
     if (price !== published) yield `Trade ${_id} is at ${price}, but its tick at ${published}`;
   }
