@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { Text } from 'react-native-svg';
 import { fontFor } from '../../styles/fontFor';
 import { colorOf } from '../../styles/theme';
 
 /** A small figure inside a chart's SVG. */
-export default function ChartLabel({ tone = 'dim', anchor = 'start', ...props }) {
+export default memo(function ChartLabel({ tone = 'dim', anchor = 'start', ...props }) {
   return (
     <Text
       fill={colorOf(tone)}
@@ -13,4 +14,4 @@ export default function ChartLabel({ tone = 'dim', anchor = 'start', ...props })
       {...props}
     />
   );
-}
+});

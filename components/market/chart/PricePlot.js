@@ -1,6 +1,5 @@
-import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Line } from 'react-native-svg';
+import Svg, { Circle, Line, Path } from 'react-native-svg';
 import useFormat from '../../../hooks/useFormat';
 import { colors } from '../../../styles/theme';
 import ChartLabel from '../../charts/ChartLabel';
@@ -26,13 +25,11 @@ function Axes({ candles, layout, formatTime }) {
   const ticks = niceTicks(...domain, Math.round(layout.floor / 48)).filter((tick) => y(tick) > 6);
   return (
     <>
-      {ticks.map((tick, place) => (
-        <Fragment key={place}>
-          <Line x2={right} y1={y(tick)} y2={y(tick)} stroke={colors.hairline} />
-          <ChartLabel x={width} y={y(tick) + 4} anchor="end">
-            {format.price(tick)}
-          </ChartLabel>
-        </Fragment>
+      <Path d={ticks.map((tick) => `M0 ${y(tick)}H${right}`).join('')} stroke={colors.hairline} />
+      {ticks.map((tick) => (
+        <ChartLabel key={tick} x={width} y={Math.round(y(tick)) + 4} anchor="end">
+          {format.price(tick)}
+        </ChartLabel>
       ))}
       {times.map(({ anchor, index, at }) => (
         <ChartLabel key={anchor} x={at} y={height - 3} anchor={anchor}>
@@ -70,7 +67,9 @@ export default function PricePlot({
     <View style={styles.inert}>
       <Svg width={width} height={height}>
         <Axes {...{ candles, layout, formatTime }} />
-        {layout.volumePane.bottom < bottom && <RsiGuides layout={layout} />}
+        {layout.volumePane.bottom < bottom && (
+          <RsiGuides {...{ right, width }} {...layout.rsiPane} />
+        )}
       </Svg>
       {/* A drawing of its own, so that a half-hidden candle stops short of the prices. */}
       <Svg width={right} height={height} style={styles.inert}>
