@@ -4,10 +4,8 @@
 import { positionOf } from './desk/portfolio.js';
 import { BOARD_LOT } from './fees.js';
 import { bahtText, countText, toBaht } from './money.js';
-import { checkTerms } from './orders/validation.js';
+import { checkTerms, MAX_PRICE_ALERTS } from './orders/validation.js';
 import { Refusal } from './refusal.js';
-
-export const MAX_PRICE_ALERTS = 100;
 
 /** The order that would trigger on the same quote. */
 export const orderLike = (alert) => ({

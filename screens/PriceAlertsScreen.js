@@ -5,7 +5,7 @@ import EmptyState from '../components/ui/EmptyState';
 import PagedList from '../components/ui/PagedList';
 import Screen from '../components/ui/Screen';
 import useLiveQuery from '../hooks/useLiveQuery';
-import { MAX_PRICE_ALERTS } from '../rules/priceAlerts';
+import { MAX_PRICE_ALERTS } from '../rules/orders/validation';
 import { useGetQuotesQuery } from '../store/marketApi';
 import { useGetPriceAlertsQuery } from '../store/priceAlertsApi';
 

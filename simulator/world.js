@@ -2,7 +2,7 @@
 // draws a random number, so the same settings and the same requests always give the same world.
 
 import { createDesk } from '../rules/desk/desk.js';
-import { DEFAULT_POINT_RULES } from '../rules/desk/points.js';
+import { DEFAULT_POINT_RULES } from '../rules/pointRules.js';
 import { isUnfilled } from '../rules/orders/conditions.js';
 import { slicePage } from '../rules/paging.js';
 import { Refusal } from '../rules/refusal.js';

@@ -1,4 +1,4 @@
-import { MAX_PRICE_ALERTS } from '../rules/priceAlerts';
+import { MAX_PRICE_ALERTS } from '../rules/orders/validation';
 import { api } from './api';
 
 const tags = ['PriceAlerts'];

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { bangkokMidnight, DAY, HOUR } from '../../rules/calendar.js';
-import { DEFAULT_POINT_RULES } from '../../rules/desk/points.js';
+import { DEFAULT_POINT_RULES } from '../../rules/pointRules.js';
 import { bodyOf, startTestBackend } from './support/index.js';
 import { makeMaster } from './support/makeMaster.js';
 import { tournamentSteps } from './support/tournaments.js';

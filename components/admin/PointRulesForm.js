@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import useForm from '../../hooks/useForm';
 import useToast from '../../hooks/useToast';
 import { changedFields } from '../../rules/changedFields';
-import { STREAK_DAYS } from '../../rules/desk/points';
+import { STREAK_DAYS } from '../../rules/pointRules';
 import { parseQuantity } from '../../rules/typedInput';
 import { useSavePointRulesMutation } from '../../store/adminApi';
 import AppText from '../ui/AppText';

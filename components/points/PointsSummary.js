@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import useFormat from '../../hooks/useFormat';
-import { STREAK_DAYS } from '../../rules/desk/points';
+import { STREAK_DAYS } from '../../rules/pointRules';
 import AppText from '../ui/AppText';
 import Badge from '../ui/Badge';
 import Card from '../ui/Card';

@@ -1,15 +1,6 @@
 import { dayNumber } from '../calendar.js';
+import { STREAK_DAYS } from '../pointRules.js';
 import { nextSeq } from './portfolio.js';
-
-export const STREAK_DAYS = 5;
-
-export const DEFAULT_POINT_RULES = {
-  trade: 1,
-  tradeDailyCap: 20,
-  copied: 2,
-  streak: 5,
-  ranks: [100, 50, 25],
-};
 
 /** Points earned since Bangkok midnight. */
 export const pointsToday = ({ pointsDay }, now) =>

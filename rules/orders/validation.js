@@ -6,6 +6,7 @@ import { refuse } from './termChecks.js';
 
 export const MAX_QTY = 100_000_000;
 export const MAX_PRICE = 100_000_00;
+export const MAX_PRICE_ALERTS = 100;
 export const MAX_UNFILLED_ORDERS = 500;
 export const MAX_NOTE = 140;
 export const TRAIL_PCT = { min: 0.1, max: 50 };

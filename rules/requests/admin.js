@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { DEFAULT_POINT_RULES } from '../desk/points.js';
+import { DEFAULT_POINT_RULES } from '../pointRules.js';
 import { id, page } from './fields.js';
 
 const MAX_POINTS = 100_000;

@@ -1,4 +1,4 @@
-import { DEFAULT_POINT_RULES } from '../../../rules/desk/points.js';
+import { DEFAULT_POINT_RULES } from '../../../rules/pointRules.js';
 import { PointRules, POINT_RULES_ID } from '../../models/PointRules.js';
 import { Tournament } from '../../models/Tournament.js';
 import { recordAction } from './actionLog.js';

@@ -1,4 +1,4 @@
-import { DEFAULT_POINT_RULES } from '../../../rules/desk/points.js';
+import { DEFAULT_POINT_RULES } from '../../../rules/pointRules.js';
 import { PointRules, POINT_RULES_ID } from '../../models/PointRules.js';
 
 /** Returns a function that gives the rules in force, from memory. */

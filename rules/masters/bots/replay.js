@@ -3,7 +3,7 @@
 // its orders meet the open and then the close.
 
 import { DAY, HOUR } from '../../calendar.js';
-import { DEFAULT_POINT_RULES } from '../../desk/points.js';
+import { DEFAULT_POINT_RULES } from '../../pointRules.js';
 import { navOf, openPortfolio } from '../../desk/portfolio.js';
 import { dividendsByDay } from '../closes.js';
 import { YEAR_DAYS } from '../periods.js';
