@@ -129,7 +129,7 @@ test('an account has a bounded number of sockets, and a message a bounded size',
   assert.equal(await connectLive(api.url, 'x'.repeat(5000)).closed, 1009);
 });
 
-test('a reader that falls behind is dropped, and the others are not', async () => {
+test('a reader that falls behind is dropped, and the others are not', () => {
   const socketThat = (reads) =>
     Object.assign(new EventEmitter(), {
       bufferedAmount: 0,
@@ -147,7 +147,6 @@ test('a reader that falls behind is dropped, and the others are not', async () =
   [stuck, quick].forEach((socket, user) => listeners.add(socket, user, {}));
   stuck.bufferedAmount = LIVE_LIMITS.unreadBytes - 100;
   for (let tick = 0; tick < 50; tick += 1) listeners.sendBoard();
-  await new Promise(setImmediate);
   assert.ok(stuck.bufferedAmount < LIVE_LIMITS.unreadBytes + 100);
   assert.equal(quick.received, 52);
   quick.terminate();

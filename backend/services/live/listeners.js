@@ -1,6 +1,5 @@
 // The open sockets of signed-in apps. docs/live-updates.md describes their messages.
 
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import { boardOf } from '../../../rules/live/board.js';
 import { moveBetween } from '../../../rules/live/moves.js';
@@ -17,8 +16,6 @@ const GATHER_MS = { urgent: 30, usual: 1500 };
 const RECALL = { ms: 30_000, marginMs: 5000, users: 200_000 };
 // Each app answers word of a change with requests, so a crowd is told one after another.
 const MS_PER_LISTENER = 2;
-// Writing to thousands of sockets in one go would hold up every request for a fifth of a second.
-const SOCKETS_PER_TURN = 100;
 
 const asMessage = (content) => Buffer.from(JSON.stringify(content));
 
@@ -28,19 +25,11 @@ function send({ socket }, message) {
   else socket.send(message, { binary: false });
 }
 
-async function sendToAll(listeners, message) {
-  for (const [place, listener] of listeners.entries()) {
-    send(listener, message);
-    if ((place + 1) % SOCKETS_PER_TURN === 0) await nextTurn();
-  }
-}
-
 export function createListeners({ market }, authenticate) {
   const all = new Set();
   const byUser = new Map();
   // What every listener holds, and so what the next move starts from.
   let sent = null;
-  let sending = Promise.resolve();
   const changedAt = new LRUCache({ max: RECALL.users });
   let allChangedAt = performance.now();
   const quiet = setInterval(sendBoard, QUIET_MS).unref();
@@ -60,8 +49,7 @@ export function createListeners({ market }, authenticate) {
     const move = moveBetween(sent.board, board);
     sent = { board };
     const message = move ? asMessage({ move }) : wholeBoard();
-    const listeners = [...all];
-    sending = sending.then(() => sendToAll(listeners, message));
+    for (const listener of all) send(listener, message);
   }
 
   function sendChanged(listener) {
