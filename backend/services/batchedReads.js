@@ -22,13 +22,29 @@ export function batchedReads(readMany, maxBatchSize) {
 }
 
 const IDS_PER_READ = 500;
+const finders = new Map();
 
-/** A model's `findById`, batched. Callers in one batch share a document, so none may change it. */
-export const batchedFindById = (Model) =>
+const finderOf = (Model) =>
   batchedReads(async (ids) => {
+    const $in = [...new Set(ids)];
     const found = await Model.collection
-      .find({ _id: { $in: ids } }, { batchSize: ids.length + 1 })
+      .find({ _id: { $in } }, { batchSize: $in.length + 1 })
       .toArray();
     const byId = new Map(found.map((document) => [document._id, document]));
-    return ids.map((id) => byId.get(id));
+    return ids.map((id) => byId.get(id) ?? null);
   }, IDS_PER_READ);
+
+/**
+ * A document or null, read after this call. Every request in the process shares the batches, as an
+ * app's first screen asks for its portfolio several times over, so no caller may change what it gets.
+ */
+export function readById(Model, id) {
+  if (!finders.has(Model)) finders.set(Model, finderOf(Model));
+  return finders.get(Model)(id);
+}
+
+/** Id → document, for those of these that exist. */
+export async function readByIds(Model, ids) {
+  const found = await Promise.all(ids.filter(Boolean).map((id) => readById(Model, id)));
+  return new Map(found.filter(Boolean).map((document) => [document._id, document]));
+}

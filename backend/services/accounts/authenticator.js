@@ -1,12 +1,10 @@
 import { LRUCache } from 'lru-cache';
 import { Profile } from '../../models/Profile.js';
 import { Session } from '../../models/Session.js';
-import { batchedFindById } from '../batchedReads.js';
+import { readById } from '../batchedReads.js';
 import { readToken } from './sessions.js';
 
 const REMEMBERED = 50_000;
-
-const [findSession, findProfile] = [Session, Profile].map(batchedFindById);
 
 /**
  * Tells whose a token is, from memory once it has been seen. Only live sessions with a profile are
@@ -25,7 +23,10 @@ export function createAuthenticator({ config, bus }) {
     // Taken before the read: a fact that arrives meanwhile drops this map, and the result with it.
     const sessions = sessionsByAccount.get(accountId) ?? new Map();
     sessionsByAccount.set(accountId, sessions);
-    const [live, profile] = await Promise.all([findSession(sessionId), findProfile(accountId)]);
+    const [live, profile] = await Promise.all([
+      readById(Session, sessionId),
+      readById(Profile, accountId),
+    ]);
     if (!live) return null;
     if (!profile) return { id: accountId, sessionId };
     const { displayName, locale, role, suspended } = profile;

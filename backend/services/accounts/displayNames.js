@@ -1,9 +1,8 @@
 import { Profile } from '../../models/Profile.js';
+import { readByIds } from '../batchedReads.js';
 
 /** Profile id → display name, for those of these accounts that still exist. */
 export async function readDisplayNames(ids) {
-  const profiles = await Profile.collection
-    .find({ _id: { $in: ids.filter(Boolean) } }, { projection: { displayName: 1 } })
-    .toArray();
-  return new Map(profiles.map(({ _id, displayName }) => [_id, displayName]));
+  const profiles = await readByIds(Profile, ids);
+  return new Map([...profiles].map(([id, { displayName }]) => [id, displayName]));
 }

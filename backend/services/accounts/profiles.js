@@ -6,10 +6,8 @@ import { duplicateKeyOf } from '../../database/connection.js';
 import { Account } from '../../models/Account.js';
 import { Portfolio } from '../../models/Portfolio.js';
 import { Profile } from '../../models/Profile.js';
-import { batchedFindById } from '../batchedReads.js';
+import { readById } from '../batchedReads.js';
 import { setOptIn } from '../masters/membership.js';
-
-const finders = [Account, Profile, Portfolio].map(batchedFindById);
 
 const named = (displayName) => displayName && { displayName, nameKey: nameKeyOf(displayName) };
 
@@ -22,7 +20,9 @@ function refuseClash(error) {
 
 /** The profile as its owner sees it, or null before it is created. */
 export async function readProfile(ctx, id) {
-  const [account, profile, portfolio] = await Promise.all(finders.map((find) => find(id)));
+  const [account, profile, portfolio] = await Promise.all(
+    [Account, Profile, Portfolio].map((Model) => readById(Model, id)),
+  );
   if (!account || !profile || !portfolio) return null;
   return profileView({ profile, portfolio, username: account.username, now: ctx.market.now() });
 }

@@ -7,6 +7,7 @@ import { Refusal } from '../../../rules/refusal.js';
 import { Follow } from '../../models/Follow.js';
 import { PastFollow } from '../../models/PastFollow.js';
 import { Portfolio } from '../../models/Portfolio.js';
+import { readById } from '../batchedReads.js';
 import { countFollowers } from './followerCounts.js';
 
 /** Another user's follow is not found either. */
@@ -19,7 +20,7 @@ export async function requireFollow(followerId, id, { session, orPast } = {}) {
 
 /** A portfolio to read and not to change, or null. */
 export const readPortfolio = async ({ market }, id) =>
-  withDividends(await Portfolio.collection.findOne({ _id: id }), market.state.payouts);
+  withDividends(await readById(Portfolio, id), market.state.payouts);
 
 /** A sale, a cancel or a reset may end a follow, or a withdrawal, in any change of its portfolio. */
 async function finishFollows(ctx, desk) {

@@ -3,18 +3,14 @@ import { Follow } from '../../models/Follow.js';
 import { Order, UNFILLED_ORDERS } from '../../models/Order.js';
 import { PastFollow } from '../../models/PastFollow.js';
 import { Profile } from '../../models/Profile.js';
+import { readByIds } from '../batchedReads.js';
 import { stillThere } from '../ledger/portfolios.js';
 import { findPage } from '../paging.js';
 import { translatorFor } from '../translate.js';
 import { readPortfolio } from './followStore.js';
 
-/** Id → Profile's names. They are never copied elsewhere, so none outlives its account. */
-export async function readMasters(ids) {
-  if (ids.length === 0) return new Map();
-  const projection = { displayName: 1, localNames: 1, simulated: 1 };
-  const profiles = await Profile.collection.find({ _id: { $in: ids } }, { projection }).toArray();
-  return new Map(profiles.map((profile) => [profile._id, profile]));
-}
+/** Id → Profile. Names are never copied elsewhere, so none outlives its account. */
+export const readMasters = (ids) => readByIds(Profile, ids);
 
 /** The Follower's portfolio and unfilled copies, and the language and prices to show them in. */
 async function readFollower(ctx, followerId, locale) {

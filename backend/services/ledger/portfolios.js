@@ -1,6 +1,7 @@
 import { withDividends } from '../../../rules/desk/dividends.js';
 import { Refusal } from '../../../rules/refusal.js';
 import { Portfolio } from '../../models/Portfolio.js';
+import { readById } from '../batchedReads.js';
 
 /** What was read for a signed-in user, who may have deleted the account since the token was checked. */
 export function stillThere(found) {
@@ -8,8 +9,7 @@ export function stillThere(found) {
   return found;
 }
 
-export const requirePortfolio = async (id) =>
-  stillThere(await Portfolio.collection.findOne({ _id: id }));
+export const requirePortfolio = async (id) => stillThere(await readById(Portfolio, id));
 
 /** The portfolio with every dividend paid, which its owner need not wait for the sweep to do. */
 export async function requirePaidPortfolio({ ledger, market }, id) {

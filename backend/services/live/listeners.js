@@ -3,19 +3,15 @@
 import { LRUCache } from 'lru-cache';
 import { boardOf } from '../../../rules/live/board.js';
 import { moveBetween } from '../../../rules/live/moves.js';
+import { createChangeTeller } from './changeTeller.js';
 
 export const LIVE_LIMITS = { socketsPerAccount: 20, unreadBytes: 64 * 1024 };
 export const CLOSE = { signInRequired: 4401, tooManySockets: 4429, tryAgainLater: 1013 };
 
 const QUIET_MS = 4000;
 const DRIFT_MS = 60_000;
-// One change is told as several facts, and should cost the app one round of requests. What is not
-// urgent waits longer than a tick, so that a copy's order and its fill are told together.
-const GATHER_MS = { urgent: 30, usual: 1500 };
 // For how long it is remembered that a user had a change, and the time allowed for a message's way.
 const RECALL = { ms: 30_000, marginMs: 5000, users: 200_000 };
-// Each app answers word of a change with requests, so a crowd is told one after another.
-const MS_PER_LISTENER = 2;
 
 const asMessage = (content) => Buffer.from(JSON.stringify(content));
 
@@ -32,6 +28,7 @@ export function createListeners({ market }, authenticate) {
   let sent = null;
   const changedAt = new LRUCache({ max: RECALL.users });
   let allChangedAt = performance.now();
+  const teller = createChangeTeller((listener, changed) => send(listener, asMessage({ changed })));
   const quiet = setInterval(sendBoard, QUIET_MS).unref();
 
   const listenersOf = (ids) => (ids ? ids.flatMap((id) => byUser.get(id) ?? []) : [...all]);
@@ -52,20 +49,6 @@ export function createListeners({ market }, authenticate) {
     for (const listener of all) send(listener, message);
   }
 
-  function sendChanged(listener) {
-    if (listener.changed.size > 0) send(listener, asMessage({ changed: [...listener.changed] }));
-    listener.changed.clear();
-    listener.dueAt = Infinity;
-  }
-
-  function tellOne(listener, topics, waitMs) {
-    topics.forEach((topic) => listener.changed.add(topic));
-    const dueAt = performance.now() + waitMs;
-    if (dueAt >= listener.dueAt) return;
-    clearTimeout(listener.gathering);
-    Object.assign(listener, { dueAt, gathering: setTimeout(sendChanged, waitMs, listener) });
-  }
-
   async function checkToken({ socket, token }) {
     try {
       if (!(await authenticate(token))) socket.close(CLOSE.signInRequired);
@@ -79,13 +62,13 @@ export function createListeners({ market }, authenticate) {
     listener.awaitsPong = true;
     listener.socket.ping();
     listener.minute = setTimeout(everyMinute, DRIFT_MS, listener);
-    tellOne(listener, ['Drifting'], 0);
+    teller.tellNow(listener, ['Drifting']);
     return checkToken(listener);
   }
 
   function remove(listener) {
     clearTimeout(listener.minute);
-    clearTimeout(listener.gathering);
+    teller.drop(listener);
     all.delete(listener);
     const left = byUser.get(listener.userId).filter((other) => other !== listener);
     if (left.length > 0) byUser.set(listener.userId, left);
@@ -99,7 +82,7 @@ export function createListeners({ market }, authenticate) {
       if (others.length >= LIVE_LIMITS.socketsPerAccount) return socket.close(CLOSE.tooManySockets);
       if (all.size === 0) sent = { board: boardOf(market) };
 
-      const listener = { socket, userId, token, changed: new Set(), dueAt: Infinity };
+      const listener = { socket, userId, token };
       // Apps that connect together, as after a restart, should not keep asking together.
       listener.minute = setTimeout(everyMinute, DRIFT_MS * Math.random(), listener);
       all.add(listener);
@@ -117,10 +100,7 @@ export function createListeners({ market }, authenticate) {
       const now = performance.now();
       if (ids) ids.forEach((id) => changedAt.set(id, now));
       else allChangedAt = now;
-      const waitMs = urgent ? GATHER_MS.urgent : GATHER_MS.usual;
-      listenersOf(ids).forEach((listener, place) =>
-        tellOne(listener, topics, waitMs + place * MS_PER_LISTENER),
-      );
+      teller.tellSoon(listenersOf(ids), topics, urgent);
     },
 
     /** Closes the sockets whose tokens are no longer good. */

@@ -1,4 +1,5 @@
 import { Watchlist } from '../../models/Watchlist.js';
+import { readById } from '../batchedReads.js';
 
 const viewOf = (watchlist) => ({ symbols: watchlist?.symbols ?? [] });
 
@@ -10,7 +11,7 @@ const change = async (ownerId, update) =>
     }).lean(),
   );
 
-export const readWatchlist = async (ownerId) => viewOf(await Watchlist.findById(ownerId).lean());
+export const readWatchlist = async (ownerId) => viewOf(await readById(Watchlist, ownerId));
 export const watch = (ownerId, symbol) => change(ownerId, { $addToSet: { symbols: symbol } });
 export const unwatch = (ownerId, symbol) => change(ownerId, { $pull: { symbols: symbol } });
 

@@ -8,7 +8,7 @@ import { previousNav } from '../nav/history.js';
 
 /** Returns `nameOf(masterId)` for these Masters. */
 export async function readNames(ids, locale) {
-  const masters = ids.length > 0 ? await readMasters(ids) : new Map();
+  const masters = await readMasters(ids);
   return (id) => (masters.has(id) ? displayNameIn(masters.get(id), locale) : null);
 }
 
