@@ -22,12 +22,20 @@ const isWholeImport = ({ originModulePath }, name, platform) =>
   /^react-native(-web(\/dist\/index)?)?$/.test(name) &&
   originModulePath.includes(STACK);
 
+// For Redux Toolkit's subpaths Metro finds a build for old bundlers, 5 kB more than the one it exports.
+const TOOLKIT = require.resolve('@reduxjs/toolkit/package.json');
+const toolkitExportOf = (name) => require(TOOLKIT).exports[name.replace('@reduxjs/toolkit/', './')];
+
 config.resolver.resolveRequest = (context, name, platform) => {
   if (isWholeImport(context, name, platform)) {
     return {
       type: 'sourceFile',
       filePath: path.join(__dirname, 'navigation/interactionManager.js'),
     };
+  }
+  if (platform === 'web' && name.startsWith('@reduxjs/toolkit/')) {
+    const file = toolkitExportOf(name).browser.import.default;
+    return { type: 'sourceFile', filePath: path.join(path.dirname(TOOLKIT), file) };
   }
   // Axios's one-file build is smaller than its sixty modules.
   if (name === 'axios')

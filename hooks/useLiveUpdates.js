@@ -3,6 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { linkOf } from '../store/baseQuery';
 import { liveStopped, takeMessage } from '../store/live';
 import { useGetProfileQuery } from '../store/profileApi';
+import useAnswerFromLaunch from './useAnswerFromLaunch';
 import useForeground from './useForeground';
 import useKeptFresh from './useKeptFresh';
 import useOffline from './useOffline';
@@ -15,7 +16,7 @@ export default function useLiveUpdates() {
   const wanted = useForeground() && !offline && Boolean(token);
 
   // The header of every screen shows the profile's points.
-  useKeptFresh(useGetProfileQuery(), wanted);
+  useKeptFresh(useGetProfileQuery(undefined, useAnswerFromLaunch()), wanted);
 
   useEffect(() => {
     if (!wanted) return undefined;

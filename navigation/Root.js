@@ -1,12 +1,11 @@
-import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import useCanDraw from '../hooks/useCanDraw';
 import FirstProfileScreen from '../screens/FirstProfileScreen';
 import SignInScreen from '../screens/SignInScreen';
 import { restoreSession } from '../store/sessionActions';
-import { fontFiles } from '../styles/fontFiles';
 import { colors, sizes } from '../styles/theme';
 import Loading from '../components/ui/Loading';
 import ToastHost from '../components/ui/ToastHost';
@@ -26,8 +25,7 @@ function Stage() {
 
 export default function Root() {
   const dispatch = useDispatch();
-  const [fontsLoaded, fontFailure] = useFonts(fontFiles);
-  const canDraw = fontsLoaded || Boolean(fontFailure);
+  const canDraw = useCanDraw();
 
   useEffect(() => {
     dispatch(restoreSession());

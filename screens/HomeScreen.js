@@ -9,6 +9,7 @@ import Shortcuts from '../components/home/Shortcuts';
 import Banner from '../components/ui/Banner';
 import QueryState from '../components/ui/QueryState';
 import Screen from '../components/ui/Screen';
+import useAnswerFromLaunch from '../hooks/useAnswerFromLaunch';
 import useInPractice from '../hooks/useInPractice';
 import useLiveQuery from '../hooks/useLiveQuery';
 import useProfile from '../hooks/useProfile';
@@ -22,7 +23,7 @@ export default function HomeScreen() {
   const { t } = useTranslation();
   const { suspended } = useProfile();
   const inPractice = useInPractice();
-  const portfolio = useLiveQuery(useGetPortfolioQuery);
+  const portfolio = useLiveQuery(useGetPortfolioQuery, undefined, useAnswerFromLaunch());
   const orders = useLiveQuery(useGetOrdersQuery, OPEN_ORDERS);
   const points = useLiveQuery(useGetPointsTodayQuery, undefined, { skip: inPractice });
   const queries = inPractice ? [portfolio, orders] : [portfolio, orders, points];

@@ -24,6 +24,7 @@ async function fetchOwnPage() {
 export async function keepForOffline() {
   // Browsers offer service workers only over HTTPS and on localhost.
   if (__DEV__ || !navigator.serviceWorker) return;
+  await document.fonts.ready;
   const loaded = performance.getEntriesByType('resource').map(({ name }) => new URL(name).pathname);
   const files = new Set(loaded.filter((path) => APP_FILE.test(path)));
   const page = await fetchOwnPage();

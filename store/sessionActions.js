@@ -2,6 +2,7 @@ import i18n from '../services/i18n';
 import { offlineCache } from '../services/offlineCache';
 import { revocations } from '../services/revocations';
 import { tokenStore } from '../services/tokenStore';
+import { portfolioApi } from './portfolioApi';
 import { loadPreferences, setPreference } from './preferences';
 import { profileApi } from './profileApi';
 import { sessionEnded, sessionStarted, tokenFound } from './session';
@@ -37,11 +38,15 @@ export const restoreSession = () => async (dispatch, getState) => {
   dispatch(chooseLanguage(getState().preferences.language ?? i18n.language));
   if (!token) return dispatch(sessionStarted({ token: null, profile: null }));
 
+  dispatch(tokenFound(token));
+  // Home's figures travel while the screens are being drawn.
+  const figures = dispatch(
+    portfolioApi.endpoints.getPortfolio.initiate(undefined, { subscribe: false }),
+  );
   const saved = offlineCache.read('/profile');
   if (saved) return dispatch(sessionStarted({ token, profile: saved.data }));
 
-  dispatch(tokenFound(token));
-  const { data, error } = await dispatch(fetchProfile());
+  const [{ data, error }] = await Promise.all([dispatch(fetchProfile()), figures]);
   if (getState().session.ready) return undefined;
   const serverAnswered = data || (error.status >= 400 && error.status < 500);
   return dispatch(sessionStarted({ token: serverAnswered ? token : null, profile: data ?? null }));
