@@ -6,6 +6,7 @@ import { FollowerCount } from '../../models/FollowerCount.js';
 import { Portfolio } from '../../models/Portfolio.js';
 import { Profile } from '../../models/Profile.js';
 import { SimulatedMaster } from '../../models/SimulatedMaster.js';
+import { readByIds } from '../batchedReads.js';
 import { readYears } from './yearOfNavs.js';
 
 // A batch takes some ten milliseconds of this thread, and other requests are served between batches.
@@ -20,11 +21,6 @@ const CHANGES_TO_A_ROW = [
   'suspensionChanged',
   'accountDeleted',
 ];
-
-async function findByIds(Model, ids) {
-  const found = await Model.collection.find({ _id: { $in: ids } }).toArray();
-  return new Map(found.map((document) => [document._id, document]));
-}
 
 /**
  * Everyone who has opted in, eligible or not, with all that ranks them. A fact only marks what
@@ -58,7 +54,7 @@ export function createCandidates({ bus, market, dailyCloses }) {
   async function readBatch(ids, isNewDay) {
     const [portfolios, profiles, followers, totals, bots] = await Promise.all(
       [Portfolio, Profile, FollowerCount, CopyTotals, SimulatedMaster].map((Model) =>
-        findByIds(Model, ids),
+        readByIds(Model, ids),
       ),
     );
     const optedIn = [...portfolios.values()].filter((one) => one.optedIn && profiles.has(one._id));
