@@ -24,12 +24,14 @@ const isUnderWay = ({ state, startedAt }) =>
 export function createIdempotency(receipts, log) {
   const report = (err) => log.warn({ err }, 'A receipt was not stored');
 
-  async function workAndRecord(id, work, isFirst) {
+  async function workAndRecord(id, work, { isFirst, repeatable }) {
     const record = (fields) => receipts.save(id, { ...fields, startedAt: new Date() });
     try {
       const answer = await work();
       const text = Buffer.isBuffer(answer) ? answer.toString() : JSON.stringify(answer);
-      await record({ state: 'done', answer: text }).catch(report);
+      const recording = record({ state: 'done', answer: text }).catch(report);
+      // Its repeat does not read the receipt, so its caller need not wait for one.
+      if (!repeatable) await recording;
       return answer;
     } catch (error) {
       // A refusal has changed nothing, so its key may be used again.
@@ -49,6 +51,7 @@ export function createIdempotency(receipts, log) {
       return work();
     }
 
+    const { repeatable } = route;
     const id = receiptIdOf(request, key);
     for (;;) {
       const fresh = { state: isCheck ? 'withdrawn' : 'working', startedAt: new Date() };
@@ -56,7 +59,8 @@ export function createIdempotency(receipts, log) {
       const receipt = isFirst ? fresh : await receipts.read(id);
       if (!receipt) continue;
       if (receipt.state === 'withdrawn') throw neverArrived();
-      if (!isCheck && (isFirst || route.repeatable)) return workAndRecord(id, work, isFirst);
+      if (!isCheck && (isFirst || repeatable))
+        return workAndRecord(id, work, { isFirst, repeatable });
       if (receipt.state === 'done') return Buffer.from(receipt.answer);
       if (!isUnderWay(receipt)) throw new Refusal('outcomeUnknown', { status: 409 });
       await sleep(LOOK_AGAIN_MS);
