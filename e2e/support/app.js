@@ -8,7 +8,7 @@ export const startApp = (env) =>
 /** Opens a screen as `user`, with the token that signing in would have stored. */
 export async function openAs(page, url, user, path = '/') {
   // Storage needs a page of the app's origin, and an icon is the lightest.
-  await page.goto(`${url}/favicon.ico`);
+  await page.goto(`${url}/icons/maskable-512.png`);
   await page.evaluate((token) => {
     localStorage.clear();
     localStorage.setItem('tamtrade.token', token);
