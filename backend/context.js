@@ -9,6 +9,7 @@ import { createCharts } from './services/market/charts.js';
 import { createQuoteBoard } from './services/market/quoteBoard.js';
 import { createMarketView } from './services/marketView.js';
 import { createDailyCloses } from './services/masters/dailyCloses.js';
+import { createMasterNames } from './services/masters/names.js';
 import { createRanking } from './services/masters/ranking.js';
 import { createOrderIntake } from './services/orders/intake.js';
 import { createModels } from './services/strategies/models.js';
@@ -26,6 +27,7 @@ export async function createContext(config, log) {
   ctx.ledger.onWrite(keepTallies);
   ctx.ledger.onWrite((desk) => storeFollows(ctx, desk));
   ctx.placeOrder = createOrderIntake(ctx);
+  ctx.readMasters = createMasterNames(ctx);
   ctx.feed = createFeed(ctx);
   ctx.dailyCloses = createDailyCloses(ctx);
   ctx.ranking = createRanking(ctx);

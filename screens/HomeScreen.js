@@ -14,21 +14,22 @@ import useInPractice from '../hooks/useInPractice';
 import useLiveQuery from '../hooks/useLiveQuery';
 import useProfile from '../hooks/useProfile';
 import { useGetOrdersQuery } from '../store/ordersApi';
-import { useGetPointsTodayQuery } from '../store/pointsApi';
 import { useGetPortfolioQuery } from '../store/portfolioApi';
+import { useGetProfileQuery } from '../store/profileApi';
 
 const OPEN_ORDERS = { status: 'unfilled', limit: 5 };
 
 export default function HomeScreen() {
   const { t } = useTranslation();
-  const { suspended } = useProfile();
+  const { suspended, pointsToday } = useProfile();
   const inPractice = useInPractice();
-  const portfolio = useLiveQuery(useGetPortfolioQuery, undefined, useAnswerFromLaunch());
-  const orders = useLiveQuery(useGetOrdersQuery, OPEN_ORDERS);
-  const points = useLiveQuery(useGetPointsTodayQuery, undefined, { skip: inPractice });
-  const queries = inPractice ? [portfolio, orders] : [portfolio, orders, points];
+  const fromLaunch = useAnswerFromLaunch();
+  const portfolio = useLiveQuery(useGetPortfolioQuery, undefined, fromLaunch);
+  const profile = useLiveQuery(useGetProfileQuery, undefined, fromLaunch);
+  const skip = !(portfolio.data?.unfilled > 0);
+  const orders = useLiveQuery(useGetOrdersQuery, OPEN_ORDERS, { skip });
+  const queries = skip ? [portfolio, profile] : [portfolio, profile, orders];
   const refresh = () => Promise.all(queries.map((query) => query.refetch()));
-  const hasTraded = portfolio.data?.fills > 0;
 
   return (
     <Screen glow onRefresh={refresh}>
@@ -39,10 +40,10 @@ export default function HomeScreen() {
           <>
             <NavCard portfolio={data} />
             <FirstFee portfolio={data} />
-            <FirstSteps hasTraded={hasTraded} />
-            {!inPractice && <Shortcuts pointsToday={points.data?.today} />}
+            <FirstSteps portfolio={data} />
+            {!inPractice && <Shortcuts pointsToday={pointsToday} />}
             <Positions portfolio={data} />
-            <OpenOrders query={orders} hasTraded={hasTraded} />
+            <OpenOrders query={orders} portfolio={data} />
           </>
         )}
       </QueryState>

@@ -10,22 +10,12 @@ import { sendJson } from './sendJson.js';
 
 export const successStatusOf = (route) => route.status ?? (route.method === 'post' ? 201 : 200);
 
-function hangUpSignalOf(response) {
-  if (response.destroyed) return AbortSignal.abort();
-  const controller = new AbortController();
-  response.once('close', () => response.writableEnded || controller.abort());
-  return controller.signal;
-}
-
-/** What a route's `handle` gets. The language and the abort signal are made only when read. */
+/** What a route's `handle` gets. The language is worked out only when read. */
 class Call {
   #request;
-  #response;
-  #signal;
 
-  constructor(route, request, response) {
+  constructor(route, request) {
     this.#request = request;
-    this.#response = response;
     this.user = request.user;
     this.headers = request.headers;
     this.isSuspect = request.isSuspect;
@@ -39,11 +29,6 @@ class Call {
   get locale() {
     return localeOf(this.#request);
   }
-
-  /** Aborts when the caller hangs up before the answer. */
-  get signal() {
-    return (this.#signal ??= hangUpSignalOf(this.#response));
-  }
 }
 
 const guard = (access, authenticate) => async (request, response, next) => {
@@ -53,7 +38,7 @@ const guard = (access, authenticate) => async (request, response, next) => {
 };
 
 const answer = (ctx, route, once) => async (request, response) => {
-  const call = new Call(route, request, response);
+  const call = new Call(route, request);
   const work = async () => (await route.handle(ctx, call)) ?? { ok: true };
   const result = await (route.method === 'get' ? work() : once(route, request, work));
   if (route.answers) await sendFile(response, route.answers, result);

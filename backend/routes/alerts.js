@@ -11,10 +11,7 @@ export default [
     access: 'user',
     summary: "Your feed: alerts, Masters' unfilled orders and notices. Can wait for a change",
     query: feedQuery,
-    handle(ctx, call) {
-      const { user, query, locale } = call;
-      return ctx.feed.poll(user.id, { ...query, locale, signal: query.wait ? call.signal : null });
-    },
+    handle: (ctx, { user, query, locale }) => ctx.feed.poll(user.id, query, locale),
   },
   {
     method: 'get',

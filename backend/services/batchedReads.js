@@ -24,14 +24,17 @@ export function batchedReads(readMany, maxBatchSize) {
 const IDS_PER_READ = 500;
 const finders = new Map();
 
+export const byId = (documents) =>
+  new Map(documents.filter(Boolean).map((document) => [document._id, document]));
+
 const finderOf = (Model) =>
   batchedReads(async (ids) => {
     const $in = [...new Set(ids)];
     const found = await Model.collection
       .find({ _id: { $in } }, { batchSize: $in.length + 1 })
       .toArray();
-    const byId = new Map(found.map((document) => [document._id, document]));
-    return ids.map((id) => byId.get(id) ?? null);
+    const documents = byId(found);
+    return ids.map((id) => documents.get(id) ?? null);
   }, IDS_PER_READ);
 
 /**
@@ -44,7 +47,5 @@ export function readById(Model, id) {
 }
 
 /** Id → document, for those of these that exist. */
-export async function readByIds(Model, ids) {
-  const found = await Promise.all(ids.filter(Boolean).map((id) => readById(Model, id)));
-  return new Map(found.filter(Boolean).map((document) => [document._id, document]));
-}
+export const readByIds = async (Model, ids) =>
+  byId(await Promise.all(ids.filter(Boolean).map((id) => readById(Model, id))));

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import useInPractice from '../../hooks/useInPractice';
 import useLessonMarks from '../../hooks/useLessonMarks';
 import usePreference from '../../hooks/usePreference';
-import { useGetFollowsQuery } from '../../store/followsApi';
 import IconLine from '../account/IconLine';
 import Card from '../ui/Card';
 import Icon from '../ui/Icon';
@@ -17,16 +16,15 @@ const STEPS = [
 const SHOWN = 2;
 
 /** Leads a newcomer to a lesson, a first trade and a first follow, until each is done or skipped. */
-export default function FirstSteps({ hasTraded }) {
+export default function FirstSteps({ portfolio }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [skipped, setSkipped] = usePreference('firstStepsSkipped');
   const hidden = useInPractice() || skipped;
-  const { data: follows } = useGetFollowsQuery(undefined, { skip: hidden });
   const isDue = {
     practise: Object.keys(useLessonMarks()).length === 0,
-    trade: !hasTraded,
-    follow: follows?.items.length === 0,
+    trade: portfolio.fills === 0,
+    follow: portfolio.follows === 0,
   };
   const steps = STEPS.filter(({ name }) => isDue[name]).slice(0, SHOWN);
   if (hidden || steps.length === 0) return null;

@@ -5,7 +5,7 @@ import MenuRow from '../ui/MenuRow';
 import QueryState from '../ui/QueryState';
 import SectionTitle from '../ui/SectionTitle';
 
-export default function OpenOrders({ query, hasTraded }) {
+export default function OpenOrders({ query, portfolio: { fills, unfilled } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const rowOf = (order) => (
@@ -19,7 +19,7 @@ export default function OpenOrders({ query, hasTraded }) {
     <MenuRow
       icon="clipboard-text-outline"
       tone="muted"
-      label={t(hasTraded ? 'home.noOpenOrders' : 'home.noOrders')}
+      label={t(fills > 0 ? 'home.noOpenOrders' : 'home.noOrders')}
       onPress={() => navigation.navigate('Market')}
     />
   );
@@ -30,10 +30,14 @@ export default function OpenOrders({ query, hasTraded }) {
         action={t('common.seeAll')}
         onAction={() => navigation.navigate('Orders')}
       />
-      <QueryState query={query}>
-        {({ items }) => (items.length > 0 ? items.map(rowOf) : none)}
-      </QueryState>
-      {query.data?.next && (
+      {unfilled === 0 ? (
+        none
+      ) : (
+        <QueryState query={query}>
+          {({ items }) => (items.length > 0 ? items.map(rowOf) : none)}
+        </QueryState>
+      )}
+      {unfilled > 0 && query.data?.next && (
         <MenuRow
           icon="dots-horizontal"
           tone="muted"

@@ -1,3 +1,4 @@
+import { followsOf } from '../copying/terms.js';
 import { soldInTurn } from '../desk/lots.js';
 import { availableCash, cashSetAside, originOf } from '../desk/portfolio.js';
 import { toBaht } from '../money.js';
@@ -72,6 +73,7 @@ export function portfolioView(portfolio, { market, previousNav, waiting, nameOf 
     resetAt: portfolio.resetAt,
     previousNav: toBaht(previousNav),
     fills: portfolio.stats.fills,
+    follows: followsOf(portfolio).length,
     unfilled: portfolio.unfilled,
     positions: portfolio.positions.map(holdingView),
   };

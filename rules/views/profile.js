@@ -1,3 +1,4 @@
+import { pointsToday } from '../desk/points.js';
 import { masterProgress } from '../masters/eligibility.js';
 
 /** A profile as its owner sees it. */
@@ -17,6 +18,7 @@ export function profileView({ profile, portfolio, username, now }) {
     eligibility,
     suspended: profile.suspended,
     points: portfolio.points,
+    pointsToday: pointsToday(portfolio, now),
     lessons: profile.lessons ?? {},
     createdAt: profile.createdAt,
   };

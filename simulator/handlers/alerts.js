@@ -53,7 +53,7 @@ export default {
   async 'get /alerts'(world, call) {
     let feed = feedOf(world, call);
     let left = call.query.wait * 1000;
-    for (; feed.unchanged && left > 0 && !call.signal?.aborted; left -= LOOK_AGAIN_MS) {
+    for (; feed.unchanged && left > 0; left -= LOOK_AGAIN_MS) {
       await new Promise((resolve) => setTimeout(resolve, Math.min(left, LOOK_AGAIN_MS)));
       feed = feedOf(world, call);
     }

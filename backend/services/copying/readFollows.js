@@ -2,15 +2,10 @@ import { followView, masterHoldingsView, pastProfitOf } from '../../../rules/vie
 import { Follow } from '../../models/Follow.js';
 import { Order, UNFILLED_ORDERS } from '../../models/Order.js';
 import { PastFollow } from '../../models/PastFollow.js';
-import { Profile } from '../../models/Profile.js';
-import { readByIds } from '../batchedReads.js';
 import { stillThere } from '../ledger/portfolios.js';
 import { findPage } from '../paging.js';
 import { translatorFor } from '../translate.js';
 import { readPortfolio } from './followStore.js';
-
-/** Id → Profile. Names are never copied elsewhere, so none outlives its account. */
-export const readMasters = (ids) => readByIds(Profile, ids);
 
 /** The Follower's portfolio and unfilled copies, and the language and prices to show them in. */
 async function readFollower(ctx, followerId, locale) {
@@ -21,11 +16,11 @@ async function readFollower(ctx, followerId, locale) {
   return { portfolio, orders, prices, locale, translate: translatorFor(locale) };
 }
 
-async function viewsOf(follows, follower) {
+async function viewsOf(ctx, follows, follower) {
   const ids = follows.flatMap(({ mirrored }) => mirrored.flatMap(({ orderId }) => orderId ?? []));
   const projection = { qty: 1, reason: 1 };
   const [masters, startingBuys] = await Promise.all([
-    readMasters(follows.map((follow) => follow.masterId)),
+    ctx.readMasters(follows.map((follow) => follow.masterId)),
     ids.length > 0 ? Order.collection.find({ _id: { $in: ids } }, { projection }).toArray() : [],
   ]);
   const orders = [...follower.orders, ...startingBuys];
@@ -35,7 +30,7 @@ async function viewsOf(follows, follower) {
 }
 
 export async function presentFollow(ctx, follow, locale) {
-  const [view] = await viewsOf([follow], await readFollower(ctx, follow.followerId, locale));
+  const [view] = await viewsOf(ctx, [follow], await readFollower(ctx, follow.followerId, locale));
   return view;
 }
 
@@ -48,7 +43,7 @@ export async function listFollows(ctx, followerId, { status, ...page }, locale) 
     readFollower(ctx, followerId, locale),
   ]);
   const total = past && { profit: pastProfitOf(follower.portfolio, follower.prices) };
-  return { items: await viewsOf(items, follower), next, ...total };
+  return { items: await viewsOf(ctx, items, follower), next, ...total };
 }
 
 export async function listMastersHoldings(ctx, follow, locale) {

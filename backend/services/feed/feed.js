@@ -15,12 +15,10 @@ export function createFeed(ctx) {
   const pending = createPendingOrders(ctx, room.wake);
   const feeds = createKeptFeeds(ctx, pending, room.wake);
 
-  async function poll(userId, { after, wait, changes, locale, signal }) {
+  async function poll(userId, { after, wait, changes }, locale) {
     const [arrivedAt, holdMs] = [performance.now(), restlessHoldMs()];
     const timeLeft = (ms = Infinity) =>
-      signal?.aborted || room.isClosed()
-        ? 0
-        : arrivedAt + Math.min(ms, wait * 1000) - performance.now();
+      room.isClosed() ? 0 : arrivedAt + Math.min(ms, wait * 1000) - performance.now();
     // Opening the app or pulling to refresh always reads the database.
     if (!after) feeds.forget(userId);
 
@@ -33,11 +31,11 @@ export function createFeed(ctx) {
 
       const hold = timeLeft(holdMs);
       if (ownPartStands && hold > 0 && shown.masterIds.some(pending.isRestless)) {
-        await room.wait([userId], { ms: hold, until: shown.expiresAt, signal });
+        await room.wait([userId], { ms: hold, until: shown.expiresAt });
       } else if (ownPartStands && pending.stand(shown.pending)) {
         const ms = timeLeft();
         if (ms <= 0) break;
-        await room.wait([userId, ...shown.masterIds], { ms, until: shown.expiresAt, signal });
+        await room.wait([userId, ...shown.masterIds], { ms, until: shown.expiresAt });
       } else {
         const read = await feeds.read(userId, locale, changes && shown);
         const { cursor } = read.outline;

@@ -2,7 +2,6 @@ import { copyKeysOf } from '../../../rules/copying/alerts.js';
 import { followsOf } from '../../../rules/copying/terms.js';
 import { BY_KEY, BY_STATUS, Order, UNFILLED_ORDERS } from '../../models/Order.js';
 import { Portfolio } from '../../models/Portfolio.js';
-import { readMasters } from '../copying/readFollows.js';
 import { groupBy } from '../groupBy.js';
 import { translatorFor } from '../translate.js';
 
@@ -43,7 +42,7 @@ async function readCopyOrders(alerts, tradingIds) {
  * The stored part of each feed's `reader` (see rules/views/alerts.js), or null for a deleted user.
  * `wanted` is [{userId, alerts, notices}], with the entries that are to be rendered.
  */
-export async function readReaders({ market }, wanted) {
+export async function readReaders({ market, readMasters }, wanted) {
   const readAt = market.now();
   const owners = { _id: { $in: wanted.map(({ userId }) => userId) } };
   const portfolios = await findAll(Portfolio, owners, onlyFields(PORTFOLIO_FIELDS));

@@ -12,14 +12,13 @@ export function createWaitingRoom({ bus, market }) {
   bus.on('factsMissed', wakeAll);
 
   return {
-    /** Resolves on news of one of `ids`, at the market's time `until`, after `ms` or on `signal`. */
-    wait: (ids, { until, ms, signal }) =>
+    /** Resolves on news of one of `ids`, at the market's time `until`, or after `ms`. */
+    wait: (ids, { until, ms }) =>
       new Promise((resolve) => {
         const waiter = { until, wake };
         const timer = setTimeout(wake, Math.ceil(ms));
         function wake() {
           clearTimeout(timer);
-          signal.removeEventListener('abort', wake);
           waiters.delete(waiter);
           for (const id of ids) {
             byId.get(id).delete(waiter);
@@ -27,7 +26,6 @@ export function createWaitingRoom({ bus, market }) {
           }
           resolve();
         }
-        signal.addEventListener('abort', wake);
         waiters.add(waiter);
         for (const id of ids) byId.set(id, (byId.get(id) ?? new Set()).add(waiter));
       }),

@@ -5,10 +5,12 @@ import { Heap } from 'heap-js';
 
 // One change is told as several facts, and should cost the app one round of requests. What is not
 // urgent waits longer than a tick, so that a copy's order and its fill are told together.
-const GATHER_MS = { urgent: 30, usual: 1500 };
-export const MS_PER_LISTENER = 2;
+const GATHER_MS = { urgent: 20, usual: 1500 };
+// Those told in one turn share their reads of the database.
+export const TURN = { ms: 10, listeners: 5 };
 // More than this many are told only as fast as the process has time to spare for their requests.
-const SMALL_CROWD = 10;
+const SMALL_CROWD = 50;
+const REST_MS = 1;
 
 const idleMs = () => performance.eventLoopUtilization().idle;
 
@@ -29,13 +31,19 @@ export function createChangeTeller(send) {
     drop(listener);
   }
 
-  function tellNext() {
+  function firstInLine() {
     while (line.length > 0 && owed.get(line.peek().listener) !== line.peek().word) line.pop();
-    pause = line.length > 0 ? setTimeout(tellNext, MS_PER_LISTENER) : null;
-    const hasRested = idleMs() - idleBefore >= MS_PER_LISTENER / 2;
-    if (!pause || (line.peek().crowd > SMALL_CROWD && !hasRested)) return;
-    idleBefore = idleMs();
-    tellNow(line.pop().listener);
+    return line.peek();
+  }
+
+  function takeTurn() {
+    const hasRested = idleMs() - idleBefore >= REST_MS;
+    const mayGo = (next) => next && (hasRested || next.crowd <= SMALL_CROWD);
+    if (hasRested) idleBefore = idleMs();
+    for (let told = 0; told < TURN.listeners && mayGo(firstInLine()); told += 1) {
+      tellNow(line.pop().listener);
+    }
+    pause = line.length > 0 ? setTimeout(takeTurn, TURN.ms) : null;
   }
 
   function joinLine(listener, word) {
@@ -43,7 +51,7 @@ export function createChangeTeller(send) {
     if (word.crowd >= word.crowdInLine) return;
     word.crowdInLine = word.crowd;
     line.push({ listener, word, crowd: word.crowd, ticket: (tickets += 1) });
-    if (!pause) tellNext();
+    pause ??= setTimeout(takeTurn, TURN.ms);
   }
 
   return {

@@ -24,6 +24,7 @@ export async function readPerformance(ctx, id, locale) {
     ctx.dailyCloses(),
     portfolio.startLevel ?? levelBefore(portfolio.resetAt),
     readNames(
+      ctx,
       copied.flatMap(({ masterId, ref }) => masterId ?? ref ?? []),
       locale,
     ),

@@ -2,12 +2,11 @@ import { withDividends } from '../../../rules/desk/dividends.js';
 import { displayNameIn } from '../../../rules/masters/voice.js';
 import { portfolioView } from '../../../rules/views/portfolio.js';
 import { BY_STATUS, Order } from '../../models/Order.js';
-import { readMasters } from '../copying/readFollows.js';
 import { requirePortfolio } from '../ledger/portfolios.js';
 import { previousNav } from '../nav/history.js';
 
 /** Returns `nameOf(masterId)` for these Masters. */
-export async function readNames(ids, locale) {
+export async function readNames({ readMasters }, ids, locale) {
   const masters = await readMasters(ids);
   return (id) => (masters.has(id) ? displayNameIn(masters.get(id), locale) : null);
 }
@@ -25,6 +24,7 @@ export async function readPortfolio(ctx, id, locale) {
     previousNav(portfolio),
     readWaitingSells(portfolio),
     readNames(
+      ctx,
       portfolio.origins.flatMap(({ masterId }) => masterId ?? []),
       locale,
     ),

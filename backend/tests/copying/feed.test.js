@@ -258,7 +258,7 @@ test('a feed that others have crowded out is read again only for a whole answer'
     openPortfolio(newId(), ctx.market.now()),
   );
   await Portfolio.collection.insertMany(others);
-  await Promise.all(others.map(({ _id }) => ctx.feed.poll(_id, { wait: 0, locale: 'en' })));
+  await Promise.all(others.map(({ _id }) => ctx.feed.poll(_id, { wait: 0 }, 'en')));
 
   const reads = t.mock.method(Alert.collection, 'find');
   await master.trades('buy', 300);
