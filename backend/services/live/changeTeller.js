@@ -6,8 +6,8 @@ import { Heap } from 'heap-js';
 // One change is told as several facts, and should cost the app one round of requests. What is not
 // urgent waits longer than a tick, so that a copy's order and its fill are told together.
 const GATHER_MS = { urgent: 20, usual: 1500 };
-// Those told in one turn share their reads of the database.
-export const TURN = { ms: 10, listeners: 5 };
+// About as fast as their requests can be answered. Those of one turn share reads of the database.
+export const TURN = { ms: 15, listeners: 3 };
 // More than this many are told only as fast as the process has time to spare for their requests.
 const SMALL_CROWD = 50;
 const REST_MS = 1;

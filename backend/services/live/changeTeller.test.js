@@ -33,7 +33,7 @@ test('crowds that change together share one line, and each app is told once', (t
   for (const [place, { topics, at }] of told.entries()) {
     assert.deepEqual(
       [topics, at],
-      [['Orders', 'Fills'], 30 + Math.floor(place / TURN.listeners) * TURN.ms],
+      [['Orders', 'Fills'], 20 + Math.ceil((place + 1) / TURN.listeners) * TURN.ms],
     );
   }
 });
@@ -70,6 +70,6 @@ test('a process with no time to spare holds back a crowd, and nobody else', (t) 
     ['ann'],
   );
   loop.isBusy = false;
-  pass((100 / TURN.listeners) * TURN.ms);
+  pass(Math.ceil(100 / TURN.listeners) * TURN.ms);
   assert.equal(told.length, 101);
 });
