@@ -19,12 +19,18 @@ const DUPLICATE_KEY = 11000;
 const ALERTS_PER_WRITE = 500;
 const PARALLEL_WRITES = 4;
 
-const readAudience = (masterId) =>
-  Follow.collection
+/** A Master's follows, a batch at a time, so that the first are alerted while the rest are read. */
+async function* audienceOf(masterId) {
+  const follows = Follow.collection
     .find({ masterId, active: true })
     .project({ followerId: 1, mode: 1, sinceTick: 1 })
-    .batchSize(10_000)
-    .toArray();
+    .batchSize(PARALLEL_WRITES * ALERTS_PER_WRITE);
+  try {
+    while (await follows.hasNext()) yield follows.readBufferedDocuments(ALERTS_PER_WRITE);
+  } finally {
+    await follows.close();
+  }
+}
 
 async function alertBatch({ bus }, follows, fill) {
   const alerts = follows.map((follow) => openAlert(newId(), follow, fill));
@@ -46,17 +52,22 @@ async function alertBatch({ bus }, follows, fill) {
   });
 }
 
-async function writeAlerts(ctx, audience, fill) {
-  const follows = audience.filter((follow) => hearsOf(follow, fill));
-  let next = 0;
+/** Returns the follows that it has read. One that changed meanwhile may have been read twice. */
+async function writeAlerts(ctx, masterId, fills) {
+  const batches = audienceOf(masterId);
+  const audience = new Map();
   async function writeBatches() {
-    while (next < follows.length) {
-      const batch = follows.slice(next, (next += ALERTS_PER_WRITE));
-      await ctx.engine.giveWay();
-      await alertBatch(ctx, batch, fill);
+    for await (const batch of batches) {
+      for (const follow of batch) audience.set(follow._id, follow);
+      for (const fill of fills) {
+        const follows = batch.filter((follow) => hearsOf(follow, fill));
+        await ctx.engine.giveWay();
+        if (follows.length > 0) await alertBatch(ctx, follows, fill);
+      }
     }
   }
   await Promise.all(Array.from({ length: PARALLEL_WRITES }, writeBatches));
+  return [...audience.values()];
 }
 
 function copyTasks(audience, fill) {
@@ -72,14 +83,11 @@ function copyTasks(audience, fill) {
 
 export async function fanOut(ctx, { _id, tickSeq, payload }) {
   const { masterId } = payload;
-  const [audience, master] = await Promise.all([
-    readAudience(masterId),
-    readPortfolio(ctx, masterId),
-  ]);
+  const master = await readPortfolio(ctx, masterId);
   if (!master) return;
   const masterNav = navOf(master, ctx.market.prices());
   const fills = payload.fills.map((trade) => fillOf(trade, masterNav));
-  for (const fill of fills) await writeAlerts(ctx, audience, fill);
+  const audience = await writeAlerts(ctx, masterId, fills);
 
   const tasks = fills.flatMap((fill) => copyTasks(audience, fill));
   if (tasks.length === 0) return;
