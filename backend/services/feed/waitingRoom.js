@@ -1,3 +1,11 @@
+// Polls that run out are answered together on a beat, which costs far less than one at a time.
+const BEAT_MS = 100;
+
+function untilBeatAfter(ms) {
+  const now = performance.now();
+  return Math.ceil(Math.ceil((now + ms) / BEAT_MS) * BEAT_MS - now);
+}
+
 /** Where held polls wait for news of their user or of a Master, or for an alert to expire. */
 export function createWaitingRoom({ bus, market }) {
   const waiters = new Set();
@@ -16,7 +24,7 @@ export function createWaitingRoom({ bus, market }) {
     wait: (ids, { until, ms }) =>
       new Promise((resolve) => {
         const waiter = { until, wake };
-        const timer = setTimeout(wake, Math.ceil(ms));
+        const timer = setTimeout(wake, untilBeatAfter(ms));
         function wake() {
           clearTimeout(timer);
           waiters.delete(waiter);
