@@ -24,10 +24,12 @@ test('fills earn 20 points a day at most, restarting at Bangkok midnight but not
   const first = await pointsOf(ann, '?limit=15');
   const second = await pointsOf(ann, `?cursor=${first.next}`);
   assert.deepEqual([first.balance, first.today], [20, 20]);
+  assert.equal(bodyOf(await ann.get('/profile')).pointsToday, 20);
   assert.deepEqual([first.items.length, second.items.length, second.next], [15, 5, null]);
 
   await api.step({ at: bangkokMidnight(later(DAY)).toISOString() });
   assert.equal((await pointsOf(ann)).today, 0);
+  assert.equal(bodyOf(await ann.get('/profile')).pointsToday, 0);
   await trade(ann, 'buy', 30);
   const { balance, today, items } = await pointsOf(ann);
   assert.deepEqual([balance, today, items[0].at], [21, 1, later(0)]);

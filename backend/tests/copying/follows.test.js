@@ -29,6 +29,19 @@ test('a follow is stored as asked, and keeps own shares unless told otherwise', 
   assert.deepEqual(bodyOf(await follower.get('/follows')), { items: [follow], next: null });
 });
 
+test('the portfolio counts its follows, and a Master’s name is never out of date', async () => {
+  const { master, follower, follow } = await market.pair();
+  const nameShown = async () => bodyOf(await follower.get('/follows')).items[0].masterName;
+  const counted = async () => bodyOf(await follower.get('/portfolio')).follows;
+  assert.deepEqual([await counted(), await nameShown()], [1, master.displayName]);
+  bodyOf(await master.patch('/profile', { displayName: 'Renamed Master' }));
+  assert.equal(await nameShown(), 'Renamed Master');
+  bodyOf(await master.delete('/account'));
+  assert.equal(await nameShown(), 'A former Master');
+  bodyOf(await follower.delete(`/follows/${follow.id}`));
+  assert.equal(await counted(), 0);
+});
+
 test('following yourself, a non-Master or the same Master twice is refused', async () => {
   const { master, follower } = await market.pair();
   const follow = (user, { id }) => user.post('/follows', { masterId: id, ...AUTO });
