@@ -64,10 +64,11 @@ describe('a server that is slow, down or refusing', () => {
   ])('when it %s, the saved data stays, read-only, until it is back', async (_name, fault) => {
     await launch(await userWithShares(), 'ticker/PTT');
     await screen.findByTestId('position');
+    await screen.findByRole('button', { name: 'Buy' });
     client.defaults.timeout = 1000;
     await fake.setSwitches(fault);
     await screen.findByText(/^Offline · showing data saved/);
-    for (const button of screen.getAllByRole('button', { name: 'Offline' }))
+    for (const button of await screen.findAllByRole('button', { name: 'Offline' }))
       expect(button).toBeDisabled();
     expect(screen.getByTestId('last')).toHaveTextContent(/35\.00/);
 
