@@ -22,7 +22,7 @@ const isWholeImport = ({ originModulePath }, name, platform) =>
   /^react-native(-web(\/dist\/index)?)?$/.test(name) &&
   originModulePath.includes(STACK);
 
-// For Redux Toolkit's subpaths Metro finds a build for old bundlers, 5 kB more than the one it exports.
+// For Redux Toolkit's subpaths Metro finds a build for old bundlers, 2 kB more than the one it exports.
 const TOOLKIT = require.resolve('@reduxjs/toolkit/package.json');
 const toolkitExportOf = (name) => require(TOOLKIT).exports[name.replace('@reduxjs/toolkit/', './')];
 

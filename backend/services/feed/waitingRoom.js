@@ -1,4 +1,4 @@
-// Polls that run out are answered together on a beat, which costs far less than one at a time.
+// Polls that run out are answered together on a beat, so that the process wakes less often.
 const BEAT_MS = 100;
 
 function untilBeatAfter(ms) {
